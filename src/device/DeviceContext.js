@@ -1,0 +1,39 @@
+import { createContext, useContext } from 'react';
+
+/**
+ * All that the app needs from the device it runs on. The entry point hands one
+ * object of this shape to `App`; `native/` builds the phone's.
+ *
+ * serverUrl     The server's origin, with no trailing slash.
+ * platform      'ios' or 'android': whose maps links to build.
+ * storage       getItem, setItem, removeItem, getAllKeys, getMany(keys) →
+ *               {key: text}, setMany({key: text}), removeMany(keys). All return
+ *               promises and may reject.
+ * tokens        read() → {access_token, refresh_token} or null; write(tokens);
+ *               clear(). All return promises.
+ * connectivity  subscribe(listener) → unsubscribe. Calls listener(online) with
+ *               the present state and on each change. Unknown is online.
+ * system        language() → a tag such as 'tr-TR'; scheme() → 'light' or
+ *               'dark'; subscribe(listener) → unsubscribe.
+ * location      locate({ask}) → {status: 'found', position: {lat, lng,
+ *               accuracy}} or {status: 'denied' | 'off' | 'timeout'}. Never
+ *               rejects, and shows no prompt unless `ask` is set. The app makes
+ *               a call without `ask` only after it has made one with it.
+ * links         open(url), which rejects when nothing handles it;
+ *               openSettings(); share({title, message}); initial() → the link
+ *               that launched the app or null; subscribe(listener) →
+ *               unsubscribe.
+ * pickers       photos({limit}) → files; table() → a CSV or XLSX file. A file is
+ *               {name, size, part}, where `part` goes into FormData. Cancelling
+ *               gives [] or null; a failure rejects.
+ * views         Gradient({colors, locations, start, end, style}), childless.
+ *               RefreshControl, as React Native's.
+ *               DatePicker({mode: 'date' | 'time', value, min, max, onPick,
+ *                 onDismiss}), open while mounted. Values are wall-clock text
+ *                 ('2026-10-15', '18:30'), so no zone can shift them.
+ *               Map({pin, label, onMovePin, onFail, style}), or null when the
+ *                 device has no map. The pin moves if onMovePin is given.
+ */
+export const DeviceContext = createContext(null);
+
+export const useDevice = () => useContext(DeviceContext);
