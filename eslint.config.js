@@ -59,6 +59,7 @@ module.exports = [
   {
     files: ['{dev,test,bench}/**'],
     languageOptions: { globals: globals.browser },
+    rules: { 'no-script-url': 'off' },
   },
   forbid(APP, folders('server', 'dev', 'test', 'bench'), NATIVE_ONLY),
   forbid(

@@ -1,0 +1,31 @@
+const EARTH_RADIUS_M = 6371008.8;
+const RADIANS = Math.PI / 180;
+const WALKABLE_M = 2000;
+// 80 m a minute, along streets about a quarter longer than the straight line.
+const STRAIGHT_METRES_PER_MINUTE = 64;
+
+/** The haversine distance between two `{lat, lng}` points, in metres. */
+export function distanceBetween(a, b) {
+  const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
+  const east = Math.sin(((b.lng - a.lng) * RADIANS) / 2);
+  const haversine =
+    north * north +
+    Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east * east;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function formatDistance(metres, language) {
+  if (Math.round(metres) < 1000) {
+    return `${Math.round(metres)} m`;
+  }
+  const tenths = Math.round(metres / 100);
+  const point = language === 'tr' ? ',' : '.';
+  return `${Math.floor(tenths / 10)}${point}${tenths % 10} km`;
+}
+
+/** Minutes on foot, or null when it is too far to suggest walking. */
+export function walkingMinutes(metres) {
+  return metres < WALKABLE_M
+    ? Math.max(1, Math.round(metres / STRAIGHT_METRES_PER_MINUTE))
+    : null;
+}

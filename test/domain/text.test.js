@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { withClockSuffix } from '@civar/domain/clockSuffix';
+import {
+  compareNames,
+  fold,
+  fromCapitals,
+  matchesQuery,
+} from '@civar/domain/text';
+import { holds } from '../support/property.js';
+
+test('queries match whatever the case, letter forms and word order', () => {
+  for (const [name, ...queries] of [
+    ['Kaplıca Otel', 'kaplica', 'KAPLICA', 'KAPLİCA', 'plica', 'otel kaplica'],
+    ['Şifa', 'sifa', 'S\u0327ifa'],
+    ['Kâşık', 'kasik'],
+    ['Usta’nın Yeri', "usta'nin", 'ustanin'],
+  ]) {
+    queries.forEach(query => assert.ok(matchesQuery(name, query), query));
+  }
+});
+
+test('wildcards are text', () => {
+  for (const query of ['%%', '__', '\\', '.*']) {
+    assert.equal(matchesQuery('Kaplıca Otel', query), false);
+  }
+});
+
+test('Turkish text folds alike in either case, to plain letters', () => {
+  const letters = fc.constantFrom(...'abcçdefgğhıijklmnoöprsştuüvyzâîû ');
+  holds(fc.string({ unit: letters }), text => {
+    assert.equal(fold(text.toLocaleUpperCase('tr')), fold(text));
+    assert.equal(fold(text.toUpperCase()), fold(text));
+    assert.match(fold(text), /^[a-z ]*$/);
+  });
+});
+
+test('A–Z follows the Turkish alphabet', () => {
+  assert.deepEqual(
+    ['Zafer', 'Çınar', 'İnci', 'Irmak', 'Cem'].sort(compareNames),
+    ['Cem', 'Çınar', 'Irmak', 'İnci', 'Zafer'],
+  );
+});
+
+test('a name in capitals is recased by Turkish rules', () => {
+  for (const [given, expected] of [
+    ['IŞIK ECZANESİ', 'Işık Eczanesi'],
+    ['USTA’NIN YERİ', 'Usta’nın Yeri'],
+    ['PTT TAKSİ DURAĞI', 'PTT Taksi Durağı'],
+    ['DR. ALİ VE OĞLU', 'Dr. Ali ve Oğlu'],
+    ['McKinley CAFE', 'McKinley CAFE'],
+  ]) {
+    assert.equal(fromCapitals(given), expected);
+  }
+});
+
+test('a time takes the suffix of its last spoken number', () => {
+  for (const [time, relation, suffix] of [
+    ['09:00', 'to', 'a'],
+    ['18:00', 'to', 'e'],
+    ['20:00', 'to', 'ye'],
+    ['16:00', 'to', 'ya'],
+    ['18:30', 'from', 'dan'],
+    ['08:45', 'at', 'te'],
+    ['00:00', 'at', 'da'],
+    ['21:40', 'from', 'tan'],
+  ]) {
+    assert.equal(withClockSuffix(time, relation), `${time}’${suffix}`);
+  }
+});

@@ -1,0 +1,32 @@
+import { describeArea } from '../../server/platform/area.js';
+import { readSettings } from '../../server/platform/settings.js';
+
+/** Tests start at 20:41 on Thursday 15 October 2026, area time. */
+export const NOW = '2026-10-15T20:41:00+03:00';
+
+export const CENTER = { lat: 37.9, lng: 29.1 };
+
+export const TEST_ENV = {
+  DATABASE_URL: 'postgres://localhost/unused',
+  PUBLIC_URL: 'https://civar.example',
+  SMTP_URL: 'smtp://127.0.0.1:1',
+  MAIL_FROM: 'Civar <hello@civar.example>',
+  AREA_NAME: 'Denemeköy',
+  AREA_CENTER: `${CENTER.lat},${CENTER.lng}`,
+  AREA_PHONE_CODE: '258',
+  PORT: '0',
+};
+
+export const areaWith = env =>
+  describeArea(readSettings({ ...TEST_ENV, ...env }), new Date(NOW));
+
+export const area = areaWith();
+
+/** '2026-10-15 09:00' in the area's zone. */
+export const at = text => new Date(`${text.replace(' ', 'T')}:00+03:00`);
+
+/** The point this many metres due north of the centre. */
+export const north = metres => ({
+  lat: CENTER.lat + metres / 111_195.08,
+  lng: CENTER.lng,
+});
