@@ -1,0 +1,73 @@
+import { userInfo } from 'node:os';
+import { connect } from '../server/platform/database.js';
+import { PlainError } from '../server/platform/errors.js';
+import { environment, readSettings } from '../server/platform/settings.js';
+
+const DEFAULT_URL = 'postgres://localhost:5432/civar_dev';
+const NO_SUCH_DATABASE = '3D000';
+const NOT_ALLOWED = '42501';
+
+const LOGIN_ADVICE =
+  'Make a role with `sudo -u postgres createuser --createdb --pwprompt civar`, then put ' +
+  'DATABASE_URL=postgres://civar:PASSWORD@localhost:5432/civar_dev in server/.env.';
+
+/** The dev database's address, or that of another database on its server. */
+export function databaseUrl(name) {
+  const { DATABASE_URL } = readSettings(
+    { DATABASE_URL: environment().DATABASE_URL || DEFAULT_URL },
+    ['DATABASE_URL'],
+  );
+  const url = new URL(DATABASE_URL);
+  // pg would take the user from $USER, which may be unset.
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  url.pathname = name ?? url.pathname;
+  return url.href;
+}
+
+function withAdvice({ cause }) {
+  const { host, username } = new URL(databaseUrl());
+  const refused = /^28/.test(cause.code) || /password/.test(cause.message);
+  throw new PlainError(
+    refused
+      ? `PostgreSQL at ${host} refused the login "${username}".\n${LOGIN_ADVICE}`
+      : `PostgreSQL cannot be reached at ${host} (${cause.code ?? cause.message}).\n` +
+          'Start it, or put its address in server/.env as DATABASE_URL.',
+  );
+}
+
+/** Runs `statement`, with the database's quoted name in place of %I. */
+async function administer(statement, url) {
+  const client = await connect(databaseUrl('postgres')).catch(withAdvice);
+  const name = client.escapeIdentifier(
+    decodeURIComponent(new URL(url).pathname.slice(1)),
+  );
+  try {
+    await client.query(statement.replace('%I', () => name));
+  } catch (error) {
+    throw error.code === NOT_ALLOWED
+      ? new PlainError(
+          `The role "${client.user}" may not create the database ${name}.\n` +
+            `Allow it with: sudo -u postgres psql -c 'ALTER ROLE "${client.user}" CREATEDB'`,
+        )
+      : error;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function ensureDatabase(url) {
+  try {
+    await (await connect(url)).end();
+  } catch (error) {
+    if (error.cause.code !== NO_SUCH_DATABASE) {
+      withAdvice(error);
+    }
+    await administer(
+      "CREATE DATABASE %I TEMPLATE template0 ENCODING 'UTF8'",
+      url,
+    );
+  }
+}
+
+export const dropDatabase = url =>
+  administer('DROP DATABASE IF EXISTS %I WITH (FORCE)', url);

@@ -1,0 +1,19 @@
+import closeWithGrace from 'close-with-grace';
+import { systemClock } from './platform/clock.js';
+import { exitWith } from './platform/errors.js';
+import { environment, readSettings } from './platform/settings.js';
+import { startServer } from './start.js';
+
+async function main() {
+  const settings = readSettings(environment());
+  const { app, stop } = await startServer({ settings, clock: systemClock });
+
+  closeWithGrace({ delay: 10_000, logger: app.log }, async ({ err }) => {
+    if (err) {
+      app.log.error({ err }, 'stopping after an uncaught error');
+    }
+    await stop();
+  });
+}
+
+main().catch(exitWith);

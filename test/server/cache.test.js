@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { EventEmitter } from 'node:events';
+import { after, test } from 'node:test';
+import { Cache } from '../../server/platform/cache.js';
+import { addPlace } from '../support/records/guide.js';
+import { startTown } from '../support/town.js';
+
+const town = await startTown();
+after(town.stop);
+
+/** A cache whose one key gives the number of times that it has been built. */
+function counted() {
+  const feed = Object.assign(new EventEmitter(), { inTouch: true });
+  const cache = new Cache(feed, town.clock);
+  let builds = 0;
+  const read = async (wait = null) => {
+    const entry = await cache.load('reply', outer =>
+      outer.part('part', async scope => {
+        const build = ++builds;
+        await wait;
+        scope.dependsOn('places');
+        return build;
+      }),
+    );
+    return entry.value;
+  };
+  return { feed, read };
+}
+
+test('readers share one build until one of its parts changes', async () => {
+  const { feed, read } = counted();
+  assert.deepEqual(await Promise.all([read(), read(), read()]), [1, 1, 1]);
+  feed.emit('change', 'articles');
+  assert.equal(await read(), 1);
+  feed.emit('change', 'places');
+  assert.equal(await read(), 2);
+});
+
+test('a slow read does not put old data back after a write', async () => {
+  const { feed, read } = counted();
+  const slow = read(new Promise(resolve => feed.once('done', resolve)));
+  feed.emit('change', 'places');
+  const afterWrite = read();
+  feed.emit('done');
+  assert.deepEqual([await slow, await afterWrite, await read()], [1, 2, 2]);
+});
+
+test('nothing kept is served while out of touch, or after it', async () => {
+  const { feed, read } = counted();
+  await read();
+  feed.inTouch = false;
+  assert.deepEqual([await read(), await read()], [2, 3]);
+  feed.emit('reset');
+  feed.inTouch = true;
+  assert.deepEqual([await read(), await read()], [4, 4]);
+});
+
+test('public replies are compressed, and 304 until they change', async () => {
+  const { headers } = await town.api.get('/home');
+  assert.equal(headers.get('content-encoding'), 'gzip');
+  assert.equal(headers.get('cache-control'), 'no-cache');
+  const revalidate = () =>
+    fetch(`${town.url}/api/home`, {
+      headers: { 'if-none-match': headers.get('etag') },
+    });
+  assert.equal((await revalidate()).status, 304);
+  await addPlace(town, 'hotel', { name: 'Yeni Otel' });
+  assert.equal((await revalidate()).status, 200);
+});
