@@ -1,0 +1,20 @@
+import { Appearance, AppState } from 'react-native';
+
+export const system = {
+  language: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+
+  scheme: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
+
+  subscribe(listener) {
+    const subscriptions = [
+      Appearance.addChangeListener(() => listener()),
+      // A change of language sends no event, but it is made outside the app.
+      AppState.addEventListener('change', state => {
+        if (state === 'active') {
+          listener();
+        }
+      }),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  },
+};

@@ -1,0 +1,54 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+
+const service = 'app.civar.session';
+const LAUNCHED = 'launched';
+
+// iOS keeps the keychain through an uninstall, but not the app's storage.
+async function forgetEarlierInstall(storage) {
+  if (await storage.getItem(LAUNCHED)) {
+    return;
+  }
+  await resetGenericPassword({ service });
+  await storage.setItem(LAUNCHED, 'true');
+}
+
+/** Both tokens share one entry, so that neither is ever saved without the other. */
+export function createTokens(storage) {
+  // A storage failure must not lock a member out of the keychain.
+  const ready = forgetEarlierInstall(storage).catch(() => {});
+
+  return {
+    async read() {
+      await ready;
+      try {
+        const entry = await getGenericPassword({ service });
+        return entry ? JSON.parse(entry.password) : null;
+      } catch {
+        // Android can lose the entry's key. Signing in again replaces it.
+        return null;
+      }
+    },
+
+    async write({ access_token, refresh_token }) {
+      await ready;
+      const saved = await setGenericPassword(
+        'session',
+        JSON.stringify({ access_token, refresh_token }),
+        { service, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY },
+      );
+      if (!saved) {
+        throw new Error('The keychain did not save the session.');
+      }
+    },
+
+    async clear() {
+      await ready;
+      await resetGenericPassword({ service });
+    },
+  };
+}
