@@ -4,10 +4,14 @@ const COUNTRY = 'TR';
 // Call centres (444 0 123) and services (112) are dialled with no area code.
 const CALL_CENTRE = /^(?:\+90|0)?(444\d{4})$/;
 const SERVICE = /^1\d\d$/;
+const FEWEST_DIGITS = 7;
 const LOCAL = /^[2-9]\d{6}$/;
 const RUN_OF_DIGITS = /\+?\d[\d\s().+/–—-]*/;
 
 function readDigits(digits, areaCode) {
+  if (digits.length < FEWEST_DIGITS) {
+    return null;
+  }
   const callCentre = CALL_CENTRE.exec(digits);
   if (callCentre) {
     return callCentre[1];

@@ -41,6 +41,6 @@ function capitalise(word, at, name) {
 
 /** Turns 'IŞIK ECZANESİ' into 'Işık Eczanesi'. Mixed case is left as written. */
 export const fromCapitals = name =>
-  name === name.toLocaleUpperCase('tr')
+  name === name.toUpperCase()
     ? name.replace(/\p{L}[\p{L}'’]*/gu, capitalise)
     : name;
