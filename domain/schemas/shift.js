@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+import { id, instant, line, orNull } from './fields.js';
+
+export const SHIFT_NOTE_LENGTH = 300;
+
+const fields = v.object({
+  pharmacy_place_id: id,
+  starts_at: instant,
+  ends_at: instant,
+  note: v.optional(orNull(line(SHIFT_NOTE_LENGTH))),
+});
+
+export const shiftSchema = v.pipe(
+  fields,
+  v.forward(
+    v.check(shift => shift.ends_at > shift.starts_at, 'ends_before_start'),
+    ['ends_at'],
+  ),
+);
+
+/** What a PUT may carry. The changed shift must pass `shiftSchema` as well. */
+export const shiftChanges = v.partial(
+  v.object({ ...fields.entries, updated_at: instant }),
+);

@@ -1,0 +1,101 @@
+import * as v from 'valibot';
+import { ROSTER_LIMITS } from '@civar/domain/rosterPreview';
+import { id } from '@civar/domain/schemas/fields';
+import { placeTexts } from '@civar/domain/schemas/placeTexts';
+import { shiftSchema } from '@civar/domain/schemas/shift';
+import { validate } from '@civar/domain/schemas/validate';
+import { admin } from '../../../platform/access.js';
+import { ApiError, invalid } from '../../../platform/errors.js';
+import { FileError } from '../../../platform/files/FileError.js';
+import { MEGABYTE } from '../../../platform/files/contents.js';
+import { addBatch, refuseRows } from '../shifts.js';
+import { previewRoster } from './preview.js';
+
+const MAX_BYTES = ROSTER_LIMITS.megabytes * MEGABYTE;
+// JSON spends two bytes on each tab, quote and line end.
+const bodyLimit = 2 * MAX_BYTES;
+
+const listOf = schema =>
+  v.pipe(
+    v.array(v.unknown()),
+    v.maxLength(ROSTER_LIMITS.rows),
+    v.array(schema),
+  );
+
+function batchSchema(area) {
+  const { phone, address, landmark } = v.partial(
+    v.object(placeTexts(area.phone_code)),
+  ).entries;
+  const fill = v.object({ pharmacy_place_id: id, phone, address, landmark });
+  return v.object({
+    shifts: listOf(shiftSchema),
+    fills: v.optional(listOf(fill), []),
+  });
+}
+
+/** The schema alone would blame `shifts`, without saying which. */
+async function nameMalformedShifts({ body }) {
+  if (Array.isArray(body?.shifts) && body.shifts.length <= ROSTER_LIMITS.rows) {
+    refuseRows(
+      body.shifts
+        .map((shift, index) => ({ index, ...validate(shiftSchema, shift) }))
+        .filter(row => row.fields),
+    );
+  }
+}
+
+async function uploadedBytes(request) {
+  try {
+    // One byte past the limit is enough for the reader to refuse it.
+    const file = await request.file({
+      limits: { fileSize: MAX_BYTES + 1, parts: 10 },
+      throwFileSizeLimit: false,
+    });
+    return await file.toBuffer();
+  } catch {
+    throw invalid({ file: 'required' });
+  }
+}
+
+const refuseFile = field => error => {
+  if (!(error instanceof FileError)) {
+    throw error;
+  }
+  const [status, code] =
+    error.code === 'file_too_large' ? [413, 'too_large'] : [422, 'invalid'];
+  throw new ApiError(status, code, error.message, {
+    fields: { [field]: error.fieldCode },
+  });
+};
+
+export function rosterImportRoutes(app, services) {
+  app.post(
+    '/duty-shifts/preview',
+    admin(
+      'Reads a roster from pasted `text` or a multipart `file` (CSV or XLSX) and saves nothing. Gives `rows` in file order, each `matched`, `needs_choice`, `overlap`, `exists` or `invalid`; the `saved_shifts` they were held against; and `sheet`, if other sheets were not read.',
+      { body: v.nullish(v.object({ text: v.string() })), bodyLimit },
+    ),
+    async request => {
+      const [field, bytes] = request.isMultipart()
+        ? ['file', await uploadedBytes(request)]
+        : ['text', Buffer.from(request.body?.text ?? '')];
+      return previewRoster(services, bytes).catch(refuseFile(field));
+    },
+  );
+
+  app.post(
+    '/duty-shifts/batch',
+    admin(
+      'Adds all of `shifts` or none, passing over those already there. `fills` give pharmacies a phone, address or landmark that they lack. Gives `{items, added, existing, filled}`; a 422 lists the wrong shifts in `error.rows` as `{index, fields, clash}`.',
+      {
+        body: batchSchema(services.area),
+        bodyLimit,
+        preValidation: nameMalformedShifts,
+      },
+    ),
+    async ({ body }, reply) => {
+      const result = await addBatch(services, body);
+      return reply.code(201).send(result);
+    },
+  );
+}
