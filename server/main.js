@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { addressGeocoder } from './features/geocoding/geocoder.js';
 import { systemClock } from './platform/clock.js';
 import { exitWith } from './platform/errors.js';
 import { environment, readSettings } from './platform/settings.js';
@@ -6,7 +7,11 @@ import { startServer } from './start.js';
 
 async function main() {
   const settings = readSettings(environment());
-  const { app, stop } = await startServer({ settings, clock: systemClock });
+  const { app, stop } = await startServer({
+    settings,
+    clock: systemClock,
+    geocoder: addressGeocoder,
+  });
 
   closeWithGrace({ delay: 10_000, logger: app.log }, async ({ err }) => {
     if (err) {

@@ -1,9 +1,11 @@
 import { Command } from 'commander';
 import { exitWith } from '../platform/errors.js';
+import { importAddressesCommand } from './importAddresses.js';
 import { importPlacesCommand } from './importPlaces.js';
 
 new Command('npm run admin --')
   .description("Civar's admin commands.")
   .addCommand(importPlacesCommand)
+  .addCommand(importAddressesCommand)
   .parseAsync()
   .catch(exitWith);

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/routes.js';
 import { categoryRoutes } from './categories/routes.js';
 import { dutyRoutes } from './duty/routes.js';
+import { geocodingRoutes } from './geocoding/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { homeRoutes } from './home/routes.js';
 import { imageRoutes } from './images/routes.js';
@@ -12,6 +13,7 @@ export const apiRoutes = [
   categoryRoutes,
   placeRoutes,
   dutyRoutes,
+  geocodingRoutes,
   imageRoutes,
   accountRoutes,
 ];

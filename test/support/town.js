@@ -1,3 +1,4 @@
+import { addressGeocoder } from '../../server/features/geocoding/geocoder.js';
 import { readSettings } from '../../server/platform/settings.js';
 import { startServer } from '../../server/start.js';
 import { NOW, TEST_ENV } from './area.js';
@@ -28,6 +29,7 @@ export async function startTown({ env, ...handedIn } = {}) {
       ...env,
     }),
     clock: stoppedClock(),
+    geocoder: addressGeocoder,
     logging: { level: 'error' },
     ...handedIn,
   }).catch(async error => {

@@ -6,6 +6,7 @@ import { unpackParts } from './unpack.js';
 
 export const MAX_COLUMNS = 200;
 const UNPACKED_TIMES = 8;
+const MOST_UNPACKED_MEGABYTES = 80;
 
 const EMPTY_CELL = /<c\s[^<>]*(\/>|><\/c>)/g;
 const EMPTY_ROW = /<row\s[^<>]*(\/>|><\/row>)/g;
@@ -107,7 +108,10 @@ function datesToText(grid) {
  */
 export async function readWorkbook(bytes, limits) {
   try {
-    const parts = unpackParts(bytes, limits.megabytes * UNPACKED_TIMES);
+    const parts = unpackParts(
+      bytes,
+      Math.min(limits.megabytes * UNPACKED_TIMES, MOST_UNPACKED_MEGABYTES),
+    );
     const { number, path, hasOthers } = firstVisibleSheet(parts);
     // Formatting a whole column leaves empty cells down to the last row.
     const xml = parts.get(path).replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');

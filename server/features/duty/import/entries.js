@@ -3,11 +3,10 @@ import { fold } from '@civar/domain/text';
 import { checkRowCount } from '../../../platform/files/contents.js';
 import { namesTime, scanCalendar } from './calendarText.js';
 import { liftRemarks, namesIn, readLooseRow } from './freeText.js';
+import { LONGEST_CELL } from './layout.js';
 
 // An entry is one pharmacy's duty, still as the texts that the file has.
 
-// Far longer than any name, note or address that could be saved.
-const LONGEST_CELL = 1000;
 const SHARED_FIELDS = [
   'date',
   'weekday',

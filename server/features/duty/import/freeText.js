@@ -16,7 +16,8 @@ const ADDRESS =
   /\b(mah|mh|mahallesi|cad|cd|caddesi|sok|sk|sokak|sokagi|bulv|blv|bulvari|no)\b(?!\W*ecz)/;
 const LANDMARK = /\b(karsisi|yani|arkasi|alti|ustu|civari|girisi|onu)\W*$/;
 
-const trimmed = text => text.replace(/^[\s,;:.)–—-]+|[\s,;:(–—-]+$/g, '');
+const trimmed = text =>
+  text.replace(/^[\s,;:.)–—-]+|(?<![\s,;:(–—-])[\s,;:(–—-]+$/g, '');
 
 /**
  * The pharmacies that some texts name, as `{name, isKnown, unsureName, asides}`.
@@ -70,7 +71,7 @@ export function readLooseRow(cells, area) {
   const hasWords = text =>
     /\p{L}/u.test(scanCalendar(text, area).rest.join(''));
 
-  for (const cell of cells) {
+  for (const cell of cells.filter(Boolean)) {
     fields.phone ||= PHONE.exec(cell.replace(COORDINATE, ''))?.[0];
     degrees.push(...(cell.match(COORDINATE) ?? []).slice(0, 2));
     const { rest: text, remarks } = liftRemarks(

@@ -8,6 +8,10 @@ import {
 } from '../../../platform/files/headings.js';
 import { scanCalendar } from './calendarText.js';
 
+// Far longer than any name, note or address that could be saved.
+export const LONGEST_CELL = 1000;
+const MOST_UNHEADED_CELLS = 20;
+
 const START = 'baslangic\\w*|baslama|baslayis|bas|acilis|starts?|begins?|from';
 const END = 'bitis\\w*|bitim|bit|kapanis|ends?|until|to';
 const CLOCK = 'saat\\w*|zaman\\w*|times?|hours?';
@@ -36,10 +40,13 @@ const headings = {
   district: [heading('ilce|ilcesi|district')],
 };
 
+const cellCount = ({ cells }) => cells.filter(Boolean).length;
+
 /** How `readTable` reads a roster. Dated rows need no header, but half of one is an error. */
 export function rosterLayout(area) {
   const isDated = ({ cells }) =>
-    scanCalendar(cells.join('\t'), area).dates.length > 0;
+    scanCalendar(cells.join('\t').slice(0, LONGEST_CELL), area).dates.length >
+    0;
   return {
     limits: ROSTER_LIMITS,
     headings,
@@ -49,8 +56,7 @@ export function rosterLayout(area) {
     ],
     needsNoHeader: (records, nearest) =>
       records.some(isDated) &&
-      (isDated(nearest) ||
-        nearest.cells.filter(Boolean).length < 2 ||
-        !nearest.columns.date),
+      records.every(record => cellCount(record) <= MOST_UNHEADED_CELLS) &&
+      (isDated(nearest) || cellCount(nearest) < 2 || !nearest.columns.date),
   };
 }

@@ -1,0 +1,101 @@
+import { isJson } from '../../../platform/files/contents.js';
+import {
+  POINT_HEADINGS,
+  POINT_REQUIRED,
+  heading,
+} from '../../../platform/files/headings.js';
+import { readPoint } from '../../../platform/files/points.js';
+import { readTable } from '../../../platform/files/table.js';
+import {
+  doorKey,
+  localityKey,
+  parseAddress,
+  streetKey,
+} from '../addressText.js';
+import { readOverpass } from './overpass.js';
+
+const LONGEST_TEXT = 300;
+const NOT_A_NAME = 'kodu?|id|no|code|number|turu?|tipi?|type';
+const STREET = 'soka[kg]i?|cadde\\w*|csbm|yol|street|road';
+
+const HEADINGS = {
+  ...POINT_HEADINGS,
+  type: [new RegExp(`^((${STREET}) )+(turu?|tipi?|type)$`)],
+  street: [heading(STREET, NOT_A_NAME)],
+  neighbourhood: [
+    heading('mahalle\\w*|mah|koy|neighbou?rhood|quarter', NOT_A_NAME),
+  ],
+  door: [
+    heading('kapi\\w*|door|house ?(number|no)', 'ic|kodu?|id|turu?|tipi?'),
+    /^((bina|street|building) )?(no|numara\w*|number)$/,
+    heading(
+      'no|numara\\w*|number',
+      's|sira|ic|daire|kimlik|tel\\w*|ada|parsel|row|phone',
+    ),
+  ],
+  address: [heading('adresi?|address', NOT_A_NAME)],
+};
+
+async function readDoors(bytes, area, limits) {
+  const required = [
+    ['street', 'address'],
+    ['door', 'address'],
+    ...POINT_REQUIRED,
+  ];
+  const { rows, sheet } = await readTable(bytes, {
+    limits,
+    headings: HEADINGS,
+    required,
+  });
+  const located = rows.map(({ line, fields, overflows }) => ({
+    line,
+    fields: { street: '', ...fields },
+    ...(overflows ? { problem: 'extra_cells' } : readPoint(fields, area)),
+  }));
+  return { rows: located, sheet };
+}
+
+function keysOf({ street, type, neighbourhood, door, address = '' }) {
+  const { after, inVillage, ...parsed } = parseAddress(address);
+  return {
+    ...parsed,
+    ...(street && streetKey(street, type)),
+    ...(neighbourhood && { neighbourhood: localityKey(neighbourhood) }),
+    ...(door && { door: doorKey(door) }),
+  };
+}
+
+/** Gives `{address}`, or `{problem, field}`. Only a settlement has no street. */
+function readAddress({ fields, point, problem, course }) {
+  const tooLong = Object.keys(fields).find(
+    field => fields[field].length > LONGEST_TEXT,
+  );
+  if (problem || tooLong) {
+    return { field: tooLong, problem: problem ?? `too_long:${LONGEST_TEXT}` };
+  }
+  const keys = keysOf(fields);
+  if ('street' in fields && !keys.street) {
+    return { field: 'street', problem: 'required' };
+  }
+  // A spreadsheet turns door 3/1 into a date.
+  const isDate = /\d{4}[./-]|[./-]\d{4}|\d[.-]\p{L}{3}/u.test(fields.door);
+  if (fields.door && (!keys.door || isDate)) {
+    return { field: 'door number', problem: 'invalid' };
+  }
+  return { address: { ...keys, ...point, course } };
+}
+
+/** The `addresses` in a file, and the rows `refused` as `{line, problem, field?}`. */
+export async function readAddresses(bytes, area, limits) {
+  const { rows, ...about } = await (isJson(bytes) ? readOverpass : readDoors)(
+    bytes,
+    area,
+    limits,
+  );
+  const results = rows.map(row => ({ line: row.line, ...readAddress(row) }));
+  return {
+    ...about,
+    addresses: results.flatMap(result => result.address ?? []),
+    refused: results.filter(result => result.problem),
+  };
+}

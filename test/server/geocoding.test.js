@@ -1,0 +1,162 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import fc from 'fast-check';
+import { distanceBetween } from '@civar/domain/distance';
+import {
+  doorKey,
+  parseAddress,
+  streetKey,
+} from '../../server/features/geocoding/addressText.js';
+import { runAdmin } from '../support/admin.js';
+import { CENTER, north } from '../support/area.js';
+import { workbook } from '../support/files.js';
+import { holds } from '../support/property.js';
+import { addPlaces } from '../support/records/guide.js';
+import { addAdmin } from '../support/records/members.js';
+import { startTown } from '../support/town.js';
+
+const town = await startTown();
+after(town.stop);
+
+const { api } = await addAdmin(town);
+const importFile = async (file, ...flags) =>
+  (await runAdmin(town, ['import-addresses', 'file', ...flags], { file }))
+    .stdout;
+
+// Each node's id is its distance north of the centre.
+const node = (id, tags) => ({
+  type: 'node',
+  id,
+  lat: north(id).lat,
+  lon: CENTER.lng,
+  tags,
+});
+const way = (name, ...nodes) => [
+  { type: 'way', id: 1, nodes, tags: { highway: 'residential', name } },
+  ...nodes.map(id => node(id)),
+];
+const STREETS = JSON.stringify({
+  elements: [
+    ...way('Atatürk Bulvarı', 900, 1000, 1100),
+    ...way('Atatürk Caddesi', 1900, 2000, 2100),
+    ...way('Atatürk Caddesi', 8900, 9000, 9100),
+    ...way('Dere Sokak', 100, 200),
+    ...way('Dere Sokak', 2400, 2500),
+    node(9200, { place: 'village', name: 'Dereköy' }),
+    node(1050, { 'addr:street': 'Atatürk Bulvarı', 'addr:housenumber': '40' }),
+  ],
+});
+const DOORS = await workbook([
+  ['Sıra No', 'Mahalle Adı', 'Cadde/Sokak', 'Kapı No', 'Enlem', 'Boylam'],
+  ...[
+    ['Cumhuriyet', 'Güllüce Caddesi', 62, 300],
+    ['Cumhuriyet', 'Güllüce Caddesi', 8, 150],
+    ['Cumhuriyet', 'Güllüce Caddesi', 8, 250],
+    ['Atatürk', '364/1 Sokak', '9J', 400],
+    ['Atatürk', '364 Sokak', '9J', 500],
+    ['Atatürk', '3641 Sokak', '9J', 600],
+    ['Atatürk', 'Çam Sokak', 1, 700],
+    ['Yeni Mahallesi', 'Çam Sokak', 1, 2700],
+    ['Atatürk', 'Çam Sokak', new Date('2026-01-03Z'), 700],
+  ].map((row, at) => [
+    at + 1,
+    ...row.slice(0, 3),
+    north(row[3]).lat,
+    CENTER.lng,
+  ]),
+]);
+
+async function expectPins(cases) {
+  for (const [address, expected] of cases) {
+    const { status, body } = await api.post('/geocode', { address });
+    const pin = body.error
+      ? status
+      : `${body.precision} ${Math.round(distanceBetween(CENTER, body))}`;
+    assert.deepEqual([address, pin], [address, expected]);
+  }
+}
+
+test('streets and doors are imported once', async () => {
+  assert.match(await importFile(STREETS, '--dry-run'), /7 would be added/);
+  assert.match(await importFile(STREETS), /7 added, 0 already there/);
+  assert.match(await importFile(STREETS), /0 added, 7 already there/);
+  assert.match(
+    await importFile(DOORS),
+    /line 10: its door number is not valid.\n8 added/,
+  );
+});
+
+test('an address is found however it is written', () =>
+  expectPins([
+    ['CUMHURİYET MAH.GÜLLÜCE CAD.NO:62', 'door 300'],
+    ['Gulluce Cd. 62 D:3, Cumhuriyet Mahallesi, 20100 Denemeköy', 'door 300'],
+    ['Güllüce 62 (Dere Sokak girişi)', 'door 300'],
+    ['364/1 SOK. NO:9/J', 'door 400'],
+    ['Güllüce Cad. 364. Sokağı No: 9 J', 'door 500'],
+    ['Yeni Mh. Çam Sk. 1', 'door 2700'],
+    ['Atatürk Blv. No 40', 'door 1050'],
+    ['Atatürk Bulvarı 38', 'street 1050'],
+    ['Atatürk Caddesi 38', 'street 2000'],
+    ['Atatürk Caddesi 38, Dereköy', 'street 9000'],
+  ]));
+
+test('a doubtful address gets no pin, and a doubtful door only its street', () =>
+  expectPins([
+    ['Güllüce Cad. No:8', 'street 150'],
+    ...[
+      'Olmayan Sokak 3',
+      'Atatürk Mahallesi',
+      'Atatürk 38',
+      'Güllüce Sokak 62',
+      'Yeni Güllüce Cad. 62',
+      'Güllüce Cad. Olmayan Sok. No:62',
+      '364/2 Sokak 9J',
+      'Çam Sokak 1',
+      'Ova Mah. Çam Sokak 1',
+      'Dere Sokak',
+      'Dereköy Köyü Atatürk Bulvarı 40',
+      'Uzak Köyü Atatürk Bulvarı 40',
+      '%',
+      '',
+    ].map(address => [address, 422]),
+  ]));
+
+test('the addresses of published places are searched too', async () => {
+  await addPlaces(town, 'hotel', [
+    { name: 'A', address: 'Işıklı Çarşı Sok. No: 4/B', ...north(800) },
+    { name: 'B', address: 'Saklı Sokak 2', status: 'hidden' },
+  ]);
+  await expectPins([
+    ['ISIKLI CARSI SOKAK 4B', 'door 800'],
+    ['Işıklı Çarşı Sk. 9', 'street 800'],
+    ['Saklı Sokak 2', 422],
+  ]);
+});
+
+test('every spelling of an address gives the keys of its register entry', () => {
+  const any = fc.constantFrom;
+  holds(
+    any('', 'Yeni Mh.', '19 Mayıs Mahallesi, '),
+    any('Işık', '364/1', '23 Nisan', 'Dr. Ali Çam', 'Dere Köyü Yolu', 'Meydan'),
+    any(
+      ['Sokak', 'Sk.'],
+      ['Sokak', 'Sokağı '],
+      ['Caddesi', 'Cad. '],
+      ['Bulvarı', 'Bulv.'],
+    ),
+    any('No:', 'no ', ''),
+    any(['9J', '9/J'], ['9J', '9-j'], ['3/1', '3 / 1'], ['12', '12 Kat:2']),
+    any('', ' 20100 Merkez/Denemeköy'),
+    fc.boolean(),
+    (before, name, types, sign, doors, rest, inCapitals) => {
+      const text = `${before}${name} ${types[1]}${sign}${doors[1]}${rest}`;
+      const { street, street_type, door } = parseAddress(
+        inCapitals ? text.toLocaleUpperCase('tr') : text,
+      );
+      assert.deepEqual(
+        { street, street_type, door },
+        { ...streetKey(`${name} ${types[0]}`), door: doorKey(doors[0]) },
+      );
+    },
+  );
+});
