@@ -1,6 +1,6 @@
 import { userInfo } from 'node:os';
 import { connect } from '../server/platform/database.js';
-import { PlainError } from '../server/platform/errors.js';
+import { CommandError } from '../server/platform/errors.js';
 import { environment, readSettings } from '../server/platform/settings.js';
 
 const DEFAULT_URL = 'postgres://localhost:5432/civar_dev';
@@ -12,7 +12,7 @@ const LOGIN_ADVICE =
   'DATABASE_URL=postgres://civar:PASSWORD@localhost:5432/civar_dev in server/.env.';
 
 /** The dev database's address, or that of another database on its server. */
-export function databaseUrl(name) {
+export function getDatabaseUrl(name) {
   const { DATABASE_URL } = readSettings(
     { DATABASE_URL: environment().DATABASE_URL || DEFAULT_URL },
     ['DATABASE_URL'],
@@ -25,9 +25,9 @@ export function databaseUrl(name) {
 }
 
 function withAdvice({ cause }) {
-  const { host, username } = new URL(databaseUrl());
+  const { host, username } = new URL(getDatabaseUrl());
   const refused = /^28/.test(cause.code) || /password/.test(cause.message);
-  throw new PlainError(
+  throw new CommandError(
     refused
       ? `PostgreSQL at ${host} refused the login "${username}".\n${LOGIN_ADVICE}`
       : `PostgreSQL cannot be reached at ${host} (${cause.code ?? cause.message}).\n` +
@@ -37,7 +37,7 @@ function withAdvice({ cause }) {
 
 /** Runs `statement`, with the database's quoted name in place of %I. */
 async function administer(statement, url) {
-  const client = await connect(databaseUrl('postgres')).catch(withAdvice);
+  const client = await connect(getDatabaseUrl('postgres')).catch(withAdvice);
   const name = client.escapeIdentifier(
     decodeURIComponent(new URL(url).pathname.slice(1)),
   );
@@ -45,7 +45,7 @@ async function administer(statement, url) {
     await client.query(statement.replace('%I', () => name));
   } catch (error) {
     throw error.code === NOT_ALLOWED
-      ? new PlainError(
+      ? new CommandError(
           `The role "${client.user}" may not create the database ${name}.\n` +
             `Allow it with: sudo -u postgres psql -c 'ALTER ROLE "${client.user}" CREATEDB'`,
         )

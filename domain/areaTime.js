@@ -1,7 +1,7 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 // An instant is a Date, epoch milliseconds or ISO text. A day is '2026-10-15'
 // and a time is '18:30', both on the area's wall clock. `area.offsets` lists
@@ -14,60 +14,66 @@ export const DAY = 24 * HOUR;
 export const toMs = instant =>
   typeof instant === 'string' ? Date.parse(instant) : +instant;
 
-function offsetAt(ms, { offsets }) {
+function getOffsetMs(ms, { offsets }) {
   const period = offsets.findLast(
     ({ from }, index) => index === 0 || toMs(from) <= ms,
   );
   return period.minutes * MINUTE;
 }
 
-/** A date whose fields date-fns reads as the area's wall clock. */
-export function wallClock(instant, area) {
-  const ms = toMs(instant);
-  return new UTCDateMini(ms + offsetAt(ms, area));
-}
+/** Returns epoch milliseconds shifted by the area's UTC offset. */
+export const toWallClock = (instant, area) =>
+  toMs(instant) + getOffsetMs(toMs(instant), area);
 
-/** The wall-clock date at which a day begins. */
-export const dayStart = day => new UTCDateMini(Date.parse(`${day}T00:00:00Z`));
+const formatWallClock = (instant, area) =>
+  new Date(toWallClock(instant, area)).toISOString();
 
-const asDay = date => lightFormat(date, 'yyyy-MM-dd');
+export const getAreaDay = (instant, area) =>
+  formatWallClock(instant, area).slice(0, 10);
 
-export const dayOf = (instant, area) => asDay(wallClock(instant, area));
+export const getAreaTime = (instant, area) =>
+  formatWallClock(instant, area).slice(11, 16);
 
-export const timeOf = (instant, area) =>
-  lightFormat(wallClock(instant, area), 'HH:mm');
+/** Converts `day` to a Date for date-fns. Only the calendar fields are valid. */
+export const toCalendarDate = day => parseISO(`${day}T12:00`);
 
-export const minutesOf = time =>
+export const toMinutes = time =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
-export const dayAfter = (day, count = 1) =>
-  asDay(addDays(dayStart(day), count));
+export const addCalendarDays = (day, count = 1) =>
+  lightFormat(addDays(toCalendarDate(day), count), 'yyyy-MM-dd');
 
-export const daysBetween = (from, to) =>
-  differenceInCalendarDays(dayStart(to), dayStart(from));
+export const countDaysBetween = (from, to) =>
+  differenceInCalendarDays(toCalendarDate(to), toCalendarDate(from));
 
 /**
- * The instant, in milliseconds, at which the wall clock shows `wall`. A time
- * shown twice takes its first showing, and one that is skipped moves forward.
+ * The inverse of `toWallClock`. An ambiguous time resolves to its first
+ * occurrence, and a skipped time moves forward.
  */
-export function fromWallClock(wall, area) {
+export function fromWallClock(wallClockMs, area) {
   const [early, late] = [-DAY, DAY].map(
-    side => +wall - offsetAt(+wall + side, area),
+    deltaMs => wallClockMs - getOffsetMs(wallClockMs + deltaMs, area),
   );
-  const shows = ms => +wallClock(ms, area) === +wall;
-  return !shows(early) && shows(late) ? late : early;
+  const matchesWallClock = ms => toWallClock(ms, area) === wallClockMs;
+  return !matchesWallClock(early) && matchesWallClock(late) ? late : early;
 }
 
-export const instantAt = (day, time, area) =>
-  fromWallClock(+dayStart(day) + minutesOf(time) * MINUTE, area);
+export const toInstant = (day, time, area) =>
+  fromWallClock(toMs(`${day}T00:00:00Z`) + toMinutes(time) * MINUTE, area);
 
-/** The first instant after `after` at which the wall clock shows `time`. */
-export function nextTimeOfDay(time, after, area) {
-  const day = dayOf(after, area);
-  const sameDay = instantAt(day, time, area);
-  return sameDay > toMs(after) ? sameDay : instantAt(dayAfter(day), time, area);
+/** Returns the first instant after `after` whose area time is `time`. */
+export function getNextTimeOfDay(time, after, area) {
+  const day = getAreaDay(after, area);
+  const sameDay = toInstant(day, time, area);
+  return sameDay > toMs(after)
+    ? sameDay
+    : toInstant(addCalendarDays(day), time, area);
 }
 
-/** The midnight that ends the day `daysAhead` days from `now`. */
-export const endOfDay = (now, area, daysAhead = 0) =>
-  instantAt(dayAfter(dayOf(now, area), daysAhead + 1), '00:00', area);
+/** Returns the midnight that ends the day `daysAhead` days after `now`. */
+export const getEndOfDay = (now, area, daysAhead = 0) =>
+  toInstant(
+    addCalendarDays(getAreaDay(now, area), daysAhead + 1),
+    '00:00',
+    area,
+  );

@@ -1,38 +1,39 @@
 import {
   HOUR,
-  dayAfter,
-  dayOf,
-  endOfDay,
-  nextTimeOfDay,
+  addCalendarDays,
+  getAreaDay,
+  getEndOfDay,
+  getNextTimeOfDay,
   toMs,
 } from './areaTime.js';
 
 export const ROSTER_DAYS = 15;
 
-export const rosterDays = (now, area) =>
-  Array.from({ length: ROSTER_DAYS }, (_, ahead) =>
-    dayAfter(dayOf(now, area), ahead),
+export const listRosterDays = (now, area) =>
+  Array.from({ length: ROSTER_DAYS }, (_, dayOffset) =>
+    addCalendarDays(getAreaDay(now, area), dayOffset),
   );
 
-export const rosterEnd = (now, area) => endOfDay(now, area, ROSTER_DAYS - 1);
+export const getRosterEnd = (now, area) =>
+  getEndOfDay(now, area, ROSTER_DAYS - 1);
 
 /** A shift includes its start and excludes its end. */
-export const covers = (shift, now) =>
+export const isShiftActive = (shift, now) =>
   toMs(shift.starts_at) <= toMs(now) && toMs(now) < toMs(shift.ends_at);
 
 /** A day's roster is the shifts that start on it. */
-export const shiftsOn = (shifts, day, area) =>
-  shifts.filter(shift => dayOf(shift.starts_at, area) === day);
+export const filterShiftsByDay = (shifts, day, area) =>
+  shifts.filter(shift => getAreaDay(shift.starts_at, area) === day);
 
 /**
- * Who is on duty at `now` (`current`), and who starts later today or before the
- * next handover (`later`). The roster counts as `published` only if somebody is
- * on duty or starts before that handover.
+ * Returns the shifts active at `now` (`current`) and those that start later
+ * today or before the next handover (`later`). `published` is true if a shift
+ * is active or starts before that handover.
  */
-export function dutyAt(shifts, now, area) {
-  const handover = nextTimeOfDay(area.duty_handover, now, area);
-  const horizon = Math.max(handover, endOfDay(now, area));
-  const current = shifts.filter(shift => covers(shift, now));
+export function getDutyState(shifts, now, area) {
+  const handover = getNextTimeOfDay(area.duty_handover, now, area);
+  const horizon = Math.max(handover, getEndOfDay(now, area));
+  const current = shifts.filter(shift => isShiftActive(shift, now));
   const later = shifts.filter(
     ({ starts_at }) => toMs(starts_at) > toMs(now) && toMs(starts_at) < horizon,
   );
@@ -41,20 +42,20 @@ export function dutyAt(shifts, now, area) {
   return { current, later, published };
 }
 
-/** When a shift's pharmacy goes off duty, through its back-to-back shifts. */
-export function dutyEnd(shift, shifts) {
+/** Returns the end of `shift`, extended by its pharmacy's adjacent shifts. */
+export function getDutyEnd(shift, shifts) {
   const next = shifts.find(
     other =>
       other.pharmacy_place_id === shift.pharmacy_place_id &&
-      covers(other, shift.ends_at),
+      isShiftActive(other, shift.ends_at),
   );
-  return next ? dutyEnd(next, shifts) : toMs(shift.ends_at);
+  return next ? getDutyEnd(next, shifts) : toMs(shift.ends_at);
 }
 
-/** In a duty's last hour, the shifts that cover its end; before that, null. */
-export function takeover(shift, shifts, now) {
-  const end = dutyEnd(shift, shifts);
+/** Returns the shifts active when the duty ends, or null before its last hour. */
+export function findSuccessorShifts(shift, shifts, now) {
+  const end = getDutyEnd(shift, shifts);
   return end - toMs(now) <= HOUR
-    ? shifts.filter(other => covers(other, end))
+    ? shifts.filter(other => isShiftActive(other, end))
     : null;
 }

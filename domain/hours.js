@@ -1,71 +1,85 @@
 import { getISODay } from 'date-fns/getISODay';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { MINUTE, fromWallClock, minutesOf, wallClock } from './areaTime.js';
+import {
+  DAY,
+  MINUTE,
+  toCalendarDate,
+  getAreaDay,
+  fromWallClock,
+  toMinutes,
+  toWallClock,
+} from './areaTime.js';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
 const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
-export const weekdayOf = (instant, area) =>
-  WEEKDAYS[getISODay(wallClock(instant, area)) - 1];
+export const getWeekday = (instant, area) =>
+  WEEKDAYS[getISODay(toCalendarDate(getAreaDay(instant, area))) - 1];
 
 /** A closing time at or before the opening time falls on the next day. */
-const lengthOf = ({ open, close }) =>
-  (minutesOf(close) - minutesOf(open) + DAY_MINUTES) % DAY_MINUTES ||
+const getDurationMinutes = ({ open, close }) =>
+  (toMinutes(close) - toMinutes(open) + DAY_MINUTES) % DAY_MINUTES ||
   DAY_MINUTES;
 
-/** Every opening as `{start, length}`, in minutes from Monday's midnight. */
-const spansOf = hours =>
+/** Lists each period as `{start, length}`, in minutes from Monday 00:00. */
+const listSpans = hours =>
   WEEKDAYS.flatMap((weekday, index) =>
     (hours[weekday] ?? []).map(period => ({
-      start: index * DAY_MINUTES + minutesOf(period.open),
-      length: lengthOf(period),
+      start: index * DAY_MINUTES + toMinutes(period.open),
+      length: getDurationMinutes(period),
     })),
   );
 
-const aroundWeek = minutes =>
+const wrapToWeek = minutes =>
   ((minutes % WEEK_MINUTES) + WEEK_MINUTES) % WEEK_MINUTES;
 
-const minutesLeft = ({ start, length }, minute) =>
-  length - aroundWeek(minute - start);
+const getRemainingMinutes = ({ start, length }, minute) =>
+  length - wrapToWeek(minute - start);
 
-const spanAt = (spans, minute) =>
-  spans.find(span => minutesLeft(span, minute) > 0);
+const findSpanAt = (spans, minute) =>
+  spans.find(span => getRemainingMinutes(span, minute) > 0);
 
-/** Follows openings that touch one another; null if they never end. */
-function closingMinute(spans, from) {
+/** Merges adjacent periods. Returns null if the place never closes. */
+function findClosingMinute(spans, from) {
   for (let minute = from; minute < from + WEEK_MINUTES;) {
-    const span = spanAt(spans, minute);
+    const span = findSpanAt(spans, minute);
     if (!span) {
       return minute;
     }
-    minute += minutesLeft(span, minute);
+    minute += getRemainingMinutes(span, minute);
   }
   return null;
 }
 
-const openingMinute = (spans, from) =>
+const findOpeningMinute = (spans, from) =>
   spans.length > 0
-    ? from + Math.min(...spans.map(({ start }) => aroundWeek(start - from)))
+    ? from + Math.min(...spans.map(({ start }) => wrapToWeek(start - from)))
     : null;
 
 /**
- * Makes a reader of weekly hours at `now`. It gives null for unknown hours, and
- * otherwise `{open, allDay, changesAt}`; `changesAt` is null if nothing changes.
+ * Returns a function that maps weekly hours to `{open, allDay, changesAt}` at
+ * `now`, or to null for unknown hours. `changesAt` is null if the state is
+ * constant.
  */
-export function openingStateAt(now, area) {
-  const wall = wallClock(now, area);
-  const monday = +startOfISOWeek(wall);
-  const minute = Math.floor((wall - monday) / MINUTE);
+export function createOpeningStateGetter(now, area) {
+  const wallClockMs = toWallClock(now, area);
+  const monday =
+    wallClockMs -
+    (wallClockMs % DAY) -
+    WEEKDAYS.indexOf(getWeekday(now, area)) * DAY;
+  const minute = Math.floor((wallClockMs - monday) / MINUTE);
 
   return hours => {
     if (!hours) {
       return null;
     }
-    const spans = spansOf(hours);
-    const span = spanAt(spans, minute);
-    const change = (span ? closingMinute : openingMinute)(spans, minute);
+    const spans = listSpans(hours);
+    const span = findSpanAt(spans, minute);
+    const change = (span ? findClosingMinute : findOpeningMinute)(
+      spans,
+      minute,
+    );
     return {
       open: Boolean(span),
       allDay: Boolean(span) && (change === null || span.length === DAY_MINUTES),

@@ -3,9 +3,9 @@ export const IMAGE_WIDTHS = { small: 320, medium: 800, large: 1400 };
 const PREFIX = '/api/images/';
 
 /** Records hold this path, so that a town can move to another address. */
-export const imagePath = id => PREFIX + id;
+export const buildImagePath = id => PREFIX + id;
 
-export const imageIdOf = path => path.slice(PREFIX.length);
+export const parseImageId = path => path.slice(PREFIX.length);
 
 export const IMAGE_PATH = new RegExp(
   `^${PREFIX}[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`,

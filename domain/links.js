@@ -7,10 +7,10 @@ export function normalizeWebsite(text) {
   return parts && (parts[1]?.toLowerCase() ?? 'https://') + parts[2];
 }
 
-export const phoneLink = phone => `tel:${phone}`;
+export const buildPhoneLink = phone => `tel:${phone}`;
 
 /** Links that hand a place to a maps app, to be tried in turn. */
-export function directionsLinks({ lat, lng, name }, mode, platform) {
+export function buildDirectionsLinks({ lat, lng, name }, mode, platform) {
   const point = `${lat.toFixed(6)},${lng.toFixed(6)}`;
   const flag = mode === 'walking' ? 'w' : 'd';
   if (platform === 'ios') {
@@ -30,4 +30,4 @@ export const APP_SCHEME = 'civar://';
  * The path that names a thing both on the server and after `APP_SCHEME`. `type`
  * is 'place', 'event', 'article', 'author' or, with no id, 'duty'.
  */
-export const sharedPath = (type, id) => (id ? `${type}s/${id}` : type);
+export const buildSharePath = (type, id) => (id ? `${type}s/${id}` : type);

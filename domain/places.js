@@ -1,79 +1,105 @@
 import { distanceBetween } from './distance.js';
-import { compareNames, fold, hasAllWords, queryWords } from './text.js';
+import { compareNames, foldText, hasAllWords, tokenizeQuery } from './text.js';
 
 export const PLACE_SORTS = ['nearest', 'rating', 'name'];
 
-// A degree of latitude is never shorter, so it bounds a distance from below.
+const NEARBY_LIMIT = 4;
+const NEARBY_RADIUS_M = 2000;
+// A lower bound for one degree of latitude, used to skip distant places.
 const METRES_PER_DEGREE = 111_194;
 
-/** Works a value out once for each list or place; neither is ever mutated. */
-function once(compute) {
-  const known = new WeakMap();
+/** Memoizes `compute` by argument identity. Arguments must be immutable. */
+function memoizeByReference(compute) {
+  const results = new WeakMap();
   return key => {
-    if (!known.has(key)) {
-      known.set(key, compute(key));
+    if (!results.has(key)) {
+      results.set(key, compute(key));
     }
-    return known.get(key);
+    return results.get(key);
   };
 }
 
-const byName = once(places =>
+const sortByName = memoizeByReference(places =>
   [...places].sort(
     (a, b) => compareNames(a.name, b.name) || (a.id < b.id ? -1 : 1),
   ),
 );
 
-const byRating = once(places =>
-  [...byName(places)].sort(
+const sortByRating = memoizeByReference(places =>
+  [...sortByName(places)].sort(
     (a, b) => b.rating_avg - a.rating_avg || b.rating_count - a.rating_count,
   ),
 );
 
-const foldedText = once(({ name, address, landmark }) =>
-  fold([name, address, landmark].filter(Boolean).join(' ')),
+const getFoldedText = memoizeByReference(({ name, address, landmark }) =>
+  foldText([name, address, landmark].filter(Boolean).join(' ')),
 );
 
-/** Trims to the nearest `limit` as it goes, and skips what cannot be nearer. */
-function nearest(places, origin, limit) {
-  const closest = rows =>
+/**
+ * Returns the `limit` nearest places, shrinking the search radius as it scans.
+ */
+function findNearest(places, origin, limit, maxMetres = Infinity) {
+  const takeClosest = rows =>
     rows.sort((a, b) => a.metres - b.metres).slice(0, limit);
-  let found = [];
-  let reach = Infinity;
+  let candidates = [];
+  let radiusMetres = maxMetres;
   for (const place of places) {
-    if (Math.abs(place.lat - origin.lat) * METRES_PER_DEGREE <= reach) {
+    if (Math.abs(place.lat - origin.lat) * METRES_PER_DEGREE <= radiusMetres) {
       const metres = distanceBetween(origin, place);
-      if (metres < reach && found.push({ place, metres }) === limit * 2) {
-        found = closest(found);
-        reach = found.at(-1).metres;
+      if (
+        metres < radiusMetres &&
+        candidates.push({ place, metres }) === limit * 2
+      ) {
+        candidates = takeClosest(candidates);
+        radiusMetres = candidates.at(-1).metres;
       }
     }
   }
-  return closest(found).map(({ place }) => place);
+  return takeClosest(candidates);
 }
 
 /**
- * Filters and orders place cards, for the app and the server alike. `query`
- * matches name, address and landmark; `keep` is any further test. Ties fall to
- * A–Z and then the id, so pages never repeat. Nearest with no `origin` is A–Z.
- * Gives the first `limit` as `items`, and the `total` that matched.
+ * Filters and sorts place cards for both app and server. `query` matches name,
+ * address and landmark; `predicate` is an extra filter. Ties sort by name, then
+ * id, so pagination is stable. 'nearest' without `origin` sorts by name.
+ * Returns the first `limit` matches as `items`, and `total`.
  */
-export function arrangePlaces(
+export function filterAndSortPlaces(
   places,
-  { sort, origin, query = '', keep, limit = Infinity },
+  { sort, origin, query = '', predicate, limit = Infinity },
 ) {
-  const words = queryWords(query);
-  let matching = sort === 'rating' ? byRating(places) : byName(places);
+  const words = tokenizeQuery(query);
+  let matching = sort === 'rating' ? sortByRating(places) : sortByName(places);
   if (words.length > 0) {
-    matching = matching.filter(place => hasAllWords(foldedText(place), words));
+    matching = matching.filter(place =>
+      hasAllWords(getFoldedText(place), words),
+    );
   }
-  if (keep) {
-    matching = matching.filter(keep);
+  if (predicate) {
+    matching = matching.filter(predicate);
   }
   return {
     items:
       sort === 'nearest' && origin
-        ? nearest(matching, origin, limit)
+        ? findNearest(matching, origin, limit).map(({ place }) => place)
         : matching.slice(0, limit),
     total: matching.length,
   };
 }
+
+/** Returns the places nearest to `centre`, as `{place, metres}`. */
+export const findNearbyPlaces = (centre, places) =>
+  findNearest(
+    places.filter(({ id }) => id !== centre.id),
+    centre,
+    NEARBY_LIMIT,
+    NEARBY_RADIUS_M,
+  );
+
+/** Returns the nearest taxi that has a phone and is not known to be closed. */
+export const findCallableTaxi = (taxis, origin, getStatus) =>
+  findNearest(
+    taxis.filter(taxi => taxi.phone && getStatus(taxi)?.open !== false),
+    origin,
+    1,
+  )[0]?.place;

@@ -1,19 +1,19 @@
-import { covers, dutyEnd } from './duty.js';
-import { openingStateAt } from './hours.js';
+import { isShiftActive, getDutyEnd } from './duty.js';
+import { createOpeningStateGetter } from './hours.js';
 
 /**
- * Makes a reader of any place's status at `now`: its opening state, or
- * `{open, onDuty, changesAt}` for a pharmacy on duty, whatever its hours say.
+ * Returns a function that maps a place to its opening state at `now`, or to
+ * `{open, onDuty, changesAt}` for a pharmacy on duty.
  */
-export function placeStatusAt(now, area, shifts) {
-  const openingState = openingStateAt(now, area);
+export function createPlaceStatusGetter(now, area, shifts) {
+  const getOpeningState = createOpeningStateGetter(now, area);
   const dutyEnds = new Map(
     shifts
-      .filter(shift => covers(shift, now))
-      .map(shift => [shift.pharmacy_place_id, dutyEnd(shift, shifts)]),
+      .filter(shift => isShiftActive(shift, now))
+      .map(shift => [shift.pharmacy_place_id, getDutyEnd(shift, shifts)]),
   );
   return place =>
     dutyEnds.has(place.id)
       ? { open: true, onDuty: true, changesAt: dutyEnds.get(place.id) }
-      : openingState(place.hours);
+      : getOpeningState(place.hours);
 }

@@ -4,7 +4,7 @@ const MARKS_AND_APOSTROPHES = /[\u0300-\u036f'’‘ʼ`´]/g;
  * The form in which text is compared: lower case, with no accents, Turkish
  * letter forms or apostrophes. 'KAPLICA', 'Kaplıca' and 'kaplica' fold alike.
  */
-export const fold = text =>
+export const foldText = text =>
   text
     .normalize('NFD')
     .replace(MARKS_AND_APOSTROPHES, '')
@@ -12,13 +12,14 @@ export const fold = text =>
     .replaceAll('ı', 'i');
 
 /** The folded words of a query. Punctuation stays, and is matched as text. */
-export const queryWords = query => fold(query).split(/\s+/).filter(Boolean);
+export const tokenizeQuery = query =>
+  foldText(query).split(/\s+/).filter(Boolean);
 
 export const hasAllWords = (folded, words) =>
   words.every(word => folded.includes(word));
 
 export const matchesQuery = (text, query = '') =>
-  hasAllWords(fold(text), queryWords(query));
+  hasAllWords(foldText(text), tokenizeQuery(query));
 
 const collator = new Intl.Collator('tr');
 

@@ -1,7 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { addressGeocoder } from './features/geocoding/geocoder.js';
 import { systemClock } from './platform/clock.js';
-import { exitWith } from './platform/errors.js';
+import { exitWithError } from './platform/errors.js';
 import { environment, readSettings } from './platform/settings.js';
 import { startServer } from './start.js';
 
@@ -21,4 +21,4 @@ async function main() {
   });
 }
 
-main().catch(exitWith);
+main().catch(exitWithError);

@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { listCategories } from '../features/categories/queries.js';
 import { readPlaces } from '../features/places/import/read.js';
 import { savePlaces } from '../features/places/import/save.js';
-import { PlainError } from '../platform/errors.js';
+import { CommandError } from '../platform/errors.js';
 import { readInput } from './readInput.js';
 import { report } from './report.js';
 import { withServices } from './withServices.js';
@@ -14,7 +14,7 @@ async function findCategory(db, slug) {
   const category = categories.find(row => row.slug === slug);
   if (!category) {
     const slugs = categories.map(row => row.slug).join(', ');
-    throw new PlainError(
+    throw new CommandError(
       `There is no category "${slug}". Use one of: ${slugs}.`,
     );
   }

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { exitWith } from '../platform/errors.js';
+import { exitWithError } from '../platform/errors.js';
 import { importAddressesCommand } from './importAddresses.js';
 import { importPlacesCommand } from './importPlaces.js';
 
@@ -8,4 +8,4 @@ new Command('npm run admin --')
   .addCommand(importPlacesCommand)
   .addCommand(importAddressesCommand)
   .parseAsync()
-  .catch(exitWith);
+  .catch(exitWithError);

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { PlainError } from '../platform/errors.js';
+import { CommandError } from '../platform/errors.js';
 import { MEGABYTE, checkSize } from '../platform/files/contents.js';
 
 const CAUSES = {
@@ -18,7 +18,9 @@ export async function readInput(file, limits) {
     end: limits.megabytes * MEGABYTE,
   });
   const bytes = await buffer(upToLimit).catch(({ code, message }) => {
-    throw new PlainError(`${path} cannot be read: ${CAUSES[code] ?? message}.`);
+    throw new CommandError(
+      `${path} cannot be read: ${CAUSES[code] ?? message}.`,
+    );
   });
   checkSize(bytes.length, limits);
   return bytes;

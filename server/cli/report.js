@@ -1,4 +1,4 @@
-import { PlainError } from '../platform/errors.js';
+import { CommandError } from '../platform/errors.js';
 import { AREA_REACH_KM } from '../platform/files/points.js';
 
 function causeOf({ problem, field }) {
@@ -45,6 +45,6 @@ export function report({
     console.log('This was a dry run: nothing was saved.');
   }
   if (usable === 0) {
-    throw new PlainError('Nothing in the file could be used.');
+    throw new CommandError('Nothing in the file could be used.');
   }
 }

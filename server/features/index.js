@@ -1,21 +1,21 @@
-import { accountRoutes } from './accounts/routes.js';
-import { categoryRoutes } from './categories/routes.js';
-import { dutyRoutes } from './duty/routes.js';
-import { geocodingRoutes } from './geocoding/routes.js';
-import { healthRoutes } from './health/routes.js';
-import { homeRoutes } from './home/routes.js';
-import { imageRoutes } from './images/routes.js';
-import { placeRoutes } from './places/routes.js';
+import { registerAccountRoutes } from './accounts/routes.js';
+import { registerCategoryRoutes } from './categories/routes.js';
+import { registerDutyRoutes } from './duty/routes.js';
+import { registerGeocodingRoutes } from './geocoding/routes.js';
+import { registerHealthRoutes } from './health/routes.js';
+import { registerHomeRoutes } from './home/routes.js';
+import { registerImageRoutes } from './images/routes.js';
+import { registerPlaceRoutes } from './places/routes.js';
 
 export const apiRoutes = [
-  healthRoutes,
-  homeRoutes,
-  categoryRoutes,
-  placeRoutes,
-  dutyRoutes,
-  geocodingRoutes,
-  imageRoutes,
-  accountRoutes,
+  registerHealthRoutes,
+  registerHomeRoutes,
+  registerCategoryRoutes,
+  registerPlaceRoutes,
+  registerDutyRoutes,
+  registerGeocodingRoutes,
+  registerImageRoutes,
+  registerAccountRoutes,
 ];
 
-export const jobs = { tasks: {}, sweeps: [] };
+export const jobs = { tasks: {}, periodicJobs: [] };

@@ -1,38 +1,38 @@
-import { forbidden, unauthorized } from './errors.js';
+import { createForbiddenError, createUnauthorizedError } from './errors.js';
 import { findCaller } from './sessions.js';
 
-const RANKS = ['anyone', 'member', 'owner', 'admin'];
+const ROLE_ORDER = ['anyone', 'member', 'owner', 'admin'];
 
 /**
- * Every route names the lowest role that may call it in `config.access`. Above
- * 'anyone', its handler gets `request.member`: `{id, role, session_id}`.
+ * Enforces `config.access`, the minimum role that every route must declare.
+ * Authenticated handlers receive `request.member`: `{id, role, session_id}`.
  */
-export function guardRoutes(app, { db, clock }) {
-  const admit = access => async (request, reply) => {
+export function registerAccessControl(app, { db, clock }) {
+  const createAuthHook = access => async (request, reply) => {
     reply.header('cache-control', 'no-store');
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
     request.member = token && (await findCaller(db, token, clock.now()));
     if (!request.member) {
-      throw unauthorized();
+      throw createUnauthorizedError();
     }
-    if (RANKS.indexOf(request.member.role) < RANKS.indexOf(access)) {
-      throw forbidden();
+    if (ROLE_ORDER.indexOf(request.member.role) < ROLE_ORDER.indexOf(access)) {
+      throw createForbiddenError();
     }
   };
 
   app.decorateRequest('member', null);
   app.addHook('onRoute', route => {
     const access = route.config?.access;
-    if (!RANKS.includes(access)) {
-      throw new Error(`${route.method} ${route.url} must say who may call it.`);
+    if (!ROLE_ORDER.includes(access)) {
+      throw new Error(`${route.method} ${route.url} must set config.access.`);
     }
     if (access !== 'anyone') {
-      route.onRequest = [route.onRequest ?? [], admit(access)].flat();
+      route.onRequest = [route.onRequest ?? [], createAuthHook(access)].flat();
     }
   });
 }
 
-const allow =
+const createRouteOptionsBuilder =
   access =>
   (summary, { params, query, body, config, ...options } = {}) => ({
     ...options,
@@ -44,5 +44,6 @@ const allow =
     },
   });
 
-// A route's options: who may call, what it does, and its valibot schemas.
-export const [anyone, member, owner, admin] = RANKS.map(allow);
+// Each builds route options from a summary and valibot schemas.
+export const [allowAnyone, requireMember, requireOwner, requireAdmin] =
+  ROLE_ORDER.map(createRouteOptionsBuilder);

@@ -5,7 +5,7 @@ const MAX_BYTES = 64 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
 const MAX_REMEMBERED_TAGS = 20_000;
 
-/** Handed to each build, which says through it what would outdate its result. */
+/** Passed to each build function to record its invalidation conditions. */
 class Scope {
   tags = new Set();
   expiresAt = Infinity;
@@ -17,26 +17,26 @@ class Scope {
     this.revision = revision;
   }
 
-  /** Tags are those of the `announce_change` trigger: 'places', 'places.id:…'. */
-  dependsOn(...tags) {
+  /** Tags come from the `announce_change` trigger: 'places', 'places.id:…'. */
+  addTags(...tags) {
     tags.forEach(tag => this.tags.add(tag));
   }
 
-  /** The result is wrong from this instant on. Null means never. */
-  until(instant) {
+  /** Expires the result at `instant`. Null is ignored. */
+  expireAt(instant) {
     this.expiresAt = Math.min(this.expiresAt, toMs(instant ?? Infinity));
   }
 
-  /** A cached part. Whatever outdates the part outdates this result too. */
-  async part(key, build) {
+  /** Loads a cached sub-result and inherits its tags and expiry. */
+  async loadPart(key, build) {
     const { value, scope } = await this.#cache.load(key, build);
     scope.tags.forEach(tag => this.tags.add(tag));
-    this.until(scope.expiresAt);
+    this.expireAt(scope.expiresAt);
     return value;
   }
 }
 
-/** The one bounded store of ready-made public replies and their parts. */
+/** A size-bounded LRU cache of public responses and their sub-results. */
 export class Cache {
   #entries = new LRUCache({
     maxSize: MAX_BYTES,
@@ -64,52 +64,52 @@ export class Cache {
     });
   }
 
-  /** The entry under `key`, if it is still right. */
+  /** Returns the entry for `key` if it is still valid. */
   peek(key) {
     const entry = this.#entries.get(key);
-    return entry && this.#isRight(entry.scope) ? entry : undefined;
+    return entry && this.#isValid(entry.scope) ? entry : undefined;
   }
 
-  /** Gives `{value, scope}`. Callers that miss together share one build. */
+  /** Returns `{value, scope}`. Concurrent misses share one build. */
   async load(key, build) {
-    // Changes heard after this call began need not be in its result.
+    // The result must include every change received before this call.
     const revision = this.#revision;
     let entry = this.peek(key);
-    while (!entry && this.#feed.inTouch && this.#building.has(key)) {
+    while (!entry && this.#feed.isCurrent && this.#building.has(key)) {
       const built = await this.#building.get(key).catch(() => null);
       if (!built) {
         break;
       }
-      entry = this.#isRight(built.scope, revision) ? built : undefined;
+      entry = this.#isValid(built.scope, revision) ? built : undefined;
     }
     return entry ?? this.#build(key, build);
   }
 
-  /** Builds from cached parts, for a result that nobody else will ask for. */
-  once(build) {
+  /** Runs `build` without caching its result. Its parts are still cached. */
+  buildUncached(build) {
     return build(new Scope(this, this.#clock.now(), this.#revision));
   }
 
   #build(key, build) {
-    const building = this.once(async scope => {
+    const buildPromise = this.buildUncached(async scope => {
       const entry = { value: await build(scope), scope };
-      if (this.#isRight(scope)) {
+      if (this.#isValid(scope)) {
         this.#entries.set(key, entry);
       }
       return entry;
     }).finally(() => this.#building.delete(key));
-    this.#building.set(key, building);
-    return building;
+    this.#building.set(key, buildPromise);
+    return buildPromise;
   }
 
-  // A build is judged by the revision at which it began, so a slow read cannot
-  // put old data back after a write.
-  #isRight({ now, expiresAt, revision, tags }, wanted = this.#revision) {
+  // Compares the revision at which the build started, so a slow read cannot
+  // cache data that a later write invalidated.
+  #isValid({ now, expiresAt, revision, tags }, minRevision = this.#revision) {
     const time = +this.#clock.now();
-    if (!this.#feed.inTouch || time < now || time >= expiresAt) {
+    if (!this.#feed.isCurrent || time < now || time >= expiresAt) {
       return false;
     }
-    if (revision >= wanted) {
+    if (revision >= minRevision) {
       return true;
     }
     for (const tag of tags) {

@@ -2,68 +2,69 @@ import { EventEmitter } from 'node:events';
 import { connect } from './database.js';
 
 const HEARTBEAT_MS = 300;
-const TRUSTED_FOR_MS = 1000;
-const ANSWER_TIMEOUT_MS = 2000;
+const MAX_STALENESS_MS = 1000;
+const QUERY_TIMEOUT_MS = 2000;
 
 /**
- * Hears the tags that the `announce_change` trigger sends, whoever wrote. Emits
- * `change` with each tag, and `reset` when some may have been missed.
+ * Listens for the `announce_change` trigger's notifications. Emits `change`
+ * with each tag, and `reset` after a reconnect, when some may have been missed.
  */
 export class ChangeFeed extends EventEmitter {
   #url;
   #client = null;
-  #heardAt = -Infinity;
+  #confirmedAt = -Infinity;
   #timer;
-  #beating;
+  #heartbeat;
 
   constructor(databaseUrl) {
     super();
     this.#url = databaseUrl;
   }
 
-  /** Whether every change older than a second has been heard. */
-  get inTouch() {
-    return performance.now() - this.#heardAt < TRUSTED_FOR_MS;
+  /** True if every change older than MAX_STALENESS_MS has been received. */
+  get isCurrent() {
+    return performance.now() - this.#confirmedAt < MAX_STALENESS_MS;
   }
 
   async start() {
-    await this.#beat();
-    this.#timer = setInterval(() => this.#beat(), HEARTBEAT_MS);
+    await this.#sendHeartbeat();
+    this.#timer = setInterval(() => this.#sendHeartbeat(), HEARTBEAT_MS);
   }
 
   async stop() {
     clearInterval(this.#timer);
-    await this.#beating;
-    await this.#drop(this.#client);
+    await this.#heartbeat;
+    await this.#disconnect(this.#client);
   }
 
   /**
-   * Resolves once all that is committed has been heard, or touch is lost.
-   * Notifications come in commit order, so our own marks the end of the queue.
+   * Resolves after all committed changes are received, or the connection fails.
+   * Notifications arrive in commit order, so this one marks the end of the
+   * queue.
    */
-  catchUp() {
-    return this.#ask("NOTIFY changes, ''");
+  flushChanges() {
+    return this.#runQuery("NOTIFY changes, ''");
   }
 
-  #beat() {
-    this.#beating ??= (
-      this.#client ? this.#ask('SELECT') : this.#listen()
+  #sendHeartbeat() {
+    this.#heartbeat ??= (
+      this.#client ? this.#runQuery('SELECT') : this.#listen()
     ).finally(() => {
-      this.#beating = null;
+      this.#heartbeat = null;
     });
-    return this.#beating;
+    return this.#heartbeat;
   }
 
   async #listen() {
     const client = await connect(this.#url, {
-      query_timeout: ANSWER_TIMEOUT_MS,
+      query_timeout: QUERY_TIMEOUT_MS,
     }).catch(() => null);
     try {
       await client.query('LISTEN changes');
     } catch {
-      return this.#drop(client);
+      return this.#disconnect(client);
     }
-    client.on('end', () => this.#drop(client));
+    client.on('end', () => this.#disconnect(client));
     client.on('notification', ({ payload }) => {
       if (payload) {
         this.emit('change', payload);
@@ -71,26 +72,26 @@ export class ChangeFeed extends EventEmitter {
     });
     this.emit('reset');
     this.#client = client;
-    return this.catchUp();
+    return this.flushChanges();
   }
 
-  async #ask(statement) {
+  async #runQuery(statement) {
     const client = this.#client;
-    const askedAt = performance.now();
+    const sentAt = performance.now();
     try {
       await client.query(statement);
       if (client === this.#client) {
-        this.#heardAt = Math.max(this.#heardAt, askedAt);
+        this.#confirmedAt = Math.max(this.#confirmedAt, sentAt);
       }
     } catch {
-      this.#drop(client);
+      this.#disconnect(client);
     }
   }
 
-  #drop(client) {
+  #disconnect(client) {
     if (client === this.#client) {
       this.#client = null;
-      this.#heardAt = -Infinity;
+      this.#confirmedAt = -Infinity;
     }
     return client?.end();
   }

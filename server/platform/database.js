@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { Kysely, PostgresDialect } from 'kysely';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
-import { PlainError } from './errors.js';
+import { CommandError } from './errors.js';
 
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 const CONNECT_TIMEOUT_MS = 5000;
@@ -41,7 +41,7 @@ export async function connect(connectionString, options) {
     await client.connect();
     return client;
   } catch (cause) {
-    throw new PlainError(
+    throw new CommandError(
       `PostgreSQL cannot be used at DATABASE_URL: ${cause.message || cause.code}.`,
       { cause },
     );

@@ -1,9 +1,11 @@
-/** A failure that the person at the command line can mend; it needs no stack. */
-export class PlainError extends Error {}
+/** An error that the operator can fix. It is printed without a stack trace. */
+export class CommandError extends Error {}
 
-/** Ends a command: one line for a `PlainError`, the whole error otherwise. */
-export function exitWith(error) {
-  console.error(error instanceof PlainError ? error.message : error);
+/**
+ * Prints `error` (only the message of a `CommandError`) and exits with code 1.
+ */
+export function exitWithError(error) {
+  console.error(error instanceof CommandError ? error.message : error);
   process.exit(1);
 }
 
@@ -14,44 +16,48 @@ export class ApiError extends Error {
   }
 }
 
-/** `fields` maps a field to a code that the app translates. */
-export const invalid = (fields, details) =>
+/** `fields` maps each invalid field to an error code that the app translates. */
+export const createValidationError = (fields, details) =>
   new ApiError(
     422,
     'invalid',
-    `Not accepted: ${Object.entries(fields)
+    `Invalid fields: ${Object.entries(fields)
       .map(([field, code]) => `${field} (${code})`)
       .join(', ')}.`,
     { fields, ...details },
   );
 
-export const unauthorized = () =>
-  new ApiError(401, 'unauthorized', 'Sign in to do this.');
+export const createUnauthorizedError = () =>
+  new ApiError(401, 'unauthorized', 'A valid access token is required.');
 
-export const forbidden = () =>
-  new ApiError(403, 'forbidden', 'This account may not do this.');
+export const createForbiddenError = () =>
+  new ApiError(
+    403,
+    'forbidden',
+    'The account lacks permission for this request.',
+  );
 
-export const notFound = () =>
-  new ApiError(404, 'not_found', 'There is no such thing here.');
+export const createNotFoundError = () =>
+  new ApiError(404, 'not_found', 'Resource not found.');
 
-/** The record, or a 404 if there is none. */
-export function found(record) {
+/** Returns `record`, or throws a 404 if it is undefined. */
+export function requireFound(record) {
   if (!record) {
-    throw notFound();
+    throw createNotFoundError();
   }
   return record;
 }
 
-export const tooManyRequests = () =>
+export const createRateLimitError = () =>
   new ApiError(429, 'too_many_requests', 'Too many requests. Try again later.');
 
 /**
- * For `.catch()`: turns the breach of a named constraint into a 422 with the
- * given fields, and passes any other error on.
+ * Returns a `.catch()` handler that converts a violation of a constraint in
+ * `fieldsByConstraint` to a 422, and rethrows other errors.
  */
-export const refuseOn = fieldsByConstraint => error => {
+export const mapConstraintErrors = fieldsByConstraint => error => {
   const fields = fieldsByConstraint[error.constraint];
-  throw fields ? invalid(fields) : error;
+  throw fields ? createValidationError(fields) : error;
 };
 
 // Socket errors; PostgreSQL's connection, resource and shutdown classes; and
@@ -60,7 +66,7 @@ const OUTAGE_CODE = /^(E[A-Z]+|EAI_AGAIN|(08|53|57)\w{3})$/;
 const OUTAGE_MESSAGE =
   /^(Connection terminated|Query read timeout|timeout exceeded|timeout expired|Client .* not queryable)/;
 
-function asApiError(error) {
+function toApiError(error) {
   if (error instanceof ApiError) {
     return error;
   }
@@ -73,11 +79,11 @@ function asApiError(error) {
   if (OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)) {
     return new ApiError(503, 'unavailable', 'The database cannot be reached.');
   }
-  return new ApiError(500, 'internal', 'Something went wrong on our side.');
+  return new ApiError(500, 'internal', 'Internal server error.');
 }
 
 export function sendError(error, request, reply) {
-  const { status, code, message, details } = asApiError(error);
+  const { status, code, message, details } = toApiError(error);
   if (status >= 500) {
     request.log.error({ err: error, route: request.routeOptions.url }, code);
   }

@@ -1,28 +1,28 @@
 import { Logger, run } from 'graphile-worker';
 import { sql } from 'kysely';
 
-const SWEEP_EVERY_MS = 10_000;
+const PERIODIC_INTERVAL_MS = 10_000;
 
-/** Queues a task. Inside a transaction, it is queued only if that commits. */
-export const enqueue = (db, task, payload, { attempts = 10 } = {}) =>
+/** Enqueues `task`. Inside a transaction, it is enqueued only on commit. */
+export const enqueueJob = (db, task, payload, { attempts = 10 } = {}) =>
   sql`SELECT graphile_worker.add_job(
     ${task}, ${JSON.stringify(payload)}, max_attempts => ${attempts}
   )`.execute(db);
 
 /**
- * Runs background work of two kinds. `tasks` maps a name to
- * `(payload, services)`; a task is queued, and retried if it throws. `sweeps`
- * are `(services, now)` functions that do whatever has come due. Every process
- * runs them all the time, so they must be safe to repeat and to run at once.
+ * Starts background work. `tasks` maps names to queue handlers `(payload,
+ * services)`, retried on error. `periodicJobs` are `(services, now)` functions
+ * that every process runs on an interval, so they must be idempotent and safe
+ * to run concurrently.
  */
-export async function startJobs({ tasks, sweeps }, services, log) {
+export async function startJobs({ tasks, periodicJobs }, services, log) {
   const worker = await run({
     connectionString: services.settings.DATABASE_URL,
     concurrency: 4,
     maxPoolSize: 4,
     noHandleSignals: true,
     crontab: '',
-    // The worker's messages quote errors, which may name an e-mail address.
+    // Logged as `err`, because that serializer redacts e-mail addresses.
     logger: new Logger(() => (level, message) => {
       if (level === 'error') {
         log.error({ err: new Error(message) }, 'job failed');
@@ -36,28 +36,28 @@ export async function startJobs({ tasks, sweeps }, services, log) {
     ),
   });
 
-  async function sweep() {
-    for (const doWhatIsDue of sweeps) {
-      await doWhatIsDue(services, services.clock.now()).catch(err =>
-        log.error({ err, sweep: doWhatIsDue.name }, 'sweep failed'),
+  async function runPeriodicJobs() {
+    for (const runJob of periodicJobs) {
+      await runJob(services, services.clock.now()).catch(err =>
+        log.error({ err, job: runJob.name }, 'periodic job failed'),
       );
     }
   }
 
-  let sweeping = null;
-  const sweepUnlessBusy = () => {
-    sweeping ??= sweep().finally(() => {
-      sweeping = null;
+  let currentRun = null;
+  const runUnlessBusy = () => {
+    currentRun ??= runPeriodicJobs().finally(() => {
+      currentRun = null;
     });
   };
-  const timer = setInterval(sweepUnlessBusy, SWEEP_EVERY_MS);
-  sweepUnlessBusy();
+  const timer = setInterval(runUnlessBusy, PERIODIC_INTERVAL_MS);
+  runUnlessBusy();
 
   return {
-    sweep,
+    runPeriodicJobs,
     async stop() {
       clearInterval(timer);
-      await Promise.allSettled([sweeping, worker.stop()]);
+      await Promise.allSettled([currentRun, worker.stop()]);
     },
   };
 }

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { toMs } from '@civar/domain/areaTime';
-import { ApiError, found } from './errors.js';
+import { ApiError, requireFound } from './errors.js';
 
 /**
- * Locks a record for the rest of a transaction and gives it. `seenAt` is the
- * `updated_at` that a PUT carried: if it is no longer current, that is a 409.
+ * Locks and returns a record. Throws a 404 if it is missing, or a 409 if
+ * `expectedUpdatedAt` is set and differs from its `updated_at`.
  */
-export async function lockRecord(trx, table, id, seenAt) {
-  const record = found(
+export async function lockRecord(trx, table, id, expectedUpdatedAt) {
+  const record = requireFound(
     await trx
       .selectFrom(table)
       .selectAll()
@@ -15,28 +15,36 @@ export async function lockRecord(trx, table, id, seenAt) {
       .forNoKeyUpdate()
       .executeTakeFirst(),
   );
-  if (seenAt && toMs(seenAt) !== toMs(record.updated_at)) {
-    throw new ApiError(409, 'conflict', 'Someone else has changed this.');
+  if (
+    expectedUpdatedAt &&
+    toMs(expectedUpdatedAt) !== toMs(record.updated_at)
+  ) {
+    throw new ApiError(409, 'conflict', 'updated_at is no longer current.');
   }
   return record;
 }
 
-/** The next `updated_at`: now, and later than the last even within 1 ms. */
-export const touchedAt = now =>
+/** Returns SQL for `now`, or the previous `updated_at` plus 1 ms if later. */
+export const getNextUpdatedAt = now =>
   sql`greatest(${now}, updated_at + interval '1 millisecond')`;
 
-/** One page of an ordered select, as a list reply. */
+export async function countRows(select) {
+  const { total } = await select
+    .clearSelect()
+    .clearOrderBy()
+    .select(eb => eb.fn.countAll().as('total'))
+    .executeTakeFirst();
+  return total;
+}
+
+/** Runs one page of the ordered query `select` and returns a list response. */
 export async function selectPage(select, { page, per_page }) {
-  const [items, { total }] = await Promise.all([
+  const [items, total] = await Promise.all([
     select
       .limit(per_page)
       .offset((page - 1) * per_page)
       .execute(),
-    select
-      .clearSelect()
-      .clearOrderBy()
-      .select(eb => eb.fn.countAll().as('total'))
-      .executeTakeFirst(),
+    countRows(select),
   ]);
   return { items, page, per_page, total };
 }

@@ -1,36 +1,41 @@
 import * as v from 'valibot';
 import { id, integerFrom, line } from '@civar/domain/schemas/fields';
 import { validate } from '@civar/domain/schemas/validate';
-import { invalid, notFound } from './errors.js';
+import { createValidationError, createNotFoundError } from './errors.js';
 
-/** Lets routes declare valibot schemas. A malformed id names nothing: 404. */
-export const valibotCompiler =
+/** Fastify validator compiler for valibot. Invalid path parameters give a 404. */
+export const compileValibotValidator =
   ({ schema, httpPart }) =>
   input => {
     const { value, fields } = validate(schema, input);
     if (!fields) {
       return { value };
     }
-    return { error: httpPart === 'params' ? notFound() : invalid(fields) };
+    return {
+      error:
+        httpPart === 'params'
+          ? createNotFoundError()
+          : createValidationError(fields),
+    };
   };
 
-export const byId = v.object({ id });
+export const idParamsSchema = v.object({ id });
 
-/** A number as a query string carries it. */
-export const numeric = schema =>
+/** Parses a query string value as a number, then applies `schema`. */
+export const createNumericParamSchema = schema =>
   v.pipe(v.string(), v.decimal(), v.transform(Number), schema);
 
-/** The query of a list: `q`, `page`, `per_page` and its own `filters`. */
-export const listQuery = filters =>
+/** Returns a query schema with `q`, `page`, `per_page` and `filters`. */
+export const createListQuerySchema = filters =>
   v.object({
     q: v.optional(line(100)),
-    page: v.optional(numeric(integerFrom(1, 100_000)), '1'),
-    per_page: v.optional(numeric(integerFrom(1, 500)), '20'),
+    page: v.optional(createNumericParamSchema(integerFrom(1, 100_000)), '1'),
+    per_page: v.optional(createNumericParamSchema(integerFrom(1, 500)), '20'),
     ...filters,
   });
 
-/** One page of rows that are in memory, at least as far as that page. */
-export const pageOf = (rows, { page, per_page }, total = rows.length) => ({
+/** Returns one page of `rows` as a list response. */
+export const slicePage = (rows, { page, per_page }, total = rows.length) => ({
   items: rows.slice((page - 1) * per_page, page * per_page),
   page,
   per_page,

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import * as v from 'valibot';
 import { integerFrom, latitude, longitude } from '@civar/domain/schemas/fields';
-import { PlainError } from './errors.js';
+import { CommandError } from './errors.js';
 
 const ENV_FILE = new URL('../.env', import.meta.url);
 
@@ -116,7 +116,7 @@ export function readSettings(env, names = Object.keys(SETTINGS)) {
       const given = env[name]?.trim() || undefined;
       const { success, output } = v.safeParse(schema, given);
       if (!success) {
-        throw new PlainError(
+        throw new CommandError(
           `${name} is ${given ? 'wrong' : 'missing'}: set it to ${expected}.`,
         );
       }

@@ -6,7 +6,7 @@ import {
   formatDistance,
   walkingMinutes,
 } from '@civar/domain/distance';
-import { holds } from '../support/property.js';
+import { assertProperty } from '../support/property.js';
 
 const point = fc.record({
   lat: fc.double({ min: -90, max: 90, noNaN: true }),
@@ -30,7 +30,7 @@ test('distances agree with the values in the tests of mapado/haversine', () => {
 });
 
 test('distance is symmetric and no detour is shorter', () => {
-  holds(point, point, point, (a, b, c) => {
+  assertProperty(point, point, point, (a, b, c) => {
     assert.equal(distanceBetween(a, a), 0);
     assert.ok(Math.abs(distanceBetween(a, b) - distanceBetween(b, a)) < 1);
     assert.ok(

@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dutyAt, rosterDays, shiftsOn, takeover } from '@civar/domain/duty';
-import { placeStatusAt } from '@civar/domain/status';
-import { area, at } from '../support/area.js';
+import {
+  getDutyState,
+  listRosterDays,
+  filterShiftsByDay,
+  findSuccessorShifts,
+} from '@civar/domain/duty';
+import { createPlaceStatusGetter } from '@civar/domain/status';
+import { area, parseAreaTime } from '../support/area.js';
 
-const on = text => at(`2026-11-${text}`);
+const on = text => parseAreaTime(`2026-11-${text}`);
 const shift = (pharmacy, from, to) => ({
   pharmacy_place_id: pharmacy,
   starts_at: on(from).toISOString(),
@@ -14,7 +19,7 @@ const a = shift('A', '01 08:30', '02 08:30');
 const b = shift('B', '02 08:30', '03 08:30');
 
 test('the night belongs to the shift of the day before, up to the handover', () => {
-  const current = now => dutyAt([a, b], on(now), area).current;
+  const current = now => getDutyState([a, b], on(now), area).current;
   assert.deepEqual(current('02 03:00'), [a]);
   assert.deepEqual(current('02 08:29'), [a]);
   assert.deepEqual(current('02 08:30'), [b]);
@@ -22,7 +27,7 @@ test('the night belongs to the shift of the day before, up to the handover', () 
 
 test('an evening shift is published but not begun in the afternoon', () => {
   const evening = shift('A', '01 18:30', '02 08:30');
-  assert.deepEqual(dutyAt([evening], on('01 14:00'), area), {
+  assert.deepEqual(getDutyState([evening], on('01 14:00'), area), {
     current: [],
     later: [evening],
     published: true,
@@ -31,7 +36,7 @@ test('an evening shift is published but not begun in the afternoon', () => {
 
 test('a night with nobody on duty is unpublished, whoever starts next day', () => {
   const morning = shift('A', '01 09:00', '02 09:00');
-  assert.deepEqual(dutyAt([morning], on('01 03:00'), area), {
+  assert.deepEqual(getDutyState([morning], on('01 03:00'), area), {
     current: [],
     later: [morning],
     published: false,
@@ -39,7 +44,7 @@ test('a night with nobody on duty is unpublished, whoever starts next day', () =
 });
 
 test('a roster that has run out names nobody', () => {
-  assert.deepEqual(dutyAt([a, b], on('03 08:30'), area), {
+  assert.deepEqual(getDutyState([a, b], on('03 08:30'), area), {
     current: [],
     later: [],
     published: false,
@@ -47,25 +52,25 @@ test('a roster that has run out names nobody', () => {
 });
 
 test("a day's roster is the shifts that start on it, for 15 days", () => {
-  assert.deepEqual(shiftsOn([a, b], '2026-11-02', area), [b]);
-  const days = rosterDays(on('01 00:30'), area);
+  assert.deepEqual(filterShiftsByDay([a, b], '2026-11-02', area), [b]);
+  const days = listRosterDays(on('01 00:30'), area);
   assert.deepEqual([days[0], days.at(-1)], ['2026-11-01', '2026-11-15']);
 });
 
 test('the last hour names who takes over, if anyone does', () => {
-  assert.equal(takeover(a, [a, b], on('02 07:29')), null);
-  assert.deepEqual(takeover(a, [a, b], on('02 07:30')), [b]);
-  assert.deepEqual(takeover(b, [a, b], on('03 08:00')), []);
+  assert.equal(findSuccessorShifts(a, [a, b], on('02 07:29')), null);
+  assert.deepEqual(findSuccessorShifts(a, [a, b], on('02 07:30')), [b]);
+  assert.deepEqual(findSuccessorShifts(b, [a, b], on('03 08:00')), []);
 });
 
 test('a pharmacy on duty is open, through its back-to-back shifts', () => {
   const shifts = [a, shift('A', '02 08:30', '03 08:30')];
-  const status = placeStatusAt(on('02 08:00'), area, shifts);
+  const status = createPlaceStatusGetter(on('02 08:00'), area, shifts);
   assert.deepEqual(status({ id: 'A', hours: {} }), {
     open: true,
     onDuty: true,
     changesAt: +on('03 08:30'),
   });
   assert.equal(status({ id: 'B', hours: null }), null);
-  assert.equal(takeover(a, shifts, on('02 08:00')), null);
+  assert.equal(findSuccessorShifts(a, shifts, on('02 08:00')), null);
 });

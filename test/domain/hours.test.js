@@ -2,18 +2,19 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { MINUTE } from '@civar/domain/areaTime';
-import { WEEKDAYS, openingStateAt } from '@civar/domain/hours';
-import { area, at } from '../support/area.js';
-import { holds } from '../support/property.js';
-import { everyDay } from '../support/records/guide.js';
+import { WEEKDAYS, createOpeningStateGetter } from '@civar/domain/hours';
+import { area, parseAreaTime } from '../support/area.js';
+import { assertProperty } from '../support/property.js';
+import { createDailyHours } from '../support/factories/guide.js';
 
 // 12 October 2026 is a Monday.
-const state = (hours, now) => openingStateAt(at(`2026-10-${now}`), area)(hours);
+const state = (hours, now) =>
+  createOpeningStateGetter(parseAreaTime(`2026-10-${now}`), area)(hours);
 const from = (open, close) => [{ open, close }];
 const until = (open, change) => ({
   open,
   allDay: false,
-  changesAt: +at(`2026-10-${change}`),
+  changesAt: +parseAreaTime(`2026-10-${change}`),
 });
 
 test('an evening that runs past midnight is open on a closed day', () => {
@@ -29,10 +30,10 @@ test("yesterday's hours do not apply to today", () => {
 
 test('closing at midnight, and never closing', () => {
   assert.deepEqual(
-    state(everyDay('10:00', '00:00'), '13 23:30'),
+    state(createDailyHours('10:00', '00:00'), '13 23:30'),
     until(true, '14 00:00'),
   );
-  assert.deepEqual(state(everyDay('00:00', '00:00'), '13 03:12'), {
+  assert.deepEqual(state(createDailyHours('00:00', '00:00'), '13 03:12'), {
     open: true,
     allDay: true,
     changesAt: null,
@@ -40,8 +41,8 @@ test('closing at midnight, and never closing', () => {
 });
 
 test("hours are read in the area's zone", () => {
-  const read = openingStateAt('2026-10-13T15:30:00Z', area);
-  assert.equal(read(everyDay('09:00', '18:00')).open, false);
+  const read = createOpeningStateGetter('2026-10-13T15:30:00Z', area);
+  assert.equal(read(createDailyHours('09:00', '18:00')).open, false);
 });
 
 test('a lunch break closes at its start and opens at its end', () => {
@@ -73,9 +74,9 @@ test('the state holds until the change that it names, and then flips', () => {
     fc.constantFrom(...WEEKDAYS),
     fc.array(fc.record({ open: time, close: time }), { maxLength: 2 }),
   );
-  holds(week, fc.nat(7 * 24 * 60), (hours, minutes) => {
-    const now = +at('2026-10-12 00:00') + minutes * MINUTE;
-    const read = instant => openingStateAt(instant, area)(hours);
+  assertProperty(week, fc.nat(7 * 24 * 60), (hours, minutes) => {
+    const now = +parseAreaTime('2026-10-12 00:00') + minutes * MINUTE;
+    const read = instant => createOpeningStateGetter(instant, area)(hours);
     const { open, changesAt } = read(now);
     fc.pre(changesAt !== null);
     assert.ok(changesAt > now);

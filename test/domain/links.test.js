@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  directionsLinks,
+  buildDirectionsLinks,
   normalizeWebsite,
-  phoneLink,
+  buildPhoneLink,
 } from '@civar/domain/links';
 import { formatPhone, normalizePhone } from '@civar/domain/phone';
 
@@ -20,7 +20,7 @@ test('one number, however it is written, dials the same', () => {
     'Tel: 0258.555.01.12 (dahili 4)',
   ]) {
     assert.equal(
-      phoneLink(normalizePhone(written, '258')),
+      buildPhoneLink(normalizePhone(written, '258')),
       'tel:+902585550112',
       written,
     );
@@ -77,10 +77,10 @@ test('a website gets its scheme, and no other scheme passes', () => {
 
 test('directions carry the mode and keep the decimal point', () => {
   const place = { name: 'Şifa (Merkez)', lat: 37.9, lng: 29.125 };
-  assert.deepEqual(directionsLinks(place, 'walking', 'ios'), [
+  assert.deepEqual(buildDirectionsLinks(place, 'walking', 'ios'), [
     'https://maps.apple.com/?daddr=37.900000,29.125000&dirflg=w',
   ]);
-  assert.deepEqual(directionsLinks(place, 'driving', 'android'), [
+  assert.deepEqual(buildDirectionsLinks(place, 'driving', 'android'), [
     'google.navigation:q=37.900000,29.125000&mode=d',
     'geo:0,0?q=37.900000,29.125000(%C5%9Eifa%20Merkez)',
     'https://www.google.com/maps/dir/?api=1&destination=37.900000,29.125000&travelmode=driving',

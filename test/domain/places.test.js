@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { distanceBetween } from '@civar/domain/distance';
-import { PLACE_SORTS, arrangePlaces } from '@civar/domain/places';
-import { CENTER, north } from '../support/area.js';
-import { holds } from '../support/property.js';
+import { PLACE_SORTS, filterAndSortPlaces } from '@civar/domain/places';
+import { CENTER, getPointNorth } from '../support/area.js';
+import { assertProperty } from '../support/property.js';
 
 const card = (name, metres, rating_avg, rating_count) => ({
   id: name,
   name,
-  ...north(metres),
+  ...getPointNorth(metres),
   rating_avg,
   rating_count,
 });
@@ -18,7 +18,8 @@ const cards = [
   card('Çınar', 900, 4.5, 30),
   { ...card('Cem', 500, 0, 0), landmark: 'Hastane karşısı' },
 ];
-const names = options => arrangePlaces(cards, options).items.map(p => p.name);
+const names = options =>
+  filterAndSortPlaces(cards, options).items.map(p => p.name);
 
 test('each sort gives its order', () => {
   assert.deepEqual(names({ sort: 'name' }), ['Cem', 'Çınar', 'Zafer']);
@@ -33,7 +34,9 @@ test('each sort gives its order', () => {
 
 test('filters match the landmark too, and combine', () => {
   assert.deepEqual(names({ query: 'KARSISI hastane' }), ['Cem']);
-  assert.deepEqual(names({ query: 'c', keep: p => p.rating_count }), ['Çınar']);
+  assert.deepEqual(names({ query: 'c', predicate: p => p.rating_count }), [
+    'Çınar',
+  ]);
 });
 
 test('a limit gives the start of the whole order, whatever the input order', () => {
@@ -52,10 +55,10 @@ test('a limit gives the start of the whole order, whatever the input order', () 
   const sorts = fc.constantFrom(...PLACE_SORTS);
   const point = fc.record({ lat: step, lng: step });
   const limits = fc.integer({ min: 1, max: 10 });
-  holds(town, sorts, point, limits, (places, sort, origin, limit) => {
-    const whole = arrangePlaces(places, { sort, origin }).items;
+  assertProperty(town, sorts, point, limits, (places, sort, origin, limit) => {
+    const whole = filterAndSortPlaces(places, { sort, origin }).items;
     assert.deepEqual(
-      arrangePlaces(places.toReversed(), { sort, origin, limit }),
+      filterAndSortPlaces(places.toReversed(), { sort, origin, limit }),
       { items: whole.slice(0, limit), total: places.length },
     );
     if (sort === 'nearest') {

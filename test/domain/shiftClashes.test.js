@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { clashFinder } from '@civar/domain/shiftClashes';
-import { holds } from '../support/property.js';
+import { assertProperty } from '../support/property.js';
 
 const anyShift = fc
   .tuple(fc.constantFrom('a', 'b'), fc.nat(30), fc.integer({ min: 1, max: 4 }))
@@ -18,7 +18,7 @@ const overlap = (a, b) =>
   b.starts_at < a.ends_at;
 
 test('a shift clashes exactly when it overlaps one that was let in', () => {
-  holds(fc.array(anyShift, { maxLength: 40 }), shifts => {
+  assertProperty(fc.array(anyShift, { maxLength: 40 }), shifts => {
     const clashOf = clashFinder([]);
     const admitted = [];
     for (const shift of shifts) {

@@ -4,11 +4,11 @@ import fc from 'fast-check';
 import { withClockSuffix } from '@civar/domain/clockSuffix';
 import {
   compareNames,
-  fold,
+  foldText,
   fromCapitals,
   matchesQuery,
 } from '@civar/domain/text';
-import { holds } from '../support/property.js';
+import { assertProperty } from '../support/property.js';
 
 test('queries match whatever the case, letter forms and word order', () => {
   for (const [name, ...queries] of [
@@ -29,10 +29,10 @@ test('wildcards are text', () => {
 
 test('Turkish text folds alike in either case, to plain letters', () => {
   const letters = fc.constantFrom(...'abcçdefgğhıijklmnoöprsştuüvyzâîû ');
-  holds(fc.string({ unit: letters }), text => {
-    assert.equal(fold(text.toLocaleUpperCase('tr')), fold(text));
-    assert.equal(fold(text.toUpperCase()), fold(text));
-    assert.match(fold(text), /^[a-z ]*$/);
+  assertProperty(fc.string({ unit: letters }), text => {
+    assert.equal(foldText(text.toLocaleUpperCase('tr')), foldText(text));
+    assert.equal(foldText(text.toUpperCase()), foldText(text));
+    assert.match(foldText(text), /^[a-z ]*$/);
   });
 });
 

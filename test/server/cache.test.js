@@ -2,23 +2,23 @@ import assert from 'node:assert/strict';
 import { EventEmitter } from 'node:events';
 import { after, test } from 'node:test';
 import { Cache } from '../../server/platform/cache.js';
-import { addPlace } from '../support/records/guide.js';
-import { startTown } from '../support/town.js';
+import { addPlace } from '../support/factories/guide.js';
+import { startTestServer } from '../support/server.js';
 
-const town = await startTown();
-after(town.stop);
+const server = await startTestServer();
+after(server.stop);
 
 /** A cache whose one key gives the number of times that it has been built. */
 function counted() {
-  const feed = Object.assign(new EventEmitter(), { inTouch: true });
-  const cache = new Cache(feed, town.clock);
+  const feed = Object.assign(new EventEmitter(), { isCurrent: true });
+  const cache = new Cache(feed, server.clock);
   let builds = 0;
   const read = async (wait = null) => {
     const entry = await cache.load('reply', outer =>
-      outer.part('part', async scope => {
+      outer.loadPart('part', async scope => {
         const build = ++builds;
         await wait;
-        scope.dependsOn('places');
+        scope.addTags('places');
         return build;
       }),
     );
@@ -48,22 +48,22 @@ test('a slow read does not put old data back after a write', async () => {
 test('nothing kept is served while out of touch, or after it', async () => {
   const { feed, read } = counted();
   await read();
-  feed.inTouch = false;
+  feed.isCurrent = false;
   assert.deepEqual([await read(), await read()], [2, 3]);
   feed.emit('reset');
-  feed.inTouch = true;
+  feed.isCurrent = true;
   assert.deepEqual([await read(), await read()], [4, 4]);
 });
 
 test('public replies are compressed, and 304 until they change', async () => {
-  const { headers } = await town.api.get('/home');
+  const { headers } = await server.api.get('/home');
   assert.equal(headers.get('content-encoding'), 'gzip');
   assert.equal(headers.get('cache-control'), 'no-cache');
   const revalidate = () =>
-    fetch(`${town.url}/api/home`, {
+    fetch(`${server.url}/api/home`, {
       headers: { 'if-none-match': headers.get('etag') },
     });
   assert.equal((await revalidate()).status, 304);
-  await addPlace(town, 'hotel', { name: 'Yeni Otel' });
+  await addPlace(server, 'hotel', { name: 'Yeni Otel' });
   assert.equal((await revalidate()).status, 200);
 });

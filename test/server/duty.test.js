@@ -1,25 +1,25 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { at } from '../support/area.js';
-import { addPlace, addShift } from '../support/records/guide.js';
-import { startTown } from '../support/town.js';
+import { parseAreaTime } from '../support/area.js';
+import { addPlace, addShift } from '../support/factories/guide.js';
+import { startTestServer } from '../support/server.js';
 
-const town = await startTown();
-after(town.stop);
+const server = await startTestServer();
+after(server.stop);
 
-const sifa = await addPlace(town, 'pharmacy', { name: 'Şifa' });
-const pinar = await addPlace(town, 'pharmacy', { name: 'Pınar' });
-await addShift(town, sifa, '2026-10-15 09:00', '2026-10-16 09:00');
-await addShift(town, pinar, '2026-10-16 09:00', '2026-10-17 09:00');
-await addShift(town, sifa, '2026-10-29 09:00', '2026-10-30 09:00');
-await addShift(town, pinar, '2026-10-30 09:00', '2026-10-31 09:00');
+const sifa = await addPlace(server, 'pharmacy', { name: 'Şifa' });
+const pinar = await addPlace(server, 'pharmacy', { name: 'Pınar' });
+await addShift(server, sifa, '2026-10-15 09:00', '2026-10-16 09:00');
+await addShift(server, pinar, '2026-10-16 09:00', '2026-10-17 09:00');
+await addShift(server, sifa, '2026-10-29 09:00', '2026-10-30 09:00');
+await addShift(server, pinar, '2026-10-30 09:00', '2026-10-31 09:00');
 
 const starts = shifts => shifts.map(shift => shift.starts_at.slice(8, 10));
 const roster = async (query = '') =>
-  starts((await town.api.get(`/duty-shifts${query}`)).body.items);
+  starts((await server.api.get(`/duty-shifts${query}`)).body.items);
 
 test('Home holds the area and the shifts up to the end of tomorrow', async () => {
-  const { body } = await town.api.get('/home');
+  const { body } = await server.api.get('/home');
   assert.equal(body.area.offsets.at(-1).minutes, 180);
   assert.deepEqual(
     body.duty_shifts.map(shift => shift.pharmacy.name),
@@ -36,24 +36,24 @@ test('a range gives the shifts that touch it', async () => {
 
 test('the default range follows the clock', async () => {
   assert.deepEqual(await roster(), ['15', '16', '29']);
-  town.clock.set(at('2026-10-16 00:00'));
+  server.clock.set(parseAreaTime('2026-10-16 00:00'));
   assert.deepEqual(await roster(), ['15', '16', '29', '30']);
-  town.clock.set(at('2026-10-16 09:00'));
+  server.clock.set(parseAreaTime('2026-10-16 09:00'));
   assert.deepEqual(await roster(), ['16', '29', '30']);
 });
 
 test('the database refuses overlapping and empty shifts', async () => {
   const results = await Promise.allSettled([
-    addShift(town, sifa, '2026-12-01 09:00', '2026-12-02 09:00'),
-    addShift(town, sifa, '2026-12-01 18:00', '2026-12-02 09:00'),
+    addShift(server, sifa, '2026-12-01 09:00', '2026-12-02 09:00'),
+    addShift(server, sifa, '2026-12-01 18:00', '2026-12-02 09:00'),
   ]);
   assert.deepEqual(results.map(result => result.status).sort(), [
     'fulfilled',
     'rejected',
   ]);
-  await addShift(town, sifa, '2026-12-02 09:00', '2026-12-03 09:00');
+  await addShift(server, sifa, '2026-12-02 09:00', '2026-12-03 09:00');
   await assert.rejects(
-    addShift(town, sifa, '2026-12-09 09:00', '2026-12-09 09:00'),
+    addShift(server, sifa, '2026-12-09 09:00', '2026-12-09 09:00'),
     { constraint: 'shift_ends_after_start' },
   );
 });

@@ -8,26 +8,26 @@ import {
   streetKey,
 } from '../../server/features/geocoding/addressText.js';
 import { runAdmin } from '../support/admin.js';
-import { CENTER, north } from '../support/area.js';
+import { CENTER, getPointNorth } from '../support/area.js';
 import { workbook } from '../support/files.js';
-import { holds } from '../support/property.js';
-import { addPlaces } from '../support/records/guide.js';
-import { addAdmin } from '../support/records/members.js';
-import { startTown } from '../support/town.js';
+import { assertProperty } from '../support/property.js';
+import { addPlaces } from '../support/factories/guide.js';
+import { addAdmin } from '../support/factories/members.js';
+import { startTestServer } from '../support/server.js';
 
-const town = await startTown();
-after(town.stop);
+const server = await startTestServer();
+after(server.stop);
 
-const { api } = await addAdmin(town);
+const { api } = await addAdmin(server);
 const importFile = async (file, ...flags) =>
-  (await runAdmin(town, ['import-addresses', 'file', ...flags], { file }))
+  (await runAdmin(server, ['import-addresses', 'file', ...flags], { file }))
     .stdout;
 
 // Each node's id is its distance north of the centre.
 const node = (id, tags) => ({
   type: 'node',
   id,
-  lat: north(id).lat,
+  lat: getPointNorth(id).lat,
   lon: CENTER.lng,
   tags,
 });
@@ -61,7 +61,7 @@ const DOORS = await workbook([
   ].map((row, at) => [
     at + 1,
     ...row.slice(0, 3),
-    north(row[3]).lat,
+    getPointNorth(row[3]).lat,
     CENTER.lng,
   ]),
 ]);
@@ -122,8 +122,8 @@ test('a doubtful address gets no pin, and a doubtful door only its street', () =
   ]));
 
 test('the addresses of published places are searched too', async () => {
-  await addPlaces(town, 'hotel', [
-    { name: 'A', address: 'Işıklı Çarşı Sok. No: 4/B', ...north(800) },
+  await addPlaces(server, 'hotel', [
+    { name: 'A', address: 'Işıklı Çarşı Sok. No: 4/B', ...getPointNorth(800) },
     { name: 'B', address: 'Saklı Sokak 2', status: 'hidden' },
   ]);
   await expectPins([
@@ -135,7 +135,7 @@ test('the addresses of published places are searched too', async () => {
 
 test('every spelling of an address gives the keys of its register entry', () => {
   const any = fc.constantFrom;
-  holds(
+  assertProperty(
     any('', 'Yeni Mh.', '19 Mayıs Mahallesi, '),
     any('Işık', '364/1', '23 Nisan', 'Dr. Ali Çam', 'Dere Köyü Yolu', 'Meydan'),
     any(

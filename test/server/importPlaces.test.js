@@ -4,22 +4,22 @@ import fc from 'fast-check';
 import { distanceBetween } from '@civar/domain/distance';
 import { withoutDoubles } from '../../server/features/places/import/save.js';
 import { runAdmin } from '../support/admin.js';
-import { north } from '../support/area.js';
-import { holds } from '../support/property.js';
-import { addPlace } from '../support/records/guide.js';
-import { startTown } from '../support/town.js';
+import { getPointNorth } from '../support/area.js';
+import { assertProperty } from '../support/property.js';
+import { addPlace } from '../support/factories/guide.js';
+import { startTestServer } from '../support/server.js';
 
-const town = await startTown();
-after(town.stop);
+const server = await startTestServer();
+after(server.stop);
 
 const importInto = (slug, contents, ...flags) =>
-  runAdmin(town, ['import-places', 'list', '--category', slug, ...flags], {
+  runAdmin(server, ['import-places', 'list', '--category', slug, ...flags], {
     list: contents,
   });
 const listed = async slug =>
-  (await town.api.get(`/places?category=${slug}`)).body.items;
+  (await server.api.get(`/places?category=${slug}`)).body.items;
 const row = (name, metres) =>
-  `${name};${north(metres).lat};${north(metres).lng}`;
+  `${name};${getPointNorth(metres).lat};${getPointNorth(metres).lng}`;
 
 test('a file is published once, with a report of each row left behind', async () => {
   const file = [
@@ -88,7 +88,7 @@ test('GeoJSON gives points and the middles of buildings', async () => {
 });
 
 test('a hidden place is not published again', async () => {
-  await addPlace(town, 'hotel', { name: 'Eski Otel', status: 'hidden' });
+  await addPlace(server, 'hotel', { name: 'Eski Otel', status: 'hidden' });
   await importInto('hotel', `ad;enlem;boylam\n${row('ESKİ OTEL', 10)}`);
   assert.deepEqual(await listed('hotel'), []);
 });
@@ -97,7 +97,10 @@ test('two imports at once add no doubles', async () => {
   const rows = Array.from({ length: 2500 }, (_, at) => row(`Durak ${at}`, at));
   const file = ['ad;enlem;boylam', ...rows].join('\n');
   await Promise.all([importInto('taxi', file), importInto('taxi', file)]);
-  assert.equal((await town.api.get('/places?category=taxi')).body.total, 2500);
+  assert.equal(
+    (await server.api.get('/places?category=taxi')).body.total,
+    2500,
+  );
 });
 
 test('a mistake ends the command with one line', async () => {
@@ -108,7 +111,7 @@ test('a mistake ends the command with one line', async () => {
       /^The longitude column is missing.*\n$/,
     ],
     [
-      runAdmin(town, ['import-places', 'gone.csv', '--category', 'hotel']),
+      runAdmin(server, ['import-places', 'gone.csv', '--category', 'hotel']),
       /^.*gone.csv cannot be read: there is no such file.\n$/,
     ],
   ]) {
@@ -126,7 +129,7 @@ test('the search for doubles agrees with comparing every pair', () => {
     lat: near(37.9),
     lng: near(29.1),
   });
-  holds(fc.array(place, { maxLength: 30 }), places => {
+  assertProperty(fc.array(place, { maxLength: 30 }), places => {
     const kept = [];
     for (const one of places) {
       if (

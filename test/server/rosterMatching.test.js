@@ -6,24 +6,24 @@ import {
   judgeRows,
   setShift,
 } from '@civar/domain/rosterPreview';
-import { north } from '../support/area.js';
-import { addPlaces, addShift } from '../support/records/guide.js';
-import { addAdmin } from '../support/records/members.js';
-import { startTown } from '../support/town.js';
+import { getPointNorth } from '../support/area.js';
+import { addPlaces, addShift } from '../support/factories/guide.js';
+import { addAdmin } from '../support/factories/members.js';
+import { startTestServer } from '../support/server.js';
 
-const town = await startTown();
-after(town.stop);
+const server = await startTestServer();
+after(server.stop);
 
-const { api } = await addAdmin(town);
+const { api } = await addAdmin(server);
 const [sifa, deva, farDeva, pinar, yeniPinar] = await addPlaces(
-  town,
+  server,
   'pharmacy',
   [
     { name: 'Şifa Eczanesi', address: 'Ova Caddesi 3' },
     { name: 'Deva Eczanesi', phone: '+902585550101' },
-    { name: 'Deva Eczanesi', ...north(24_000) },
+    { name: 'Deva Eczanesi', ...getPointNorth(24_000) },
     { name: 'Pınar Eczanesi' },
-    { name: 'Yeni Pınar Eczanesi', ...north(1500) },
+    { name: 'Yeni Pınar Eczanesi', ...getPointNorth(1500) },
     { name: 'Gizli Eczanesi', status: 'hidden' },
   ],
 );
@@ -37,7 +37,8 @@ const rowsFor = async (...rows) =>
       ...rows.map(row => `1.11.2026;${row}`),
     )
   ).rows;
-const where = metres => `${north(metres).lat};${north(metres).lng}`;
+const where = metres =>
+  `${getPointNorth(metres).lat};${getPointNorth(metres).lng}`;
 const statuses = rows => rows.map(row => row.status);
 
 test('a row is matched when it can mean only one pharmacy', async () => {
@@ -97,7 +98,7 @@ test('two pharmacies of one name in the file are not both the town’s one', asy
 
 test('a roster is mended, saved, and adds nothing the second time', async () => {
   const saved = await addShift(
-    town,
+    server,
     sifa,
     '2026-12-01 09:00',
     '2026-12-02 09:00',

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { workbook } from '../support/files.js';
-import { addPlaces } from '../support/records/guide.js';
-import { addAdmin } from '../support/records/members.js';
+import { addPlaces } from '../support/factories/guide.js';
+import { addAdmin } from '../support/factories/members.js';
 import { asUpload, outline } from '../support/roster.js';
-import { startTown } from '../support/town.js';
+import { startTestServer } from '../support/server.js';
 
-const town = await startTown();
-after(town.stop);
+const server = await startTestServer();
+after(server.stop);
 
-const { api } = await addAdmin(town);
+const { api } = await addAdmin(server);
 await addPlaces(
-  town,
+  server,
   'pharmacy',
   ['Şifa', 'Güneş', 'Pazar', '19 Mayıs'].map(name => ({
     name: `${name} Eczanesi`,

@@ -2,22 +2,22 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { lockRecord } from '../../server/platform/records.js';
-import { addPlace } from '../support/records/guide.js';
-import { addAdmin } from '../support/records/members.js';
+import { addPlace } from '../support/factories/guide.js';
+import { addAdmin } from '../support/factories/members.js';
 import { shiftOf } from '../support/roster.js';
-import { startTown } from '../support/town.js';
+import { startTestServer } from '../support/server.js';
 
-const town = await startTown();
-after(town.stop);
+const server = await startTestServer();
+after(server.stop);
 
-const { api } = await addAdmin(town);
+const { api } = await addAdmin(server);
 const addPharmacy = fields =>
-  addPlace(town, 'pharmacy', { name: 'Şifa', ...fields });
+  addPlace(server, 'pharmacy', { name: 'Şifa', ...fields });
 const post = (...shift) => api.post('/duty-shifts', shiftOf(...shift));
 const batch = (shifts, fills) =>
   api.post('/duty-shifts/batch', { shifts, fills });
 const countOf = async ({ id }) =>
-  (await town.api.get('/duty-shifts?per_page=500')).body.items.filter(
+  (await server.api.get('/duty-shifts?per_page=500')).body.items.filter(
     shift => shift.pharmacy_place_id === id,
   ).length;
 const NIGHT = ['10-20 09:00', '10-21 09:00'];
@@ -75,7 +75,7 @@ test('a shift is changed under the same rules, and removed', async () => {
 test('only a published pharmacy gets a shift', async () => {
   for (const place of [
     await addPharmacy({ status: 'draft' }),
-    await addPlace(town, 'hotel', { name: 'Otel' }),
+    await addPlace(server, 'hotel', { name: 'Otel' }),
   ]) {
     assert.deepEqual((await post(place, ...NIGHT)).body.error.fields, {
       pharmacy_place_id: 'not_a_pharmacy',
@@ -88,12 +88,12 @@ test('a pharmacy that is being hidden gets no shift', async () => {
   const waiters = sql`SELECT FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'`;
   let posting;
-  await town.db.transaction().execute(async trx => {
+  await server.db.transaction().execute(async trx => {
     await lockRecord(trx, 'places', sifa.id);
     let isWaitingOrDone = false;
     posting = post(sifa, ...NIGHT).finally(() => (isWaitingOrDone = true));
     while (!isWaitingOrDone) {
-      const { rows } = await waiters.execute(town.db);
+      const { rows } = await waiters.execute(server.db);
       isWaitingOrDone ||= rows.length > 0;
     }
     await trx
@@ -158,7 +158,7 @@ test('a batch fills only gaps, and sent again overwrites nothing', async () => {
   const counts = ({ body }) => [body.added, body.existing, body.filled];
   assert.deepEqual(counts(await send('555 01 12')), [1, 0, 1]);
   assert.deepEqual(counts(await send('555 01 99', 'Yeni')), [0, 1, 0]);
-  const { body } = await town.api.get(`/places/${sifa.id}`);
+  const { body } = await server.api.get(`/places/${sifa.id}`);
   assert.deepEqual(
     [body.phone, body.address],
     ['+902585550112', 'Ova Caddesi 3'],

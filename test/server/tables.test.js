@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readPlaces } from '../../server/features/places/import/read.js';
-import { area, areaWith } from '../support/area.js';
+import { area, createArea } from '../support/area.js';
 import { withSheetXml, workbook } from '../support/files.js';
 
 const LIMITS = { megabytes: 1, rows: 100 };
@@ -84,7 +84,7 @@ test('each refused row has its line and its cause', async () => {
 test('swapped coordinates are noticed where the two are alike', async () => {
   const { refused } = await read(
     'ad,enlem,boylam\nA,37.38,36.5',
-    areaWith({ AREA_CENTER: '36.5,37.38' }),
+    createArea({ AREA_CENTER: '36.5,37.38' }),
   );
   assert.equal(refused[0].problem, 'swapped_coordinates');
 });

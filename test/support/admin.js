@@ -11,13 +11,14 @@ const MAIN = fileURLToPath(
 );
 
 /**
- * Runs an admin command on a town's database, as npm would from a folder that
- * holds `files` (contents by name). Gives `{code, stdout, stderr}`.
+ * Runs an admin command against the database of `server`, from a temporary
+ * directory containing `files` (contents by name). Returns `{code, stdout,
+ * stderr}`.
  */
-export async function runAdmin(town, args, files = {}) {
-  const folder = await mkdtemp(join(tmpdir(), 'civar-'));
+export async function runAdmin(server, args, files = {}) {
+  const directory = await mkdtemp(join(tmpdir(), 'civar-'));
   for (const [name, contents] of Object.entries(files)) {
-    await writeFile(join(folder, name), contents);
+    await writeFile(join(directory, name), contents);
   }
   const { AREA_NAME, AREA_CENTER, AREA_PHONE_CODE } = TEST_ENV;
   const env = {
@@ -25,8 +26,8 @@ export async function runAdmin(town, args, files = {}) {
     AREA_NAME,
     AREA_CENTER,
     AREA_PHONE_CODE,
-    DATABASE_URL: town.settings.DATABASE_URL,
-    INIT_CWD: folder,
+    DATABASE_URL: server.settings.DATABASE_URL,
+    INIT_CWD: directory,
   };
   const running = promisify(execFile)(process.execPath, [MAIN, ...args], {
     env,
@@ -35,7 +36,7 @@ export async function runAdmin(town, args, files = {}) {
     code = 0,
     stdout,
     stderr,
-  } = await town.saved(running.catch(failure => failure));
-  await rm(folder, { recursive: true });
+  } = await server.awaitWrite(running.catch(failure => failure));
+  await rm(directory, { recursive: true });
   return { code, stdout, stderr };
 }

@@ -17,16 +17,17 @@ export const TEST_ENV = {
   PORT: '0',
 };
 
-export const areaWith = env =>
+export const createArea = env =>
   describeArea(readSettings({ ...TEST_ENV, ...env }), new Date(NOW));
 
-export const area = areaWith();
+export const area = createArea();
 
 /** '2026-10-15 09:00' in the area's zone. */
-export const at = text => new Date(`${text.replace(' ', 'T')}:00+03:00`);
+export const parseAreaTime = text =>
+  new Date(`${text.replace(' ', 'T')}:00+03:00`);
 
 /** The point this many metres due north of the centre. */
-export const north = metres => ({
+export const getPointNorth = metres => ({
   lat: CENTER.lat + metres / 111_195.08,
   lng: CENTER.lng,
 });

@@ -1,4 +1,4 @@
-function encode(body) {
+function encodeBody(body) {
   if (body === undefined || body instanceof FormData) {
     return { body };
   }
@@ -9,10 +9,10 @@ function encode(body) {
 }
 
 /** Calls routes under `/api` over HTTP. Each gives `{status, headers, body}`. */
-export function apiAt(url, accessToken) {
-  const call = method => async (path, payload) => {
-    const { body, headers } = encode(payload);
-    const reply = await fetch(`${url}/api${path}`, {
+export function createTestClient(url, accessToken) {
+  const createMethod = method => async (path, payload) => {
+    const { body, headers } = encodeBody(payload);
+    const response = await fetch(`${url}/api${path}`, {
       method,
       body,
       headers: {
@@ -20,19 +20,19 @@ export function apiAt(url, accessToken) {
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
       },
     });
-    const isJson = reply.headers.get('content-type')?.includes('json');
+    const isJson = response.headers.get('content-type')?.includes('json');
     return {
-      status: reply.status,
-      headers: reply.headers,
+      status: response.status,
+      headers: response.headers,
       body: isJson
-        ? await reply.json()
-        : Buffer.from(await reply.arrayBuffer()),
+        ? await response.json()
+        : Buffer.from(await response.arrayBuffer()),
     };
   };
   return {
-    get: call('GET'),
-    post: call('POST'),
-    put: call('PUT'),
-    delete: call('DELETE'),
+    get: createMethod('GET'),
+    post: createMethod('POST'),
+    put: createMethod('PUT'),
+    delete: createMethod('DELETE'),
   };
 }

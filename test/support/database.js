@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import {
-  databaseUrl,
+  getDatabaseUrl,
   dropDatabase,
   ensureDatabase,
 } from '../../dev/database.js';
 
 /** An empty database of its own, on the server that DATABASE_URL names. */
 export async function createDatabase() {
-  const url = databaseUrl(`civar_test_${randomBytes(6).toString('hex')}`);
+  const url = getDatabaseUrl(`civar_test_${randomBytes(6).toString('hex')}`);
   await ensureDatabase(url);
   return { url, drop: () => dropDatabase(url) };
 }

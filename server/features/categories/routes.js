@@ -1,17 +1,17 @@
 import { matchesQuery } from '@civar/domain/text';
-import { anyone } from '../../platform/access.js';
-import { listQuery, pageOf } from '../../platform/requests.js';
-import { publicCategories } from '../places/guide.js';
+import { allowAnyone } from '../../platform/access.js';
+import { createListQuerySchema, slicePage } from '../../platform/requests.js';
+import { loadPublicCategories } from '../places/cachedCards.js';
 
-export function categoryRoutes(app, { db, publicReply }) {
+export function registerCategoryRoutes(app, { db, createCachedHandler }) {
   app.get(
     '/categories',
-    anyone('Categories in order, with `place_count` and `version`.', {
-      query: listQuery(),
+    allowAnyone('Categories in order, with `place_count` and `version`.', {
+      query: createListQuerySchema(),
     }),
-    publicReply(async ({ query }, scope) => {
-      const categories = await publicCategories(db, scope);
-      return pageOf(
+    createCachedHandler(async ({ query }, scope) => {
+      const categories = await loadPublicCategories(db, scope);
+      return slicePage(
         categories.filter(({ name }) => matchesQuery(name, query.q)),
         query,
       );

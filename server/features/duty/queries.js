@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { touchedAt } from '../../platform/records.js';
+import { getNextUpdatedAt } from '../../platform/records.js';
 import { selectCards } from '../places/queries.js';
 
 const among = (column, ids) => eb => eb(column, '=', eb.fn.any(eb.val(ids)));
@@ -54,7 +54,7 @@ export const shiftTimesAfter = (db, from, pharmacyIds) =>
 export const updateShift = (db, id, fields, now) =>
   db
     .updateTable('duty_shifts')
-    .set({ ...fields, updated_at: touchedAt(now) })
+    .set({ ...fields, updated_at: getNextUpdatedAt(now) })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();
@@ -97,7 +97,7 @@ export const updateDetails = (db, places, now) =>
       phone = coalesce(given.phone, places.phone),
       address = coalesce(given.address, places.address),
       landmark = coalesce(given.landmark, places.landmark),
-      updated_at = ${touchedAt(now)}
+      updated_at = ${getNextUpdatedAt(now)}
     FROM json_to_recordset(${JSON.stringify(places)})
       AS given (id uuid, phone text, address text, landmark text)
     WHERE places.id = given.id

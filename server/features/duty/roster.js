@@ -1,31 +1,35 @@
-import { endOfDay } from '@civar/domain/areaTime';
-import { rosterEnd } from '@civar/domain/duty';
-import { fingerprint } from '../../platform/publicReply.js';
-import { categoryRows } from '../places/guide.js';
+import { getEndOfDay } from '@civar/domain/areaTime';
+import { getRosterEnd } from '@civar/domain/duty';
+import { computeDigest } from '../../platform/cachedHandler.js';
+import { loadCategoryRows } from '../places/cachedCards.js';
 import { shiftsTouching } from './queries.js';
 
 /**
  * The shifts that touch a range, by default from now to the end of the roster's
  * last day, with a version that changes when any of them does.
  */
-export const publicRoster = ({ db, area }, outer, { from, to } = {}) =>
-  outer.part(`roster:${from}:${to}`, async scope => {
+export const loadPublicRoster = (
+  { db, area },
+  parentScope,
+  { from, to } = {},
+) =>
+  parentScope.loadPart(`roster:${from}:${to}`, async scope => {
     const { now } = scope;
     const shifts = await shiftsTouching(
       db,
       from ?? now,
-      to ?? rosterEnd(now, area),
+      to ?? getRosterEnd(now, area),
     );
-    scope.dependsOn('duty_shifts', ...(await pharmacyTags(db, scope)));
-    scope.until(endOfDay(now, area));
+    scope.addTags('duty_shifts', ...(await getPharmacyTags(db, scope)));
+    scope.expireAt(getEndOfDay(now, area));
     if (!from) {
-      shifts.forEach(shift => scope.until(shift.ends_at));
+      shifts.forEach(shift => scope.expireAt(shift.ends_at));
     }
-    return { shifts, version: fingerprint(JSON.stringify(shifts)) };
+    return { shifts, version: computeDigest(JSON.stringify(shifts)) };
   });
 
-async function pharmacyTags(db, scope) {
-  const categories = await categoryRows(db, scope);
+async function getPharmacyTags(db, scope) {
+  const categories = await loadCategoryRows(db, scope);
   return categories
     .filter(({ kind }) => kind === 'pharmacy')
     .map(({ id }) => `places.category_id:${id}`);

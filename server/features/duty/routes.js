@@ -2,29 +2,33 @@ import * as v from 'valibot';
 import { instant } from '@civar/domain/schemas/fields';
 import { shiftChanges, shiftSchema } from '@civar/domain/schemas/shift';
 import { matchesQuery } from '@civar/domain/text';
-import { admin, anyone } from '../../platform/access.js';
-import { found } from '../../platform/errors.js';
-import { byId, listQuery, pageOf } from '../../platform/requests.js';
-import { rosterImportRoutes } from './import/routes.js';
+import { requireAdmin, allowAnyone } from '../../platform/access.js';
+import { requireFound } from '../../platform/errors.js';
+import {
+  idParamsSchema,
+  createListQuerySchema,
+  slicePage,
+} from '../../platform/requests.js';
+import { registerRosterImportRoutes } from './import/routes.js';
 import { deleteShift } from './queries.js';
-import { publicRoster } from './roster.js';
+import { loadPublicRoster } from './roster.js';
 import { addShift, changeShift } from './shifts.js';
 
-export function dutyRoutes(app, services) {
+export function registerDutyRoutes(app, services) {
   app.get(
     '/duty-shifts',
-    anyone(
+    allowAnyone(
       'Shifts that touch the range, by default from now to the end of day 14.',
       {
-        query: listQuery({
+        query: createListQuerySchema({
           from: v.optional(instant),
           to: v.optional(instant),
         }),
       },
     ),
-    services.publicReply(async ({ query }, scope) => {
-      const { shifts } = await publicRoster(services, scope, query);
-      return pageOf(
+    services.createCachedHandler(async ({ query }, scope) => {
+      const { shifts } = await loadPublicRoster(services, scope, query);
+      return slicePage(
         shifts.filter(({ pharmacy }) => matchesQuery(pharmacy.name, query.q)),
         query,
       );
@@ -33,7 +37,7 @@ export function dutyRoutes(app, services) {
 
   app.post(
     '/duty-shifts',
-    admin(
+    requireAdmin(
       'Gives a published pharmacy a shift. An overlap is a 422 with the other shift in `error.clash`.',
       { body: shiftSchema },
     ),
@@ -45,8 +49,8 @@ export function dutyRoutes(app, services) {
 
   app.put(
     '/duty-shifts/:id',
-    admin('Changes a shift, under the same rules as adding one.', {
-      params: byId,
+    requireAdmin('Changes a shift, under the same rules as adding one.', {
+      params: idParamsSchema,
       body: shiftChanges,
     }),
     ({ params, body }) => changeShift(services, params.id, body),
@@ -54,12 +58,12 @@ export function dutyRoutes(app, services) {
 
   app.delete(
     '/duty-shifts/:id',
-    admin('Removes a shift.', { params: byId }),
+    requireAdmin('Removes a shift.', { params: idParamsSchema }),
     async ({ params }, reply) => {
-      found(await deleteShift(services.db, params.id));
+      requireFound(await deleteShift(services.db, params.id));
       return reply.code(204).send();
     },
   );
 
-  rosterImportRoutes(app, services);
+  registerRosterImportRoutes(app, services);
 }

@@ -3,8 +3,8 @@ import { lackingDetails } from '@civar/domain/rosterPreview';
 import { shiftSchema } from '@civar/domain/schemas/shift';
 import { validate } from '@civar/domain/schemas/validate';
 import { clashFinder } from '@civar/domain/shiftClashes';
-import { inBatches } from '../../platform/bulk.js';
-import { found, invalid } from '../../platform/errors.js';
+import { writeInBatches } from '../../platform/bulk.js';
+import { requireFound, createValidationError } from '../../platform/errors.js';
 import { lockRecord } from '../../platform/records.js';
 import {
   findShift,
@@ -48,7 +48,7 @@ async function findObstacles(trx, shifts, pharmacies, replacing) {
 async function checkShift(trx, shift, pharmacies, replacing) {
   const [obstacle] = await findObstacles(trx, [shift], pharmacies, replacing);
   if (obstacle) {
-    throw invalid(obstacle.fields, { clash: obstacle.clash });
+    throw createValidationError(obstacle.fields, { clash: obstacle.clash });
   }
 }
 
@@ -63,7 +63,7 @@ export const changeShift = ({ db, clock }, id, changes) =>
   db.transaction().execute(async trx => {
     // The place is locked before its shift, as it is when a place is deleted.
     const { pharmacy_place_id } = {
-      ...found(await findShift(trx, id)),
+      ...requireFound(await findShift(trx, id)),
       ...changes,
     };
     const pharmacies = await lockPharmacies(trx, [pharmacy_place_id]);
@@ -75,7 +75,7 @@ export const changeShift = ({ db, clock }, id, changes) =>
       ...changes,
     });
     if (fields) {
-      throw invalid(fields);
+      throw createValidationError(fields);
     }
     await checkShift(trx, shift, pharmacies, id);
     return updateShift(trx, id, shift, clock.now());
@@ -84,7 +84,10 @@ export const changeShift = ({ db, clock }, id, changes) =>
 /** Refuses a whole batch for its wrong `rows`, each `{index, fields, clash?}`. */
 export function refuseRows(rows) {
   if (rows.length > 0) {
-    throw invalid({ shifts: Object.values(rows[0].fields)[0] }, { rows });
+    throw createValidationError(
+      { shifts: Object.values(rows[0].fields)[0] },
+      { rows },
+    );
   }
 }
 
@@ -115,7 +118,7 @@ export const addBatch = ({ db, clock }, { shifts, fills }) =>
     );
 
     const fresh = shifts.filter((_, index) => !obstacles[index]);
-    const items = await inBatches(fresh, batch =>
+    const items = await writeInBatches(fresh, batch =>
       insertShifts(trx, batch, now),
     );
     const filled = gapsFilledBy(fills, pharmacies);

@@ -1,4 +1,4 @@
-import { fold } from '@civar/domain/text';
+import { foldText } from '@civar/domain/text';
 
 // Turns addresses into keys, so that every way of writing one compares equal.
 
@@ -22,7 +22,7 @@ const DOOR =
 
 const isDoorPart = word => /^(\d+|[a-z])$/.test(word);
 
-const withoutAsides = text => fold(text).replace(/\([^()]*\)/g, ' ');
+const withoutAsides = text => foldText(text).replace(/\([^()]*\)/g, ' ');
 
 const wordsOf = folded => [...folded.matchAll(/\p{L}+|\d+|,/gu)];
 
@@ -36,7 +36,7 @@ const keyOf = words =>
 
 export const localityKey = name =>
   keyOf(
-    wordsOf(fold(name))
+    wordsOf(foldText(name))
       .map(([word]) => word)
       .filter(word => !NEIGHBOURHOOD.test(word)),
   );
@@ -44,7 +44,7 @@ export const localityKey = name =>
 /** '9j' for 'No: 9/J', '3/1' for '3 / 1', and '' for what is no door number. */
 export function doorKey(text) {
   const [, number = '', letter = ''] =
-    DOOR.exec(fold(text).replace(NUMBER_SIGN, '')) ?? [];
+    DOOR.exec(foldText(text).replace(NUMBER_SIGN, '')) ?? [];
   return number.replaceAll(' ', '') + letter;
 }
 

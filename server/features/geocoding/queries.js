@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { inBatches, takeTurn } from '../../platform/bulk.js';
+import { writeInBatches, acquireAdvisoryLock } from '../../platform/bulk.js';
 
 const KEY_COLUMNS = [
   'street',
@@ -40,7 +40,7 @@ const identity = row => KEY_COLUMNS.map(column => row[column]).join();
 /** Saves the addresses that are not there yet, and gives how many those are. */
 export const saveAddresses = (db, addresses, { dryRun }) =>
   db.transaction().execute(async trx => {
-    await takeTurn(trx, 'import addresses');
+    await acquireAdvisoryLock(trx, 'import addresses');
     const fresh = new Map(addresses.map(row => [identity(row), row]));
     const known = await trx
       .selectFrom('addresses')
@@ -52,7 +52,7 @@ export const saveAddresses = (db, addresses, { dryRun }) =>
         ...row,
         course: JSON.stringify(row.course),
       }));
-      await inBatches(rows, batch =>
+      await writeInBatches(rows, batch =>
         trx.insertInto('addresses').values(batch).execute(),
       );
     }

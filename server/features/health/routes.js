@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import { anyone } from '../../platform/access.js';
+import { allowAnyone } from '../../platform/access.js';
 
-export function healthRoutes(app, { db }) {
+export function registerHealthRoutes(app, { db }) {
   app.get(
     '/health',
-    anyone('200 when the database answers.'),
+    allowAnyone('200 when the database answers.'),
     async (_request, reply) => {
       await sql`SELECT`.execute(db);
       reply.header('cache-control', 'no-store');
@@ -14,7 +14,7 @@ export function healthRoutes(app, { db }) {
 
   app.head(
     '/ping',
-    anyone('204, so that a phone can tell that it is online.'),
+    allowAnyone('204, so that a phone can tell that it is online.'),
     (_request, reply) => {
       reply.code(204).header('cache-control', 'no-store').send();
     },

@@ -1,15 +1,15 @@
-import { endOfDay } from '@civar/domain/areaTime';
-import { anyone } from '../../platform/access.js';
-import { publicRoster } from '../duty/roster.js';
-import { publicCategories } from '../places/guide.js';
+import { getEndOfDay } from '@civar/domain/areaTime';
+import { allowAnyone } from '../../platform/access.js';
+import { loadPublicRoster } from '../duty/roster.js';
+import { loadPublicCategories } from '../places/cachedCards.js';
 
-async function home(services, scope) {
+async function buildHome(services, scope) {
   const { db, area, settings } = services;
   const [categories, roster] = await Promise.all([
-    publicCategories(db, scope),
-    publicRoster(services, scope),
+    loadPublicCategories(db, scope),
+    loadPublicRoster(services, scope),
   ]);
-  const dutyUntil = new Date(endOfDay(scope.now, area, 1));
+  const dutyUntil = new Date(getEndOfDay(scope.now, area, 1));
   return {
     area,
     public_url: settings.PUBLIC_URL,
@@ -21,12 +21,14 @@ async function home(services, scope) {
   };
 }
 
-export function homeRoutes(app, services) {
+export function registerHomeRoutes(app, services) {
   app.get(
     '/home',
-    anyone(
+    allowAnyone(
       'All that Home needs. `duty_shifts` runs to `duty_until`, the end of tomorrow; `roster_version` changes with the 15-day roster.',
     ),
-    services.publicReply((_request, scope) => home(services, scope)),
+    services.createCachedHandler((_request, scope) =>
+      buildHome(services, scope),
+    ),
   );
 }

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { IMAGE_WIDTHS, imagePath } from '@civar/domain/images';
-import { invalid } from '../../platform/errors.js';
+import { IMAGE_WIDTHS, buildImagePath } from '@civar/domain/images';
+import { createValidationError } from '../../platform/errors.js';
 import { insertImage } from './queries.js';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXELS = 50_000_000;
 
 const unreadable = () => {
-  throw invalid({ file: 'not_an_image' });
+  throw createValidationError({ file: 'not_an_image' });
 };
 
 async function encode(bytes) {
@@ -20,7 +20,7 @@ async function encode(bytes) {
     unreadable();
   }
   if (width * height > MAX_PIXELS) {
-    throw invalid({ file: 'too_many_pixels' });
+    throw createValidationError({ file: 'too_many_pixels' });
   }
   const upright = sharp(bytes).autoOrient().flatten({ background: 'white' });
   return Promise.all(
@@ -45,5 +45,5 @@ export async function storeImage(db, bytes, now) {
     { id, width, height, created_at: now },
     sizes.map(({ size, data }) => ({ size, jpeg: data })),
   );
-  return imagePath(id);
+  return buildImagePath(id);
 }

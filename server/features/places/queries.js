@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { fold } from '@civar/domain/text';
+import { foldText } from '@civar/domain/text';
 
 const SHARED_COLUMNS = [
   'id',
@@ -24,31 +24,34 @@ export const PLACE_COLUMNS = [
   'places.photos',
 ];
 
-const published = db =>
+const selectPublished = db =>
   db.selectFrom('places').where('places.status', '=', 'published');
 
 /** Published places as cards: no description, and the cover alone. */
 export const selectCards = db =>
-  published(db).select([
+  selectPublished(db).select([
     ...SHARED_COLUMNS,
     sql`places.photos[:1]`.as('photos'),
   ]);
 
 export const findPublishedPlace = (db, id) =>
-  published(db).select(PLACE_COLUMNS).where('id', '=', id).executeTakeFirst();
+  selectPublished(db)
+    .select(PLACE_COLUMNS)
+    .where('id', '=', id)
+    .executeTakeFirst();
 
 /** The columns to write for some or all of a place's fields. */
-export const placeRow = fields => ({
+export const toPlaceRow = fields => ({
   ...fields,
-  ...(fields.name !== undefined && { name_folded: fold(fields.name) }),
+  ...(fields.name !== undefined && { name_folded: foldText(fields.name) }),
   ...(fields.description !== undefined && {
-    description_folded: fold(fields.description),
+    description_folded: foldText(fields.description),
   }),
 });
 
 export const insertPlaces = (db, places, now) =>
   db
     .insertInto('places')
-    .values(places.map(place => ({ ...placeRow(place), updated_at: now })))
+    .values(places.map(place => ({ ...toPlaceRow(place), updated_at: now })))
     .returning(PLACE_COLUMNS)
     .execute();

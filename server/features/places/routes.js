@@ -1,14 +1,19 @@
 import * as v from 'valibot';
 import { distanceBetween } from '@civar/domain/distance';
-import { PLACE_SORTS, arrangePlaces } from '@civar/domain/places';
+import { PLACE_SORTS, filterAndSortPlaces } from '@civar/domain/places';
 import { latitude, line, longitude } from '@civar/domain/schemas/fields';
-import { anyone } from '../../platform/access.js';
-import { found } from '../../platform/errors.js';
-import { byId, listQuery, numeric, pageOf } from '../../platform/requests.js';
-import { publicCards } from './guide.js';
+import { allowAnyone } from '../../platform/access.js';
+import { requireFound } from '../../platform/errors.js';
+import {
+  idParamsSchema,
+  createListQuerySchema,
+  createNumericParamSchema,
+  slicePage,
+} from '../../platform/requests.js';
+import { loadPublicCards } from './cachedCards.js';
 import { findPublishedPlace } from './queries.js';
 
-const neededForNearest = field =>
+const requireForNearestSort = field =>
   v.forward(
     v.check(
       query => query.sort !== 'nearest' || query[field] !== undefined,
@@ -17,26 +22,26 @@ const neededForNearest = field =>
     [field],
   );
 
-const placesQuery = v.pipe(
-  listQuery({
+const placesQuerySchema = v.pipe(
+  createListQuerySchema({
     category: v.optional(line(60)),
     sort: v.optional(v.picklist(PLACE_SORTS), 'name'),
-    lat: v.optional(numeric(latitude)),
-    lng: v.optional(numeric(longitude)),
+    lat: v.optional(createNumericParamSchema(latitude)),
+    lng: v.optional(createNumericParamSchema(longitude)),
   }),
-  neededForNearest('lat'),
-  neededForNearest('lng'),
+  requireForNearestSort('lat'),
+  requireForNearestSort('lng'),
 );
 
-function placesPage(cards, { q, sort, lat, lng, page, per_page }) {
+function buildPlacesPage(cards, { q, sort, lat, lng, page, per_page }) {
   const origin = { lat, lng };
-  const { items, total } = arrangePlaces(cards, {
+  const { items, total } = filterAndSortPlaces(cards, {
     sort,
     origin,
     query: q,
     limit: page * per_page,
   });
-  const list = pageOf(items, { page, per_page }, total);
+  const list = slicePage(items, { page, per_page }, total);
   if (sort === 'nearest') {
     list.items = list.items.map(card => ({
       ...card,
@@ -46,25 +51,28 @@ function placesPage(cards, { q, sort, lat, lng, page, per_page }) {
   return list;
 }
 
-export function placeRoutes(app, { db, publicReply }) {
+export function registerPlaceRoutes(app, { db, createCachedHandler }) {
   app.get(
     '/places',
-    anyone('Published places as cards. Nearest adds `distance_m`.', {
-      query: placesQuery,
+    allowAnyone('Published places as cards. Nearest adds `distance_m`.', {
+      query: placesQuerySchema,
     }),
-    publicReply(
+    createCachedHandler(
       async ({ query }, scope) =>
-        placesPage(await publicCards(db, scope, query.category), query),
-      { keep: query => query.lat === undefined },
+        buildPlacesPage(
+          await loadPublicCards(db, scope, query.category),
+          query,
+        ),
+      { shouldCache: query => query.lat === undefined },
     ),
   );
 
   app.get(
     '/places/:id',
-    anyone('A published place.', { params: byId }),
-    publicReply(async ({ params }, scope) => {
-      scope.dependsOn(`places.id:${params.id}`);
-      return found(await findPublishedPlace(db, params.id));
+    allowAnyone('A published place.', { params: idParamsSchema }),
+    createCachedHandler(async ({ params }, scope) => {
+      scope.addTags(`places.id:${params.id}`);
+      return requireFound(await findPublishedPlace(db, params.id));
     }),
   );
 }

@@ -1,4 +1,4 @@
-import { PlainError } from '../errors.js';
+import { CommandError } from '../errors.js';
 
 const HEADING_EXAMPLES = {
   name: '"Adı" or "Name"',
@@ -31,7 +31,7 @@ const MESSAGES = {
 };
 
 /** Why a whole file is refused: a `code` with at most one `parameter`. */
-export class FileError extends PlainError {
+export class FileError extends CommandError {
   constructor(code, parameter) {
     super(MESSAGES[code](parameter));
     Object.assign(this, { code, parameter });

@@ -1,4 +1,4 @@
-import { fold } from '@civar/domain/text';
+import { foldText } from '@civar/domain/text';
 
 const LONGEST_HEADING = 80;
 
@@ -46,7 +46,7 @@ function wordsOf(text) {
   const holdsDateOrTime = /^[^([]*\d[./:-]\d/.test(text);
   return text.length > LONGEST_HEADING || holdsDateOrTime
     ? ''
-    : fold(text.replace(/(\p{Ll}{2})(\p{Lu})/gu, '$1 $2'))
+    : foldText(text.replace(/(\p{Ll}{2})(\p{Lu})/gu, '$1 $2'))
         .replace(/([a-z])(\d)/g, '$1 $2')
         .replace(/[^a-z\d]+/g, ' ')
         .trim();

@@ -1,5 +1,5 @@
-import { dayOf, timeOf } from '@civar/domain/areaTime';
-import { fold } from '@civar/domain/text';
+import { getAreaDay, getAreaTime } from '@civar/domain/areaTime';
+import { foldText } from '@civar/domain/text';
 
 // Finds the dates, times and weekdays in what a roster says, in Turkish or English.
 
@@ -56,8 +56,8 @@ function zoned(text, area) {
   return Number.isNaN(instant)
     ? null
     : {
-        dates: [date(...dayOf(instant, area).split('-').reverse())],
-        times: [timeOf(instant, area)],
+        dates: [date(...getAreaDay(instant, area).split('-').reverse())],
+        times: [getAreaTime(instant, area)],
       };
 }
 
@@ -100,7 +100,7 @@ const FORMS = [
 
 /** Folds letter by letter, so that positions stay those of the text. */
 const foldInPlace = text =>
-  text.replace(/[\u00c0-\u017f]/g, letter => fold(letter)[0]).toLowerCase();
+  text.replace(/[\u00c0-\u017f]/g, letter => foldText(letter)[0]).toLowerCase();
 
 /**
  * The `dates` (`{day, month, year?}`), `times` and `weekdays` in a text, in the
@@ -140,11 +140,11 @@ const UNTIL = [
 ];
 
 export const namesTime = text =>
-  [CLOCK, SPOKEN_TIME].some(form => form.test(fold(text)));
+  [CLOCK, SPOKEN_TIME].some(form => form.test(foldText(text)));
 
 /** The end that a note gives, as in "23:00'e kadar", if it gives one. */
 export function untilTime(note) {
-  const text = fold(note).replace(/gece ?yarisina|midnight/, '24:00');
+  const text = foldText(note).replace(/gece ?yarisina|midnight/, '24:00');
   const [, hour, minute = '00', half] =
     UNTIL[0].exec(text) ?? UNTIL[1].exec(text) ?? [];
   return hour && time(hour, minute, half);

@@ -1,4 +1,4 @@
-import { dayStart, daysBetween } from '@civar/domain/areaTime';
+import { toCalendarDate, countDaysBetween } from '@civar/domain/areaTime';
 
 // Next year's date falls one weekday on, and so does the commonest slip. So a
 // weekday may choose the year only well within a year of today.
@@ -12,14 +12,15 @@ function realDay({ year, month, day }) {
     : null;
 }
 
-export const fallsOn = (day, weekday) => dayStart(day).getDay() === weekday;
+export const fallsOn = (day, weekday) =>
+  toCalendarDate(day).getDay() === weekday;
 
 /** The day that a written date means, or null. With no year, the nearest. */
 export function resolveDay(date, weekday, today) {
   if (date.year) {
     return realDay(date);
   }
-  const away = day => Math.abs(daysBetween(today, day));
+  const away = day => Math.abs(countDaysBetween(today, day));
   const days = [1, 0, -1]
     .map(ahead => realDay({ ...date, year: parseInt(today, 10) + ahead }))
     .filter(Boolean)

@@ -1,5 +1,5 @@
 import { ROSTER_LIMITS } from '@civar/domain/rosterPreview';
-import { fold } from '@civar/domain/text';
+import { foldText } from '@civar/domain/text';
 import { checkRowCount } from '../../../platform/files/contents.js';
 import { namesTime, scanCalendar } from './calendarText.js';
 import { liftRemarks, namesIn, readLooseRow } from './freeText.js';
@@ -24,7 +24,7 @@ const NOT_THE_USUAL =
 const BARE_HOURS = /(^|[ (])\d\d? ?[-–] ?\d\d?($|[ )])/;
 
 const joined = (...texts) => texts.filter(Boolean).join(' ');
-const lettersOf = text => fold(text).replace(/[^a-z]/g, '');
+const lettersOf = text => foldText(text).replace(/[^a-z]/g, '');
 
 /** A row's fields for each of its pharmacy columns: '1. Eczane', '2. Eczane'. */
 function headedFields(cells, header, area) {
@@ -64,7 +64,7 @@ function headedFields(cells, header, area) {
     fields.mayDiffer =
       isOtherKind ||
       namesTime(title) ||
-      NOT_THE_USUAL.test(fold(joined(title, ...unexplained)));
+      NOT_THE_USUAL.test(foldText(joined(title, ...unexplained)));
     const hasAnyName = nameColumns.some(at => cells[at]);
     return cells[nameAt] || (turn === 0 && !hasAnyName) ? [fields] : [];
   });
@@ -105,7 +105,7 @@ function toEntries(fields, directory) {
     landmark: namesTime(landmarkText) ? '' : landmarkText,
     mayDiffer:
       mayDiffer ||
-      NOT_THE_USUAL.test(fold(joined(note, ...asides))) ||
+      NOT_THE_USUAL.test(foldText(joined(note, ...asides))) ||
       [note, ...texts].some(text => BARE_HOURS.test(text)),
   }));
 }

@@ -1,4 +1,4 @@
-import { fold } from '@civar/domain/text';
+import { foldText } from '@civar/domain/text';
 import { namesTime, scanCalendar } from './calendarText.js';
 import { saysPharmacy } from './names.js';
 
@@ -80,9 +80,9 @@ export function readLooseRow(cells, area) {
     );
     const found = scanCalendar(text, area);
     fields.remarks.push(...remarks);
-    if (found.dates.length === 0 && ADDRESS.test(fold(text))) {
+    if (found.dates.length === 0 && ADDRESS.test(foldText(text))) {
       fields.address ??= text;
-    } else if (found.dates.length === 0 && LANDMARK.test(fold(text))) {
+    } else if (found.dates.length === 0 && LANDMARK.test(foldText(text))) {
       fields.landmark ??= text;
     } else {
       calendar.push(...found.taken);

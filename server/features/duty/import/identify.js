@@ -1,11 +1,11 @@
-import { fold } from '@civar/domain/text';
+import { foldText } from '@civar/domain/text';
 import { readPoint } from '../../../platform/files/points.js';
-import { fingerprint } from '../../../platform/publicReply.js';
+import { computeDigest } from '../../../platform/cachedHandler.js';
 import { placeTextReader } from '../../places/import/read.js';
 import { matchPharmacy } from './match.js';
 import { nameKey } from './names.js';
 
-const plain = text => fold(text ?? '').replace(/[^a-z\d]/g, '');
+const plain = text => foldText(text ?? '').replace(/[^a-z\d]/g, '');
 
 /** What a row says about which pharmacy it means. */
 function cluesOf(entry, area, readTexts) {
@@ -28,7 +28,7 @@ function cluesOf(entry, area, readTexts) {
     marks,
     details,
     doubt: entry.unsureName ? 'unsure_name' : null,
-    choice_key: fingerprint(
+    choice_key: computeDigest(
       JSON.stringify([key || entry, marks, point, refusal]),
     ),
   };

@@ -1,10 +1,10 @@
-import { fold } from '@civar/domain/text';
+import { foldText } from '@civar/domain/text';
 
 // 'Eczanesi', 'Ecz.' and their common misspellings, but not 'Eczacıbaşı'.
 const PHARMACY_WORD = /^(ecz|e(cz|zc)[aehn]{2,5}(si)?|pharmacy)$/;
 const ALIKE_FROM = 0.45;
 
-const wordsOf = name => fold(name).match(/[\p{L}\d]+/gu) ?? [];
+const wordsOf = name => foldText(name).match(/[\p{L}\d]+/gu) ?? [];
 
 const ownWords = name =>
   wordsOf(name).filter(word => !PHARMACY_WORD.test(word));

@@ -1,8 +1,8 @@
-import { timeOf, toMs } from '@civar/domain/areaTime';
+import { getAreaTime, toMs } from '@civar/domain/areaTime';
 import { judgeRows } from '@civar/domain/rosterPreview';
 import { FileError } from '../../../platform/files/FileError.js';
 import { readTable } from '../../../platform/files/table.js';
-import { fingerprint } from '../../../platform/publicReply.js';
+import { computeDigest } from '../../../platform/cachedHandler.js';
 import { publishedPharmacies, shiftTimesAfter } from '../queries.js';
 import { entriesOf } from './entries.js';
 import { identifyPharmacies } from './identify.js';
@@ -18,7 +18,9 @@ function hoursKey({ problem, starts_at, ends_at }, note, area) {
     return null;
   }
   const length = toMs(ends_at) - toMs(starts_at);
-  return fingerprint([problem, timeOf(starts_at, area), length, note].join());
+  return computeDigest(
+    [problem, getAreaTime(starts_at, area), length, note].join(),
+  );
 }
 
 function previewRow(entry, pharmacy, shift, area) {

@@ -4,8 +4,8 @@ import { id } from '@civar/domain/schemas/fields';
 import { placeTexts } from '@civar/domain/schemas/placeTexts';
 import { shiftSchema } from '@civar/domain/schemas/shift';
 import { validate } from '@civar/domain/schemas/validate';
-import { admin } from '../../../platform/access.js';
-import { ApiError, invalid } from '../../../platform/errors.js';
+import { requireAdmin } from '../../../platform/access.js';
+import { ApiError, createValidationError } from '../../../platform/errors.js';
 import { FileError } from '../../../platform/files/FileError.js';
 import { MEGABYTE } from '../../../platform/files/contents.js';
 import { addBatch, refuseRows } from '../shifts.js';
@@ -53,7 +53,7 @@ async function uploadedBytes(request) {
     });
     return await file.toBuffer();
   } catch {
-    throw invalid({ file: 'required' });
+    throw createValidationError({ file: 'required' });
   }
 }
 
@@ -68,10 +68,10 @@ const refuseFile = field => error => {
   });
 };
 
-export function rosterImportRoutes(app, services) {
+export function registerRosterImportRoutes(app, services) {
   app.post(
     '/duty-shifts/preview',
-    admin(
+    requireAdmin(
       'Reads a roster from pasted `text` or a multipart `file` (CSV or XLSX) and saves nothing. Gives `rows` in file order, each `matched`, `needs_choice`, `overlap`, `exists` or `invalid`; the `saved_shifts` they were held against; and `sheet`, if other sheets were not read.',
       { body: v.nullish(v.object({ text: v.string() })), bodyLimit },
     ),
@@ -85,7 +85,7 @@ export function rosterImportRoutes(app, services) {
 
   app.post(
     '/duty-shifts/batch',
-    admin(
+    requireAdmin(
       'Adds all of `shifts` or none, passing over those already there. `fills` give pharmacies a phone, address or landmark that they lack. Gives `{items, added, existing, filled}`; a 422 lists the wrong shifts in `error.rows` as `{index, fields, clash}`.',
       {
         body: batchSchema(services.area),

@@ -1,11 +1,11 @@
 import {
   DAY,
   HOUR,
-  dayAfter,
-  dayOf,
-  daysBetween,
-  instantAt,
-  nextTimeOfDay,
+  addCalendarDays,
+  getAreaDay,
+  countDaysBetween,
+  toInstant,
+  getNextTimeOfDay,
 } from '@civar/domain/areaTime';
 import { SHIFT_NOTE_LENGTH } from '@civar/domain/schemas/shift';
 import { namesTime, scanCalendar, untilTime } from './calendarText.js';
@@ -17,19 +17,20 @@ const SHORTEST_USUAL = HOUR;
 
 function spanOf({ startTime, endTime }, [firstDay, lastDay], area) {
   const handover = area.duty_handover;
-  const start = instantAt(firstDay, startTime ?? handover, area);
+  const start = toInstant(firstDay, startTime ?? handover, area);
   if (endTime) {
     return {
       start,
       end: lastDay
-        ? instantAt(lastDay, endTime, area)
-        : nextTimeOfDay(endTime, start, area),
+        ? toInstant(lastDay, endTime, area)
+        : getNextTimeOfDay(endTime, start, area),
     };
   }
-  const endDay = lastDay && lastDay !== firstDay ? lastDay : dayAfter(firstDay);
+  const endDay =
+    lastDay && lastDay !== firstDay ? lastDay : addCalendarDays(firstDay);
   return {
     start,
-    end: instantAt(endDay, startTime < handover ? startTime : handover, area),
+    end: toInstant(endDay, startTime < handover ? startTime : handover, area),
   };
 }
 
@@ -47,14 +48,14 @@ function doubtAbout({ entry, when, days, span, monthFirst }, area) {
   const length = span.end - span.start;
   // A last day with no time may be the day of the handover, or the one before.
   const endIsOpen =
-    days[1] && !endTime && (startTime || daysBetween(...days) > 1);
+    days[1] && !endTime && (startTime || countDaysBetween(...days) > 1);
   const doubts = {
     long_note: entry.note.length > SHIFT_NOTE_LENGTH,
     month_first: monthFirst && when.dates.some(date => date.separator),
     wrong_weekday: weekday !== undefined && !fallsOn(days[0], weekday),
     unsure_date: when.guess === 'day',
     time_in_note: endTime
-      ? until && nextTimeOfDay(until, span.start, area) !== span.end
+      ? until && getNextTimeOfDay(until, span.start, area) !== span.end
       : namesTime(entry.note),
     unsure_hours:
       when.guess === 'hours' ||
@@ -101,7 +102,7 @@ function readShift(entry, { area, today, monthFirst }) {
 export function readShifts(entries, area, now) {
   const context = {
     area,
-    today: dayOf(now, area),
+    today: getAreaDay(now, area),
     monthFirst: seemsMonthFirst(entries.flatMap(({ when }) => when.dates)),
   };
   return entries.map(entry => readShift(entry, context));

@@ -1,4 +1,4 @@
-import { fold } from '@civar/domain/text';
+import { foldText } from '@civar/domain/text';
 import { scanCalendar } from './calendarText.js';
 
 const FILLER =
@@ -45,7 +45,7 @@ function readWhen(
     [first, span, dated].find(found => found.dates.length > 0)?.dates ?? [];
   const fromTimes =
     [first, span, dated].find(found => found.times.length > 0)?.times ?? [];
-  const words = fold(cells.flatMap(found => found.rest).join(' '));
+  const words = foldText(cells.flatMap(found => found.rest).join(' '));
   const isEndAlone =
     fromTimes.length === 1 &&
     last.times.length === 0 &&

@@ -1,6 +1,6 @@
 import { distanceBetween } from '@civar/domain/distance';
-import { fold } from '@civar/domain/text';
-import { inBatches, takeTurn } from '../../../platform/bulk.js';
+import { foldText } from '@civar/domain/text';
+import { writeInBatches, acquireAdvisoryLock } from '../../../platform/bulk.js';
 import { insertPlaces } from '../queries.js';
 
 const SAME_PLACE_M = 50;
@@ -13,7 +13,7 @@ const AROUND = [-1, 0, 1].flatMap(north =>
 /** Drops each place whose name is already within 50 m, in `known` or above it. */
 export function withoutDoubles(places, known) {
   const squares = new Map();
-  const nameOf = place => fold(place.name).replace(/[\s.,-]/g, '');
+  const nameOf = place => foldText(place.name).replace(/[\s.,-]/g, '');
   const keyOf = (name, { lat, lng }, [north, east] = [0, 0]) =>
     `${Math.floor(lat / SQUARE_DEGREES) + north} ${Math.floor(lng / SQUARE_DEGREES) + east} ${name}`;
 
@@ -43,7 +43,7 @@ export function withoutDoubles(places, known) {
  */
 export const savePlaces = (db, places, { categoryId, dryRun, now }) =>
   db.transaction().execute(async trx => {
-    await takeTurn(trx, 'import places');
+    await acquireAdvisoryLock(trx, 'import places');
     const known = await trx
       .selectFrom('places')
       .select(['name', 'lat', 'lng'])
@@ -54,7 +54,7 @@ export const savePlaces = (db, places, { categoryId, dryRun, now }) =>
       status: 'published',
     }));
     if (!dryRun) {
-      await inBatches(fresh, batch => insertPlaces(trx, batch, now));
+      await writeInBatches(fresh, batch => insertPlaces(trx, batch, now));
     }
     return fresh.length;
   });

@@ -2,11 +2,11 @@ import { addressGeocoder } from '../../server/features/geocoding/geocoder.js';
 import { readSettings } from '../../server/platform/settings.js';
 import { startServer } from '../../server/start.js';
 import { NOW, TEST_ENV } from './area.js';
-import { apiAt } from './client.js';
+import { createTestClient } from './client.js';
 import { createDatabase } from './database.js';
 
-/** Stands still until it is set. */
-function stoppedClock() {
+/** A clock that changes only through `set`. */
+function createFakeClock() {
   let time = new Date(NOW);
   return {
     now: () => time,
@@ -17,10 +17,11 @@ function stoppedClock() {
 }
 
 /**
- * The real server on a free port and an empty database of its own. `env` adds
- * settings (with DATABASE_URL it joins that database); the rest is handed in.
+ * Starts the real server on a free port with a new database. `env` overrides
+ * settings (DATABASE_URL reuses a database); other options override
+ * dependencies.
  */
-export async function startTown({ env, ...handedIn } = {}) {
+export async function startTestServer({ env, ...dependencies } = {}) {
   const database = env?.DATABASE_URL ? null : await createDatabase();
   const server = await startServer({
     settings: readSettings({
@@ -28,10 +29,10 @@ export async function startTown({ env, ...handedIn } = {}) {
       DATABASE_URL: database?.url,
       ...env,
     }),
-    clock: stoppedClock(),
+    clock: createFakeClock(),
     geocoder: addressGeocoder,
     logging: { level: 'error' },
-    ...handedIn,
+    ...dependencies,
   }).catch(async error => {
     await database?.drop();
     throw error;
@@ -39,11 +40,11 @@ export async function startTown({ env, ...handedIn } = {}) {
   return {
     ...server,
     ...server.services,
-    api: apiAt(server.url),
-    /** Awaits a write made straight to the database, until replies show it. */
-    async saved(write) {
+    api: createTestClient(server.url),
+    /** Awaits a direct database write and the resulting cache invalidation. */
+    async awaitWrite(write) {
       const result = await write;
-      await server.services.feed.catchUp();
+      await server.services.feed.flushChanges();
       return result;
     },
     async stop() {

@@ -3,11 +3,11 @@ import { WEEKDAYS } from '@civar/domain/hours';
 import { insertShifts } from '../../../server/features/duty/queries.js';
 import { storeImage } from '../../../server/features/images/store.js';
 import { insertPlaces } from '../../../server/features/places/queries.js';
-import { CENTER, at } from '../area.js';
+import { CENTER, parseAreaTime } from '../area.js';
 
 /** Publishes places at the centre, unless their fields say otherwise. */
-export async function addPlaces(town, slug, places) {
-  const category = await town.db
+export async function addPlaces(server, slug, places) {
+  const category = await server.db
     .selectFrom('categories')
     .select('id')
     .where('slug', '=', slug)
@@ -18,30 +18,36 @@ export async function addPlaces(town, slug, places) {
     ...CENTER,
     ...fields,
   }));
-  return town.saved(insertPlaces(town.db, rows, town.clock.now()));
+  return server.awaitWrite(insertPlaces(server.db, rows, server.clock.now()));
 }
 
-export const addPlace = async (town, slug, fields) =>
-  (await addPlaces(town, slug, [fields]))[0];
+export const addPlace = async (server, slug, fields) =>
+  (await addPlaces(server, slug, [fields]))[0];
 
 /** `from` and `to` are like '2026-10-15 09:00', in the area's zone. */
-export async function addShift(town, pharmacy, from, to, note) {
+export async function addShift(server, pharmacy, from, to, note) {
   const shift = {
     pharmacy_place_id: pharmacy.id,
-    starts_at: at(from),
-    ends_at: at(to),
+    starts_at: parseAreaTime(from),
+    ends_at: parseAreaTime(to),
     note,
   };
   return (
-    await town.saved(insertShifts(town.db, [shift], town.clock.now()))
+    await server.awaitWrite(
+      insertShifts(server.db, [shift], server.clock.now()),
+    )
   )[0];
 }
 
-export const plainPicture = (width = 40, height = 30) =>
+export const createSolidImage = (width = 40, height = 30) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
 
-export const addImage = async town =>
-  storeImage(town.db, await plainPicture().png().toBuffer(), town.clock.now());
+export const addImage = async server =>
+  storeImage(
+    server.db,
+    await createSolidImage().png().toBuffer(),
+    server.clock.now(),
+  );
 
-export const everyDay = (open, close) =>
+export const createDailyHours = (open, close) =>
   Object.fromEntries(WEEKDAYS.map(day => [day, [{ open, close }]]));
