@@ -43,8 +43,8 @@ async function photos({ limit = 1 } = {}) {
 
 async function chooseTable() {
   try {
-    const [chosen] = await pick({ type: [types.csv, types.xlsx] });
-    return chosen;
+    const [selected] = await pick({ type: [types.csv, types.xlsx] });
+    return selected;
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return null;
@@ -54,21 +54,21 @@ async function chooseTable() {
 }
 
 async function table() {
-  const chosen = await chooseTable();
-  if (!chosen) {
+  const selected = await chooseTable();
+  if (!selected) {
     return null;
   }
 
   // The picker only lends the file, and may take it back before the upload.
-  const name = chosen.name ?? 'table';
+  const name = selected.name ?? 'table';
   const [copy] = await keepLocalCopy({
-    files: [{ uri: chosen.uri, fileName: name }],
+    files: [{ uri: selected.uri, fileName: name }],
     destination: 'cachesDirectory',
   });
   if (copy.status !== 'success') {
     throw new Error(copy.copyError);
   }
-  return toFile({ ...chosen, name, uri: copy.localUri });
+  return toFile({ ...selected, name, uri: copy.localUri });
 }
 
 export const pickers = { photos, table };

@@ -6,7 +6,7 @@ const MONDAY = 1;
 
 /** Android's picker is a system dialog, so this opens it and draws nothing. */
 export default function DatePicker({ onPick, onDismiss, ...props }) {
-  // Opening it again for new props would undo what the user has chosen so far.
+  // Opening it again for new props would undo what the user has selected so far.
   const [{ mode, value, min, max }] = useState(props);
   const settle = useEffectEvent(text => (text ? onPick(text) : onDismiss()));
 

@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { DirectionsProvider } from './src/components/places/Directions';
+import ToastHost from './src/components/ToastHost';
+import { DeviceContext } from './src/device/DeviceContext';
+import { useGuideSync } from './src/hooks/useGuide';
+import Navigation from './src/navigation/Navigation';
+import { startStore } from './src/redux/store';
+import AppearanceProvider from './src/styles/AppearanceProvider';
+
+/** Returns the Redux store, or null until persisted state is restored. */
+function useStartedStore(device) {
+  const [store, setStore] = useState(null);
+  useEffect(() => {
+    const storePromise = startStore(device);
+    storePromise.then(started => setStore(started.store));
+    return () => {
+      storePromise.then(started => started.stop());
+    };
+  }, [device]);
+  return store;
+}
+
+/** Mounts the hooks that run for the app's lifetime. */
+function BackgroundTasks() {
+  useGuideSync();
+  return null;
+}
+
+export default function App({ device }) {
+  const store = useStartedStore(device);
+  if (!store) {
+    return null;
+  }
+  return (
+    <DeviceContext value={device}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <AppearanceProvider>
+              <DirectionsProvider>
+                <Navigation />
+              </DirectionsProvider>
+              <BackgroundTasks />
+              <ToastHost />
+            </AppearanceProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </DeviceContext>
+  );
+}

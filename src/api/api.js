@@ -1,0 +1,62 @@
+import { createAction } from '@reduxjs/toolkit';
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { showMutationError } from './errors';
+
+/** Rehydrates the query cache from persisted entries. */
+export const entriesRestored = createAction('api/entriesRestored');
+
+export const selectOnline = state => state.api.config.online;
+
+async function sendRequest(request, { extra, getState, signal }) {
+  if (!selectOnline(getState())) {
+    return { error: { status: 'offline' } };
+  }
+  try {
+    return { data: await extra.http.request({ ...request, signal }) };
+  } catch ({ response }) {
+    const status = response?.status ?? 'unreachable';
+    return { error: { ...response?.data?.error, status } };
+  }
+}
+
+/**
+ * `request` is a path or `{url, method, params, body, onUploadProgress}`.
+ * Errors are `{status, code, fields}`. Offline requests fail without being sent
+ * or queued. A failed mutation shows a toast unless its status is in the
+ * endpoint's `extraOptions.inlineStatuses`.
+ */
+async function baseQuery(request, context, { inlineStatuses = [] } = {}) {
+  const result = await sendRequest(
+    typeof request === 'string' ? { url: request } : request,
+    context,
+  );
+  const { error } = result;
+  if (
+    error &&
+    context.type === 'mutation' &&
+    !inlineStatuses.includes(error.status)
+  ) {
+    showMutationError(error);
+  }
+  return result;
+}
+
+/** The base API. Each resource module injects its endpoints and tag types. */
+export const api = createApi({
+  baseQuery,
+  endpoints: () => ({}),
+  tagTypes: ['Home', 'Place', 'Me'],
+  // Cached entries render immediately and are refetched on every mount.
+  keepUnusedDataFor: Infinity,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: action =>
+    entriesRestored.match(action)
+      ? {
+          queries: action.payload,
+          mutations: {},
+          provided: { tags: {}, keys: {} },
+        }
+      : undefined,
+});

@@ -1,0 +1,13 @@
+import { api } from './api';
+
+const homeApi = api.injectEndpoints({
+  endpoints: build => ({
+    home: build.query({ query: () => '/home', providesTags: ['Home'] }),
+  }),
+});
+
+export const { useHomeQuery } = homeApi;
+
+export const selectHomeEntry = homeApi.endpoints.home.select();
+
+export const selectHome = state => selectHomeEntry(state).data;

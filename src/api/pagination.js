@@ -1,0 +1,19 @@
+/** Returns the next page's query parameters, or undefined on the last page. */
+function getNextPageParam({ next, page, per_page, total }) {
+  if (next !== undefined) {
+    return next ? { before: next } : undefined;
+  }
+  return page * per_page < total ? { page: page + 1 } : undefined;
+}
+
+/**
+ * Defines an infinite query over a list route, for `build.infiniteQuery`.
+ * `getRequest(arg)` returns `{url, params}`.
+ */
+export const definePaginatedQuery = getRequest => ({
+  infiniteQueryOptions: { initialPageParam: {}, getNextPageParam },
+  query({ queryArg, pageParam }) {
+    const { url, params } = getRequest(queryArg);
+    return { url, params: { ...params, ...pageParam } };
+  },
+});

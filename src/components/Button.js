@@ -1,0 +1,92 @@
+import { Animated, StyleSheet } from 'react-native';
+import { useAnimatedValue } from '../hooks/useAnimation';
+import { RADIUS, MIN_TOUCH_SIZE } from '../styles/metrics';
+import { createSpring, useReducedMotion } from '../styles/motion';
+import { createThemedStyles } from '../styles/theme';
+import Icon from './Icon';
+import Spinner from './states/Spinner';
+import Touchable from './Touchable';
+import ThemedText from './ThemedText';
+
+const TEXT_COLORS = {
+  primary: 'onBrand',
+  tonal: 'link',
+  secondary: 'ink',
+  danger: 'bad',
+  disabled: 'muted',
+};
+
+/** `name` overrides `label` as the accessibility label. */
+export default function Button({
+  label,
+  name = label,
+  kind = 'primary',
+  icon,
+  compact,
+  busy,
+  disabled,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const scale = useAnimatedValue(1);
+  const reduced = useReducedMotion();
+  const variant = disabled ? 'disabled' : kind;
+  const color = TEXT_COLORS[variant];
+  const createScaleHandler = size => () =>
+    !reduced && createSpring(scale, size).start();
+
+  return (
+    <Animated.View style={[style, { transform: [{ scale }] }]}>
+      <Touchable
+        label={name}
+        disabled={disabled || busy}
+        aria-busy={busy}
+        onPressIn={createScaleHandler(0.95)}
+        onPressOut={createScaleHandler(1)}
+        {...props}
+        style={[styles.button, styles[variant], compact && styles.compact]}
+      >
+        {busy && <Spinner color={color} />}
+        {icon && !busy && (
+          <Icon name={icon} size={compact ? 18 : 22} color={color} />
+        )}
+        <ThemedText
+          variant={compact ? 'strong' : 'button'}
+          color={color}
+          center
+          style={styles.label}
+        >
+          {label}
+        </ThemedText>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    button: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 8,
+      minHeight: 56,
+      paddingHorizontal: 16,
+      paddingVertical: 4,
+      borderRadius: RADIUS.control,
+    },
+    compact: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 10 },
+    label: { flexShrink: 1 },
+    primary: { backgroundColor: colors.action },
+    tonal: { backgroundColor: colors.tint },
+    secondary: {
+      backgroundColor: colors.surface,
+      borderWidth: 1,
+      borderColor: colors.outline,
+    },
+    danger: { backgroundColor: colors.badFill },
+    disabled: { backgroundColor: colors.sunken },
+  }),
+);

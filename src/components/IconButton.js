@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, MIN_TOUCH_SIZE } from '../styles/metrics';
+import { createThemedStyles } from '../styles/theme';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const ICON_COLORS = { plain: 'ink', round: 'onCover', tonal: 'link' };
+
+/** Use `kind="round"` over images. `dot` shows an unread indicator. */
+export default function IconButton({
+  icon,
+  kind = 'plain',
+  color = ICON_COLORS[kind],
+  size = kind === 'tonal' ? 20 : 24,
+  dot,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable {...props} style={[styles.button, styles[kind], style]}>
+      <Icon
+        name={icon}
+        size={size}
+        color={props.disabled ? 'outline' : color}
+      />
+      {dot && <View style={styles.dot} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    button: { alignItems: 'center', justifyContent: 'center' },
+    round: {
+      borderRadius: MIN_TOUCH_SIZE / 2,
+      backgroundColor: colors.onCoverFill,
+    },
+    tonal: { borderRadius: RADIUS.control, backgroundColor: colors.tint },
+    dot: {
+      position: 'absolute',
+      top: 8,
+      right: 8,
+      width: 12,
+      height: 12,
+      borderRadius: 6,
+      borderWidth: 2,
+      borderColor: colors.surface,
+      backgroundColor: colors.signFill,
+    },
+  }),
+);

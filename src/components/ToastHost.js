@@ -1,0 +1,102 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { RADIUS, TAB_BAR_HEIGHT } from '../styles/metrics';
+import { useReducedMotion } from '../styles/motion';
+import { useTheme } from '../styles/theme';
+import Icon from './Icon';
+import Touchable from './Touchable';
+import ThemedText from './ThemedText';
+
+const DURATION_MS = 3000;
+const ICONS = { ok: 'check-circle-outline', bad: 'alert-circle-outline' };
+
+let currentToast = null;
+
+function showCurrentToast() {
+  const visibilityTime = currentToast && currentToast.until - Date.now();
+  if (visibilityTime > 0) {
+    Toast.show({ props: currentToast, visibilityTime });
+  }
+}
+
+function dismissToast() {
+  currentToast = null;
+  Toast.hide();
+}
+
+/** `tone` is 'ok' or 'bad'. */
+export function showToast(tone, title, hint) {
+  currentToast = { tone, title, hint, until: Date.now() + DURATION_MS };
+  showCurrentToast();
+  AccessibilityInfo.announceForAccessibility(`${title} ${hint ?? ''}`);
+}
+
+function ToastMessage({ tone, title, hint }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View
+      role="alert"
+      style={[styles.toast, { backgroundColor: colors[tone] }]}
+    >
+      <Icon name={ICONS[tone]} size={24} color="surface" />
+      <View style={styles.text}>
+        <ThemedText variant="strong" color="surface">
+          {title}
+        </ThemedText>
+        {Boolean(hint) && (
+          <ThemedText variant="meta" color="surface">
+            {hint}
+          </ThemedText>
+        )}
+      </View>
+      <Touchable onPress={dismissToast} style={styles.ok}>
+        <ThemedText variant="label" color="surface" center>
+          {t('common.ok')}
+        </ThemedText>
+      </Touchable>
+    </View>
+  );
+}
+
+const config = {
+  message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
+};
+
+/**
+ * Renders toasts. A modal covers the root host, so each BottomSheet mounts its
+ * own; on unmount, the current toast moves to the remaining host.
+ */
+export default function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : 200;
+  useEffect(() => showCurrentToast, []);
+  return (
+    <Toast
+      type="message"
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + TAB_BAR_HEIGHT + 12}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginHorizontal: 8,
+    paddingLeft: 16,
+    paddingRight: 8,
+    paddingVertical: 10,
+    borderRadius: RADIUS.control,
+  },
+  text: { flex: 1 },
+  ok: { justifyContent: 'center', paddingHorizontal: 4 },
+});

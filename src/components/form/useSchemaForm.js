@@ -1,0 +1,35 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm } from 'react-hook-form';
+import { PARSE_CONFIG } from '@civar/domain/schemas/validate';
+import { showMutationError } from '../../api/errors';
+
+/**
+ * react-hook-form with the valibot `schema` that the route also uses.
+ * `form.submit(mutate, onSuccess)` returns a press handler that validates,
+ * calls `mutate(values)` and assigns 422 errors to their fields. The mutation's
+ * endpoint must list 422 in `inlineStatuses`.
+ */
+export function useSchemaForm(schema, defaultValues) {
+  const form = useForm({
+    resolver: valibotResolver(schema, PARSE_CONFIG),
+    defaultValues,
+  });
+
+  function showErrors(error) {
+    Object.entries(error.fields ?? {}).forEach(([name, message]) => {
+      if (name in form.getValues()) {
+        form.setError(name, { message }, { shouldFocus: true });
+      } else {
+        showMutationError({ ...error, fields: { [name]: message } });
+      }
+    });
+  }
+
+  const submit = (mutate, onSuccess) =>
+    form.handleSubmit(async values => {
+      const { data, error } = await mutate(values);
+      return error ? showErrors(error) : onSuccess?.(data, values);
+    });
+
+  return { ...form, submit };
+}

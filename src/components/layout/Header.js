@@ -1,0 +1,87 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, HEADER_HEIGHT } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import IconButton from '../IconButton';
+import ThemedText from '../ThemedText';
+
+/**
+ * A screen header. `actions` are IconButton props and `trailing` is any other
+ * element. `floating` hides the title and background.
+ */
+export default function Header({
+  title,
+  leading,
+  actions = [],
+  trailing,
+  floating,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const { top } = useSafeAreaInsets();
+  const { type, routes } = navigation.getState();
+  const hasBack = type === 'stack' && routes[0].key !== key;
+  const kind = floating ? 'round' : 'plain';
+
+  return (
+    <View
+      style={[
+        floating ? styles.transparent : styles.solid,
+        { paddingTop: top },
+      ]}
+    >
+      <View style={[styles.bar, floating && styles.floatingBar]}>
+        {hasBack && (
+          <IconButton
+            kind={kind}
+            icon="chevron-left"
+            size={28}
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View style={[styles.heading, !hasBack && styles.indented]}>
+          {leading}
+          {Boolean(title) && !floating && (
+            <ThemedText
+              variant="header"
+              heading={1}
+              lines={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
+              {title}
+            </ThemedText>
+          )}
+        </View>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {actions.filter(Boolean).map(action => (
+          <IconButton key={action.icon} kind={kind} {...action} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    solid: { backgroundColor: colors.surface },
+    transparent: { pointerEvents: 'box-none' },
+    bar: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      height: HEADER_HEIGHT,
+      paddingHorizontal: 6,
+      pointerEvents: 'box-none',
+    },
+    floatingBar: { gap: 8, paddingHorizontal: GUTTER },
+    heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+    indented: { paddingLeft: 10 },
+    title: { flex: 1 },
+    trailing: { paddingHorizontal: 10 },
+  }),
+);

@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import EmptyState from '../states/EmptyState';
+import QueryView from '../states/QueryView';
+import Spinner from '../states/Spinner';
+import { ScreenList } from './scrollViews';
+
+/** Numbered pages can overlap after an insert, so items are deduplicated by id. */
+function flattenPages(pages = []) {
+  const items = pages.flatMap(page => page.items);
+  return [...new Map(items.map(item => [item.id, item])).values()];
+}
+
+/**
+ * Renders a `definePaginatedQuery` result with all query states. `renderItem`
+ * receives `{item, index, items}` and `empty` holds the `EmptyState` props. Other
+ * props go to `ScreenList`.
+ */
+export default function PaginatedList({
+  query,
+  skeleton,
+  empty,
+  renderItem,
+  ...listProps
+}) {
+  const pages = query.currentData?.pages;
+  const items = useMemo(() => flattenPages(pages), [pages]);
+  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
+
+  return (
+    <QueryView query={query} skeleton={skeleton}>
+      {() => (
+        <ScreenList
+          data={items}
+          renderItem={({ item, index }) => renderItem({ item, index, items })}
+          onRefresh={query.refetch}
+          onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
+          ListEmptyComponent={<EmptyState {...empty} />}
+          ListFooterComponent={
+            query.isFetchingNextPage && <Spinner style={styles.spinner} />
+          }
+          {...listProps}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: 16 },
+});

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStatusLabel } from '../../hooks/useStatus';
+import { CARD_GAP } from '../../styles/metrics';
+import Badge from '../Badge';
+import Card from '../Card';
+import ThemedText from '../ThemedText';
+import Distance from './Distance';
+import PlaceImage from './PlaceImage';
+import PlaceRow from './PlaceRow';
+import Rating from './Rating';
+
+function CoverCard({ place, where }) {
+  const navigation = useNavigation();
+  const status = useStatusLabel(place);
+  return (
+    <Card
+      onPress={() => navigation.navigate('Place', { id: place.id })}
+      style={[styles.card, styles.nameFirst]}
+    >
+      <View style={styles.text}>
+        <View style={styles.line}>
+          <ThemedText variant="title" lines={2} style={styles.grow}>
+            {place.name}
+          </ThemedText>
+          <Rating place={place} />
+        </View>
+        <View style={styles.line}>
+          <ThemedText
+            variant="meta"
+            color="muted"
+            lines={1}
+            style={styles.grow}
+          >
+            {where}
+          </ThemedText>
+          <Distance place={place} />
+        </View>
+      </View>
+      <PlaceImage place={place} style={styles.cover}>
+        {status && <Badge {...status} />}
+      </PlaceImage>
+    </Card>
+  );
+}
+
+/** A place list item: a cover card, or a compact row if it has no photo. */
+export default memo(function PlaceCard({ place }) {
+  const where = place.address || place.landmark;
+  return place.photos.length > 0 ? (
+    <CoverCard place={place} where={where} />
+  ) : (
+    <Card style={styles.card}>
+      <PlaceRow place={place} {...(where && { hint: where })} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginBottom: CARD_GAP },
+  // Reversed so that screen readers announce the name before the cover.
+  nameFirst: { flexDirection: 'column-reverse' },
+  cover: { height: 172, padding: 12 },
+  text: { gap: 2, paddingHorizontal: 16, paddingVertical: 12 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  grow: { flex: 1 },
+});

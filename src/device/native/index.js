@@ -1,0 +1,35 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform, RefreshControl } from 'react-native';
+import { createConnectivity } from './connectivity';
+import { links } from './links';
+import { location } from './location';
+import { pickers } from './pickers';
+import { readSettings } from './settings';
+import { system } from './system';
+import { createTokens } from './tokens';
+import DatePicker from './views/DatePicker';
+import Gradient from './views/Gradient';
+import { createMap } from './views/createMap';
+
+/** The device that DeviceContext describes, given the values of `.env`. */
+export function createPhone(env) {
+  const { serverUrl, mapboxToken } = readSettings(env);
+  return {
+    serverUrl,
+    platform: Platform.OS,
+    storage: createAsyncStorage('civar'),
+    // A store of its own, so that emptying the app's does not sign anyone out.
+    tokens: createTokens(createAsyncStorage('installation')),
+    connectivity: createConnectivity(serverUrl),
+    system,
+    location,
+    links,
+    pickers,
+    views: {
+      Gradient,
+      RefreshControl,
+      DatePicker,
+      Map: createMap(mapboxToken),
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+import PinMap from './PinMap';
+
+// Android never reports a map that fails to load, and iOS reports every missing
+// tile, so on both a failure is a map that has not loaded in time.
+const LOAD_DEADLINE_MS = 15_000;
+
+/** The device's Map, or null with no token: Mapbox would crash without one. */
+export function createMap(token) {
+  if (!token) {
+    return null;
+  }
+
+  // Started by the first map rather than at launch, since switching telemetry
+  // off makes Android build a hidden map, which also needs the token.
+  let started;
+  const start = () =>
+    (started ??= setAccessToken(token).then(() => setTelemetryEnabled(false)));
+
+  return function DeviceMap({ onFail, style, ...props }) {
+    const [ready, setReady] = useState(false);
+    const [loaded, setLoaded] = useState(false);
+    const fail = useEffectEvent(() => onFail?.());
+
+    useEffect(() => {
+      // A start that fails runs into the deadline.
+      start().then(
+        () => setReady(true),
+        () => {},
+      );
+    }, []);
+
+    useEffect(() => {
+      if (!loaded) {
+        const deadline = setTimeout(() => fail(), LOAD_DEADLINE_MS);
+        return () => clearTimeout(deadline);
+      }
+    }, [loaded]);
+
+    return (
+      <View style={style}>
+        {ready && <PinMap {...props} onLoad={() => setLoaded(true)} />}
+      </View>
+    );
+  };
+}

@@ -1,0 +1,23 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { createPlaceStatusGetter } from '@civar/domain/status';
+import { selectShifts } from '../redux/guide';
+import { describeStatus } from '../utils/status';
+import { useDates } from './useDates';
+
+const getMemoizedStatusGetter = lruMemoize(createPlaceStatusGetter);
+
+/** Returns a function that maps a place to its current status. */
+export function useStatusGetter() {
+  const { now, area } = useDates();
+  return getMemoizedStatusGetter(now, area, useSelector(selectShifts));
+}
+
+/** Returns `{tone, label}`, or null if the hours of `place` are unknown. */
+export function useStatusLabel(place) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const status = useStatusGetter()(place);
+  return status && describeStatus(status, t, dates);
+}

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import GuideScreen from '../screens/guide/GuideScreen';
+import { listScreens } from '../screens/guide/screens';
+import HomeScreen from '../screens/home/HomeScreen';
+import ScreenStack from './ScreenStack';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const INITIAL_SCREENS = {
+  Home: HomeScreen,
+  Guide: GuideScreen,
+};
+
+const renderTabBar = props => <TabBar {...props} />;
+
+export default function Tabs() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {Object.entries(INITIAL_SCREENS).map(([name, component]) => (
+        <Tab.Screen key={name} name={`${name}Tab`}>
+          {() => (
+            <ScreenStack screens={{ [name]: component, ...listScreens }} />
+          )}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,2 @@
+/** The header button that opens Search. */
+export const useSearchAction = () => null;

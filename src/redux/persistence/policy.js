@@ -1,0 +1,62 @@
+import { selectCategories } from '../guide';
+
+/**
+ * Persistence rules by endpoint name. An entry is persisted if `essential(arg,
+ * state)` is true or it is among the `latest` fetched. `personal` entries are
+ * removed at sign-out. Infinite queries persist only their first page.
+ */
+const POLICY = {
+  home: { essential: () => true },
+  roster: { essential: () => true },
+  categoryPlaces: {
+    essential: ({ id }, state) =>
+      selectCategories(state).some(category => category.id === id),
+  },
+  place: { latest: 150 },
+};
+
+/** Selects the entries to persist, as `{key, entry, essential, personal}`. */
+export function selectPersistableEntries(state) {
+  const counts = {};
+  return Object.entries(state.api.queries)
+    .filter(([, { endpointName }]) => endpointName in POLICY)
+    .filter(([, { data, error }]) => data && error?.status !== 404)
+    .sort(([, a], [, b]) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)
+    .flatMap(([key, entry]) => {
+      const name = entry.endpointName;
+      const { latest = 0, personal } = POLICY[name];
+      const essential = POLICY[name].essential?.(entry.originalArgs, state);
+      counts[name] = (counts[name] ?? 0) + (essential ? 0 : 1);
+      return essential || counts[name] <= latest
+        ? [{ key, entry, essential, personal }]
+        : [];
+    });
+}
+
+/** Converts a query cache entry to its persisted form. */
+export function serializeEntry({
+  endpointName,
+  originalArgs,
+  data,
+  fulfilledTimeStamp,
+}) {
+  return {
+    status: 'fulfilled',
+    endpointName,
+    originalArgs,
+    fulfilledTimeStamp,
+    data: data.pageParams
+      ? {
+          pages: data.pages.slice(0, 1),
+          pageParams: data.pageParams.slice(0, 1),
+        }
+      : data,
+  };
+}
+
+export const selectPublicEntries = state =>
+  Object.fromEntries(
+    selectPersistableEntries(state)
+      .filter(({ personal }) => !personal)
+      .map(({ key, entry }) => [key, serializeEntry(entry)]),
+  );

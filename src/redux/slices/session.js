@@ -1,0 +1,47 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { api, entriesRestored } from '../../api/api';
+import { meEndpoint } from '../../api/me';
+import { selectPublicEntries } from '../persistence/policy';
+
+/** The signed-in profile. Tokens are stored only in the keychain. */
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { profile: null },
+  reducers: {
+    /** Every slice with personal data must reset on this action. */
+    signedOut: () => ({ profile: null }),
+  },
+  extraReducers: builder =>
+    builder.addMatcher(meEndpoint.matchFulfilled, (_state, { payload }) => ({
+      profile: payload,
+    })),
+});
+
+export const { signedOut } = sessionSlice.actions;
+
+/** Removes tokens and personal data. Public cache entries are retained. */
+export const clearSession =
+  () =>
+  (dispatch, getState, { http }) => {
+    const publicEntries = selectPublicEntries(getState());
+    const cleared = http.storeTokens(null);
+    dispatch(api.util.getRunningQueriesThunk()).forEach(request =>
+      request.abort(),
+    );
+    dispatch(signedOut());
+    dispatch(api.util.resetApiState());
+    dispatch(entriesRestored(publicEntries));
+    return cleared;
+  };
+
+/** Reconciles the persisted profile with the keychain at launch. */
+export const resumeSession =
+  () =>
+  async (dispatch, getState, { http }) => {
+    const tokens = await http.readTokens();
+    if (tokens) {
+      dispatch(meEndpoint.initiate(undefined, { subscribe: false }));
+    } else if (tokens === null && getState().session.profile) {
+      dispatch(clearSession());
+    }
+  };

@@ -1,0 +1,88 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Screen, { Toolbar } from '../../components/layout/Screen';
+import { ScreenList } from '../../components/layout/scrollViews';
+import PlaceCard from '../../components/places/PlaceCard';
+import QueryView from '../../components/states/QueryView';
+import { CardsSkeleton } from '../../components/states/skeletons';
+import { useCardsQuery, useCategory } from '../../hooks/useGuide';
+import { openTab } from '../../navigation/openTab';
+import { useSearchAction } from '../../navigation/useSearchAction';
+import { CARD_GAP } from '../../styles/metrics';
+import { getCategoryName } from '../../utils/categories';
+import ListControls, { NoMatch } from './ListControls';
+import { OriginPlaceBanner, PositionBanner } from './originBanners';
+import { usePlaceFilters } from './usePlaceFilters';
+
+const renderCard = ({ item }) => <PlaceCard place={item} />;
+
+function PlaceList({ cards, rated, onRefresh }) {
+  const list = usePlaceFilters(cards, { rated });
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [list.sort, list.openNow, list.text]);
+
+  return (
+    <>
+      <Toolbar>
+        <ListControls list={list} />
+      </Toolbar>
+      <ScreenList
+        ref={listRef}
+        data={list.places}
+        renderItem={renderCard}
+        onRefresh={onRefresh}
+        ListEmptyComponent={<NoMatch list={list} />}
+        ListHeaderComponent={
+          <>
+            <OriginPlaceBanner style={styles.banner} />
+            {list.needsPosition && (
+              <PositionBanner sortedByName style={styles.banner} />
+            )}
+          </>
+        }
+      />
+    </>
+  );
+}
+
+export default function PlaceListScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const category = useCategory(route.params.id);
+  const query = useCardsQuery(({ id }) => id === route.params.id);
+
+  return (
+    <Screen
+      title={category && getCategoryName(category, t)}
+      actions={[useSearchAction()]}
+    >
+      <QueryView
+        query={query}
+        skeleton={<CardsSkeleton />}
+        isEmpty={cards => cards.length === 0}
+        empty={{
+          title: t('guide.empty'),
+          hint: t('guide.emptyHint'),
+          action: {
+            label: t('guide.back'),
+            onPress: () => openTab(navigation, 'Guide'),
+          },
+        }}
+      >
+        {cards => (
+          <PlaceList
+            cards={cards}
+            rated={category.reviews_enabled}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: CARD_GAP },
+});

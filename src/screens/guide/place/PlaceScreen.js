@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import DetailScreen from '../../../components/layout/DetailScreen';
+import { CARD_GAP, GUTTER } from '../../../styles/metrics';
+import Gallery from './Gallery';
+import Hours from './Hours';
+import Location from './Location';
+import Nearby from './Nearby';
+import Summary from './Summary';
+import { usePlace } from './usePlace';
+
+const renderCover = place =>
+  place.photos.length > 0 && <Gallery place={place} />;
+
+export default function PlaceScreen({ route }) {
+  const query = usePlace(route.params.id);
+  return (
+    <DetailScreen
+      query={query}
+      title={query.currentData?.name}
+      cover={renderCover}
+    >
+      {place => (
+        <>
+          <Summary place={place} />
+          <View style={styles.sections}>
+            {place.hours && <Hours hours={place.hours} />}
+            <Location place={place} />
+            <Nearby place={place} />
+          </View>
+        </>
+      )}
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingTop: CARD_GAP },
+});

@@ -1,0 +1,34 @@
+import { Image, StyleSheet } from 'react-native';
+import logo from '../../../assets/art/mark.png';
+import { useHomeQuery } from '../../api/home';
+import Screen from '../../components/layout/Screen';
+import { ScreenScroll } from '../../components/layout/scrollViews';
+import QueryView from '../../components/states/QueryView';
+import { CardsSkeleton } from '../../components/states/skeletons';
+import { useSearchAction } from '../../navigation/useSearchAction';
+import CategoryGrid from './CategoryGrid';
+import DutyToday from './DutyToday';
+
+export default function HomeScreen() {
+  const query = useHomeQuery();
+  return (
+    <Screen
+      title={query.currentData?.area.name ?? 'Civar'}
+      leading={<Image source={logo} style={styles.logo} />}
+      actions={[useSearchAction()]}
+    >
+      <QueryView query={query} skeleton={<CardsSkeleton height={100} />}>
+        {home => (
+          <ScreenScroll onRefresh={query.refetch}>
+            <DutyToday />
+            <CategoryGrid categories={home.categories} />
+          </ScreenScroll>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { width: 32, height: 32 },
+});

@@ -1,0 +1,102 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { listRosterDays } from '@civar/domain/duty';
+import { CardListItem } from '../../components/Card';
+import Screen, { Toolbar } from '../../components/layout/Screen';
+import { ScreenList } from '../../components/layout/scrollViews';
+import Section from '../../components/layout/Section';
+import QueryView from '../../components/states/QueryView';
+import ThemedText from '../../components/ThemedText';
+import { useDates } from '../../hooks/useDates';
+import { useCardsQuery } from '../../hooks/useGuide';
+import { useSearchAction } from '../../navigation/useSearchAction';
+import { selectShifts } from '../../redux/guide';
+import { CARD_GAP } from '../../styles/metrics';
+import ListControls, { NoMatch } from '../guide/ListControls';
+import { PositionBanner } from '../guide/originBanners';
+import { usePlaceFilters } from '../guide/usePlaceFilters';
+import { DayRoster, TodayRoster } from './DayRoster';
+import DayStrip from './DayStrip';
+import LastChecked from './LastChecked';
+import PharmacyRow from './PharmacyRow';
+
+function AllPharmacies({ total, list }) {
+  const { t } = useTranslation();
+  const count = list.places.length;
+  return (
+    <Section title={t('duty.all')} note={t('guide.places', { count })}>
+      {total === 0 ? (
+        <ThemedText color="muted">{t('guide.empty')}</ThemedText>
+      ) : (
+        <>
+          <ListControls list={list} />
+          {list.needsPosition && <PositionBanner sortedByName />}
+          {count === 0 && <NoMatch list={list} />}
+        </>
+      )}
+    </Section>
+  );
+}
+
+function Pharmacies({ cards, onRefresh }) {
+  const { now, area, today } = useDates();
+  const list = usePlaceFilters(cards ?? [], { rated: false });
+  const listRef = useRef(null);
+  const [selectedDay, setSelectedDay] = useState(null);
+  const days = listRosterDays(now, area);
+  const day = days.includes(selectedDay) ? selectedDay : today;
+
+  function showDay(next) {
+    setSelectedDay(next);
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <DayStrip days={days} value={day} onChange={showDay} />
+      </Toolbar>
+      <ScreenList
+        ref={listRef}
+        data={list.places}
+        onRefresh={onRefresh}
+        contentStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {day === today ? <TodayRoster /> : <DayRoster day={day} />}
+            <LastChecked />
+            {cards && <AllPharmacies total={cards.length} list={list} />}
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <CardListItem index={index} count={list.places.length}>
+            <PharmacyRow place={item} />
+          </CardListItem>
+        )}
+      />
+    </>
+  );
+}
+
+export default function PharmaciesScreen() {
+  const { t } = useTranslation();
+  const query = useCardsQuery(({ kind }) => kind === 'pharmacy');
+  // The roster renders even if the pharmacy list has not loaded.
+  const shifts = useSelector(selectShifts);
+  return (
+    <Screen title={t('categories.pharmacy.name')} actions={[useSearchAction()]}>
+      <QueryView query={{ ...query, currentData: shifts }}>
+        {() => (
+          <Pharmacies cards={query.currentData} onRefresh={query.refetch} />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 6 },
+  header: { gap: CARD_GAP, marginBottom: CARD_GAP },
+});

@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../../components/IconButton';
+import { useDirections } from '../../components/places/Directions';
+import StatusLine from '../../components/places/StatusLine';
+import { useDistance } from '../../hooks/useOrigin';
+import { joinWithDot } from '../../utils/text';
+import CallRow from './CallRow';
+
+export default memo(function PharmacyRow({ place }) {
+  const { t } = useTranslation();
+  const openDirections = useDirections();
+  const distance = useDistance(place);
+  return (
+    <CallRow
+      to={place}
+      hint={joinWithDot(distance?.label, place.landmark || place.address)}
+      extra={
+        <IconButton
+          kind="tonal"
+          icon="directions"
+          label={t('place.directionsNamed', { name: place.name })}
+          onPress={() => openDirections(place)}
+        />
+      }
+    >
+      <StatusLine place={place} />
+    </CallRow>
+  );
+});
