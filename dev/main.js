@@ -1,0 +1,78 @@
+import { createServer, mergeConfig } from 'vite';
+import { addressGeocoder } from '../server/features/geocoding/geocoder.js';
+import { systemClock } from '../server/platform/clock.js';
+import { CommandError, exitWithError } from '../server/platform/errors.js';
+import { environment, readSettings } from '../server/platform/settings.js';
+import { startServer } from '../server/start.js';
+import { getDatabaseUrl, ensureDatabase } from './database.js';
+import { fixedGeocoder } from './standIns/geocoder.js';
+import { DEMO_AREA, seedDemoTown } from './town/index.js';
+import { markEmptyDatabaseAsDemo } from './town/steps.js';
+import { createApiProxy, createViteConfig } from './viteConfig.js';
+
+const HOST = '127.0.0.1';
+
+const readDevSettings = env =>
+  readSettings({
+    ...DEMO_AREA,
+    PUBLIC_URL: `http://localhost:${env.PORT || 3000}`,
+    SMTP_URL: 'smtp://localhost',
+    MAIL_FROM: 'Civar <hello@civar.example>',
+    ...env,
+    HOST,
+    DATABASE_URL: getDatabaseUrl(),
+  });
+
+/** Injects the area's centre into the page for the location stand-in. */
+const createAreaCenterPlugin = center => ({
+  name: 'area-centre',
+  transformIndexHtml: () => [
+    {
+      tag: 'script',
+      children: `window.areaCenter = ${JSON.stringify(center)}`,
+    },
+  ],
+});
+
+async function startPreview(port, { url, services }) {
+  const vite = await createServer(
+    mergeConfig(createViteConfig('development'), {
+      plugins: [createAreaCenterPlugin(services.area.center)],
+      server: {
+        host: HOST,
+        port,
+        strictPort: true,
+        proxy: createApiProxy(url),
+      },
+    }),
+  );
+  await vite.listen().catch(error => {
+    throw new CommandError(`PREVIEW_PORT cannot be used: ${error.message}.`);
+  });
+  vite.warmupRequest('/main.js');
+  return `http://localhost:${vite.httpServer.address().port}`;
+}
+
+async function main() {
+  const env = environment();
+  const settings = readDevSettings(env);
+  await ensureDatabase(settings.DATABASE_URL);
+  const isDemo = await markEmptyDatabaseAsDemo(settings.DATABASE_URL);
+
+  const server = await startServer({
+    settings,
+    clock: systemClock,
+    geocoder: isDemo ? fixedGeocoder : addressGeocoder,
+    logging: { level: 'warn' },
+  });
+  if (isDemo) {
+    await seedDemoTown(server.services);
+  }
+  const preview = await startPreview(Number(env.PREVIEW_PORT || 5173), server);
+
+  console.log(`Civar is running for ${settings.AREA_NAME}.`);
+  console.log(`  App     ${preview}`);
+  console.log(`  Server  ${server.url}`);
+}
+
+main().catch(exitWithError);

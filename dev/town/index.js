@@ -1,0 +1,22 @@
+import { sql } from 'kysely';
+import { seedPlaces } from './places/index.js';
+import { seedRoster } from './roster.js';
+import { CREATE_STEPS_TABLE } from './steps.js';
+
+/** Ilıcapınar and all its people and places are fictional. */
+export const DEMO_AREA = {
+  AREA_NAME: 'Ilıcapınar',
+  AREA_CENTER: '37.9640,29.0480',
+  AREA_PHONE_CODE: '258',
+};
+
+const SEEDERS = [seedPlaces, seedRoster];
+
+/** Runs at every start. Each seeder is idempotent. */
+export async function seedDemoTown(services) {
+  await sql.raw(CREATE_STEPS_TABLE).execute(services.db);
+  for (const runSeeder of SEEDERS) {
+    await runSeeder(services);
+  }
+  await services.feed.flushChanges();
+}
