@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const DEVICE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  // Differs from the area's zone, to expose any use of the device's zone.
+  timezoneId: 'America/Los_Angeles',
+};
+
+export function getLaunchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    process.env.PATH.split(delimiter)
+      .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)))
+      .find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
+    );
+  }
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
