@@ -10,3 +10,7 @@ export const parseImageId = path => path.slice(PREFIX.length);
 export const IMAGE_PATH = new RegExp(
   `^${PREFIX}[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`,
 );
+
+export const MAX_IMAGE_MEGABYTES = 10;
+export const MAX_IMAGE_BYTES = MAX_IMAGE_MEGABYTES * 1024 * 1024;
+export const IMAGE_TOO_LARGE = `image_too_large:${MAX_IMAGE_MEGABYTES}`;
