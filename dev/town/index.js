@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { seedMembers } from './members.js';
 import { seedPlaces } from './places/index.js';
 import { seedRoster } from './roster.js';
 import { CREATE_STEPS_TABLE } from './steps.js';
@@ -10,7 +11,7 @@ export const DEMO_AREA = {
   AREA_PHONE_CODE: '258',
 };
 
-const SEEDERS = [seedPlaces, seedRoster];
+const SEEDERS = [seedPlaces, seedMembers, seedRoster];
 
 /** Runs at every start. Each seeder is idempotent. */
 export async function seedDemoTown(services) {

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ProfileScreen from '../screens/account/ProfileScreen';
 import GuideScreen from '../screens/guide/GuideScreen';
 import { listScreens } from '../screens/guide/screens';
 import HomeScreen from '../screens/home/HomeScreen';
@@ -10,6 +11,7 @@ const Tab = createBottomTabNavigator();
 const INITIAL_SCREENS = {
   Home: HomeScreen,
   Guide: GuideScreen,
+  Profile: ProfileScreen,
 };
 
 const renderTabBar = props => <TabBar {...props} />;
