@@ -1,6 +1,7 @@
 import { registerAccountRoutes } from './accounts/routes.js';
 import { registerCategoryRoutes } from './categories/routes.js';
 import { registerDutyRoutes } from './duty/routes.js';
+import { registerEventRoutes } from './events/routes.js';
 import { registerGeocodingRoutes } from './geocoding/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import { registerHomeRoutes } from './home/routes.js';
@@ -13,6 +14,7 @@ export const apiRoutes = [
   registerCategoryRoutes,
   registerPlaceRoutes,
   registerDutyRoutes,
+  registerEventRoutes,
   registerGeocodingRoutes,
   registerImageRoutes,
   registerAccountRoutes,

@@ -1,0 +1,35 @@
+import { api } from './api';
+import { definePaginatedQuery } from './pagination';
+
+const EVENTS_PER_PAGE = 50;
+const MAX_MEMBER_EVENTS = 500;
+
+export const eventsApi = api
+  .enhanceEndpoints({ addTagTypes: ['Event'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      /** The argument is `{period, place_id}`; both are optional. */
+      events: build.infiniteQuery({
+        ...definePaginatedQuery(filters => ({
+          url: '/events',
+          params: { ...filters, per_page: EVENTS_PER_PAGE },
+        })),
+        providesTags: ['Event'],
+      }),
+      event: build.query({
+        query: id => `/events/${encodeURIComponent(id)}`,
+        providesTags: ['Event'],
+      }),
+      /** Returns an array of events with `state`, `following`, `followed_at`. */
+      myEvents: build.query({
+        query: () => `/me/events?per_page=${MAX_MEMBER_EVENTS}`,
+        transformResponse: ({ items }) => items,
+        providesTags: ['Event'],
+      }),
+    }),
+  });
+
+export const { useEventsInfiniteQuery, useEventQuery, useMyEventsQuery } =
+  eventsApi;
+
+export const myEventsEndpoint = eventsApi.endpoints.myEvents;
