@@ -6,6 +6,7 @@ import { registerGeocodingRoutes } from './geocoding/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import { registerHomeRoutes } from './home/routes.js';
 import { registerImageRoutes } from './images/routes.js';
+import { registerNotificationRoutes } from './notifications/routes.js';
 import { registerPlaceRoutes } from './places/routes.js';
 
 export const apiRoutes = [
@@ -18,6 +19,7 @@ export const apiRoutes = [
   registerGeocodingRoutes,
   registerImageRoutes,
   registerAccountRoutes,
+  registerNotificationRoutes,
 ];
 
 export const jobs = { tasks: {}, periodicJobs: [] };
