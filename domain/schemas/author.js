@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+import { image, instant, line, orNull, text } from './fields.js';
+
+export const authorSchema = v.object({
+  name: line(80, 1),
+  beat: v.optional(orNull(line(60))),
+  bio: v.optional(text(2000)),
+  photo_url: v.optional(orNull(image)),
+});
+
+export const authorChangesSchema = v.partial(
+  v.object({ ...authorSchema.entries, updated_at: instant }),
+);
