@@ -8,12 +8,14 @@ import { registerHomeRoutes } from './home/routes.js';
 import { registerImageRoutes } from './images/routes.js';
 import { registerNotificationRoutes } from './notifications/routes.js';
 import { registerPlaceRoutes } from './places/routes.js';
+import { registerReviewRoutes } from './reviews/routes.js';
 
 export const apiRoutes = [
   registerHealthRoutes,
   registerHomeRoutes,
   registerCategoryRoutes,
   registerPlaceRoutes,
+  registerReviewRoutes,
   registerDutyRoutes,
   registerEventRoutes,
   registerGeocodingRoutes,

@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+import { instant, integerFrom, orNull, text } from './fields.js';
+
+export const STAR_VALUES = [1, 2, 3, 4, 5];
+export const MAX_REVIEW_LENGTH = 1000;
+export const REPORT_REASONS = ['offensive', 'spam', 'personal_data', 'other'];
+export const MODERATION_STATUSES = ['reported', 'visible', 'hidden'];
+
+const expectedUpdatedAt = v.optional(instant);
+
+export const reviewSchema = v.object({
+  stars: integerFrom(1, STAR_VALUES.length),
+  body: text(MAX_REVIEW_LENGTH),
+});
+
+/** A PUT body. The server requires `stars` if the review does not exist yet. */
+export const reviewChangesSchema = v.object({
+  ...v.partial(reviewSchema).entries,
+  updated_at: expectedUpdatedAt,
+});
+
+/** A null or blank `owner_reply` removes the reply. */
+export const replySchema = v.object({
+  owner_reply: orNull(text(MAX_REVIEW_LENGTH)),
+  updated_at: expectedUpdatedAt,
+});
+
+export const visibilitySchema = v.object({
+  hidden: v.boolean(),
+  updated_at: expectedUpdatedAt,
+});
+
+export const reportSchema = v.object({
+  reason: v.optional(v.picklist(REPORT_REASONS), 'other'),
+});

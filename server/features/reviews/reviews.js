@@ -1,0 +1,62 @@
+import {
+  createForbiddenError,
+  createValidationError,
+  requireFound,
+} from '../../platform/errors.js';
+import { lockRecord } from '../../platform/records.js';
+import { lockAuthorAndPlace, lockReview } from './locks.js';
+import {
+  findPlaceRating,
+  findReview,
+  insertReviews,
+  isPlaceOwner,
+  updateReview,
+} from './queries.js';
+
+// `key` is a review's unique key: `{place_id, user_id}`.
+
+async function assertCanReview(trx, { place_id, user_id }) {
+  const place = requireFound(await findPlaceRating(trx, place_id));
+  if (!place.reviews_enabled) {
+    throw createValidationError({ place_id: 'reviews_disabled' });
+  }
+  if (await isPlaceOwner(trx, place_id, user_id)) {
+    throw createForbiddenError();
+  }
+}
+
+export const saveReview = ({ db, clock }, key, { updated_at, ...fields }) =>
+  db.transaction().execute(async trx => {
+    await lockAuthorAndPlace(trx, key);
+    await assertCanReview(trx, key);
+    const now = clock.now();
+    const existing = await findReview(trx, key);
+    if (existing) {
+      await lockRecord(trx, 'reviews', existing.id, updated_at);
+      return updateReview(trx, existing.id, fields, now);
+    }
+    if (fields.stars === undefined) {
+      throw createValidationError({ stars: 'required' });
+    }
+    const [review] = await insertReviews(trx, [{ ...key, ...fields }], now);
+    return review;
+  });
+
+export const deleteReview = ({ db }, key) =>
+  db.transaction().execute(async trx => {
+    const { id } = await lockReview(trx, key);
+    await trx.deleteFrom('reviews').where('id', '=', id).execute();
+  });
+
+export const saveReply = ({ db, clock }, member, id, body) =>
+  db.transaction().execute(async trx => {
+    const { owner_reply, updated_at } = body;
+    const { place_id } = requireFound(await findReview(trx, { id }));
+    const isAllowed =
+      member.role === 'admin' || (await isPlaceOwner(trx, place_id, member.id));
+    if (!isAllowed) {
+      throw createForbiddenError();
+    }
+    await lockReview(trx, { id }, updated_at);
+    return updateReview(trx, id, { owner_reply }, clock.now());
+  });
