@@ -6,6 +6,7 @@ import { registerGeocodingRoutes } from './geocoding/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import { registerHomeRoutes } from './home/routes.js';
 import { registerImageRoutes } from './images/routes.js';
+import { registerManageRoutes } from './manage/routes.js';
 import { registerNotificationRoutes } from './notifications/routes.js';
 import { registerPlaceRoutes } from './places/routes.js';
 import { registerReviewRoutes } from './reviews/routes.js';
@@ -22,6 +23,7 @@ export const apiRoutes = [
   registerImageRoutes,
   registerAccountRoutes,
   registerNotificationRoutes,
+  registerManageRoutes,
 ];
 
 export const jobs = { tasks: {}, periodicJobs: [] };

@@ -1,7 +1,6 @@
+import { ROLE_ORDER, hasRole } from '@civar/domain/roles';
 import { createForbiddenError, createUnauthorizedError } from './errors.js';
 import { findCaller } from './sessions.js';
-
-const ROLE_ORDER = ['anyone', 'member', 'owner', 'admin'];
 
 /**
  * Enforces `config.access`, the minimum role that every route must declare.
@@ -15,7 +14,7 @@ export function registerAccessControl(app, { db, clock }) {
     if (!request.member) {
       throw createUnauthorizedError();
     }
-    if (ROLE_ORDER.indexOf(request.member.role) < ROLE_ORDER.indexOf(access)) {
+    if (!hasRole(request.member, access)) {
       throw createForbiddenError();
     }
   };

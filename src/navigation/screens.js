@@ -1,6 +1,8 @@
 import { guideScreens } from '../screens/guide/screens';
+import { manageScreens } from '../screens/manage/screens';
 
 /** Screens of the root stack, by route name. */
 export const SCREENS = {
   ...guideScreens,
+  ...manageScreens,
 };

@@ -1,0 +1,17 @@
+const isObject = value => typeof value === 'object' && value !== null;
+
+/** Compares JSON values. Key order is ignored, because jsonb reorders keys. */
+function isEqual(a, b) {
+  if (!isObject(a) || !isObject(b)) {
+    return a === b;
+  }
+  return Object.keys({ ...a, ...b }).every(key => isEqual(a[key], b[key]));
+}
+
+/** Returns the fields of `values` that differ from those of `original`. */
+export const getChangedFields = (original, values) =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([field, value]) => !isEqual(value, original[field]),
+    ),
+  );

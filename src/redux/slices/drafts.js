@@ -1,0 +1,26 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { signedOut } from './session';
+
+const initialState = { byKey: {} };
+
+/**
+ * Unsent form input. A draft is `{changes, updatedAt}`: the edited fields, and
+ * the record's `updated_at` at the first edit.
+ */
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftSaved({ byKey }, { payload: { key, changes, updatedAt } }) {
+      byKey[key] = { updatedAt, ...byKey[key], changes };
+    },
+    draftRemoved({ byKey }, { payload: key }) {
+      delete byKey[key];
+    },
+  },
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+});
+
+export const { draftSaved, draftRemoved } = draftsSlice.actions;
+
+export const selectDraft = (state, key) => state.drafts.byKey[key];

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { matchesQuery } from '@civar/domain/text';
+import RadioOption from '../../../components/form/RadioOption';
+import SearchField from '../../../components/form/SearchField';
+import BottomSheet from '../../../components/modals/BottomSheet';
+import ThemedText from '../../../components/ThemedText';
+
+const MIN_SEARCHABLE_OPTIONS = 9;
+const MAX_VISIBLE_OPTIONS = 30;
+
+function OptionList({
+  title,
+  options,
+  searchable = options.length >= MIN_SEARCHABLE_OPTIONS,
+  findOptions = query =>
+    options.filter(({ label }) => matchesQuery(label, query)),
+  value: selectedValue,
+  onSelect,
+}) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = findOptions(query);
+  return (
+    <>
+      {searchable && (
+        <SearchField
+          label={t('manage.select.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <View role="radiogroup" aria-label={title} style={styles.options}>
+        {matches.slice(0, MAX_VISIBLE_OPTIONS).map(({ value, ...option }) => (
+          <RadioOption
+            key={value}
+            {...option}
+            selected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
+        ))}
+      </View>
+      {matches.length === 0 && (
+        <ThemedText color="muted" center>
+          {t('manage.list.noMatch')}
+        </ThemedText>
+      )}
+      {matches.length > MAX_VISIBLE_OPTIONS && (
+        <ThemedText variant="meta" color="muted" center>
+          {t('manage.select.more', {
+            count: matches.length - MAX_VISIBLE_OPTIONS,
+          })}
+        </ThemedText>
+      )}
+    </>
+  );
+}
+
+/**
+ * A sheet that calls `onSelect(value)` and closes. Pass `options`, each `{value,
+ * label, hint?, icon?}`, or `searchable` with `findOptions(query)`.
+ */
+export default function SelectSheet({
+  visible,
+  onSelect,
+  onClose,
+  footer,
+  ...listProps
+}) {
+  function selectValue(value) {
+    onSelect(value);
+    onClose();
+  }
+  return (
+    <BottomSheet
+      visible={visible}
+      title={listProps.title}
+      footer={footer}
+      onClose={onClose}
+    >
+      <OptionList {...listProps} onSelect={selectValue} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: 8 },
+});

@@ -1,0 +1,99 @@
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { getChangedFields } from '@civar/domain/changes';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import {
+  draftRemoved,
+  draftSaved,
+  selectDraft,
+} from '../../../redux/slices/drafts';
+import { RefetchRecordContext } from './FormScreen';
+
+const getFormValues = (record, defaults) =>
+  Object.fromEntries(
+    Object.entries(defaults).map(([field, defaultValue]) => [
+      field,
+      record[field] ?? defaultValue,
+    ]),
+  );
+
+/** Calls `listener` with a copy of the values whenever one of them changes. */
+function useValuesListener({ subscribe, getValues }, listener) {
+  const onChange = useEffectEvent(listener);
+  useEffect(() => {
+    let previousJson = JSON.stringify(getValues());
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const json = JSON.stringify(values);
+        if (json !== previousJson) {
+          previousJson = json;
+          onChange(JSON.parse(json));
+        }
+      },
+    });
+  }, [subscribe, getValues]);
+}
+
+/**
+ * A `useSchemaForm` for use inside `FormScreen`. `defaults` lists every field
+ * with its value where `record` has none. Edited fields persist as a draft under
+ * `name` and `record.id`, and are reapplied when `record.updated_at` changes.
+ * `form.submit(mutate, onSuccess)` calls `mutate({...values, id, updated_at})`.
+ */
+export function useDraftForm({ name, schema, record = {}, defaults }) {
+  const store = useStore();
+  const refetchRecord = useContext(RefetchRecordContext);
+  const { id, updated_at: updatedAt } = record;
+  const key = `${name}:${id ?? 'new'}`;
+  const savedValues = getFormValues(record, defaults);
+  const getDraftValues = () => ({
+    ...savedValues,
+    ...selectDraft(store.getState(), key)?.changes,
+  });
+  const removeDraft = () => store.dispatch(draftRemoved(key));
+
+  const form = useSchemaForm(schema, getDraftValues());
+  const hasDraft = useSelector(state => Boolean(selectDraft(state, key)));
+  const draftUpdatedAt = useSelector(
+    state => selectDraft(state, key)?.updatedAt,
+  );
+
+  useValuesListener(form, values => {
+    const changes = getChangedFields(savedValues, values);
+    if (Object.keys(changes).length > 0) {
+      store.dispatch(draftSaved({ key, changes, updatedAt }));
+    } else {
+      removeDraft();
+    }
+  });
+
+  const reapplyDraft = useEffectEvent(() => form.reset(getDraftValues()));
+  useEffect(() => {
+    reapplyDraft();
+  }, [key, updatedAt]);
+
+  const submit = (mutate, onSuccess) =>
+    form.submit(async values => {
+      const result = await mutate({ ...values, id, updated_at: updatedAt });
+      if (!result.error) {
+        removeDraft();
+      } else if (result.error.status === 409) {
+        refetchRecord?.();
+      }
+      return result;
+    }, onSuccess);
+
+  function discardDraft() {
+    removeDraft();
+    form.reset(savedValues);
+  }
+
+  return {
+    ...form,
+    submit,
+    discardDraft,
+    hasDraft,
+    hasConflict: hasDraft && draftUpdatedAt !== updatedAt,
+  };
+}
