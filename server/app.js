@@ -12,6 +12,7 @@ import {
 import { logRequest, loggerOptions } from './platform/logging.js';
 import { createCachedHandlerFactory } from './platform/cachedHandler.js';
 import { compileValibotValidator } from './platform/requests.js';
+import { registerWebSockets } from './platform/webSockets.js';
 
 /** Rate limits and logs writes, and invalidates the cache before responding. */
 function registerWriteHooks(app, { feed }) {
@@ -57,6 +58,7 @@ export async function buildApp(services, logging) {
   });
   registerAccessControl(app, services);
   await app.register(multipart);
+  await registerWebSockets(app);
 
   const createCachedHandler = createCachedHandlerFactory(
     new Cache(feed, clock),

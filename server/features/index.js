@@ -7,6 +7,9 @@ import { registerHealthRoutes } from './health/routes.js';
 import { registerHomeRoutes } from './home/routes.js';
 import { registerImageRoutes } from './images/routes.js';
 import { registerManageRoutes } from './manage/routes.js';
+import { registerBroadcastRoutes } from './notifications/broadcasts/routes.js';
+import { notificationJobs } from './notifications/jobs/index.js';
+import { registerPushRoutes } from './notifications/push/routes.js';
 import { registerNotificationRoutes } from './notifications/routes.js';
 import { registerPlaceRoutes } from './places/routes.js';
 import { registerReviewRoutes } from './reviews/routes.js';
@@ -23,7 +26,9 @@ export const apiRoutes = [
   registerImageRoutes,
   registerAccountRoutes,
   registerNotificationRoutes,
+  registerPushRoutes,
+  registerBroadcastRoutes,
   registerManageRoutes,
 ];
 
-export const jobs = { tasks: {}, periodicJobs: [] };
+export const jobs = { tasks: {}, periodicJobs: [...notificationJobs] };

@@ -28,6 +28,14 @@ const selectMutedMembers = (db, topic) =>
     .groupBy('user_id')
     .having(sql`NOT bool_or(${topic} = ANY(topics || '{system}'))`);
 
+/** SQL condition: the member in `userIdColumn` has no row with this key. */
+export const isNotYetNotified = (userIdColumn, idempotencyKey) =>
+  sql`NOT EXISTS (
+    SELECT FROM notifications
+    WHERE notifications.idempotency_key = ${idempotencyKey}
+      AND notifications.user_id = ${sql.ref(userIdColumn)}
+  )`;
+
 /** On commit, makes every server process push the batch to its sockets. */
 const announceBatch = (trx, batchId) =>
   sql`SELECT pg_notify('changes', ${BATCH_TAG_PREFIX + batchId})`.execute(trx);
@@ -39,7 +47,7 @@ export async function notifyMembers(trx, userIds, message, now) {
   }
   const row = buildRow(message, now);
   // The lock makes a concurrent account deletion drop one recipient instead of
-  // failing the insert.
+  // failing the insert. The order rules out a deadlock between two senders.
   const recipientRows = trx
     .selectFrom('profiles')
     .select(eb => [
@@ -48,6 +56,7 @@ export async function notifyMembers(trx, userIds, message, now) {
     ])
     .where('id', '=', sql`ANY(${userIds})`)
     .where('id', 'not in', selectMutedMembers(trx, row.topic))
+    .orderBy('id')
     .forKeyShare();
   await trx
     .insertInto('notifications')

@@ -39,9 +39,10 @@ export const selectUnread = (db, userId) =>
 
 export const countUnread = (db, userId) => countRows(selectUnread(db, userId));
 
-export const findNotification = (db, userId, id) =>
+/** Accepts a key, because a phone knows no id for a reminder it scheduled. */
+export const findNotification = (db, userId, idOrKey) =>
   selectHistory(db, userId)
-    .where('notifications.id', '=', id)
+    .where(sql`${idOrKey} IN (notifications.id::text, idempotency_key)`)
     .executeTakeFirst();
 
 /** Marks the notification `id` as read, or all of them if `id` is omitted. */
@@ -64,6 +65,7 @@ export async function markRead(db, userId, now, id) {
 /** Converts a row to the API's Notification, with its text in `language`. */
 export const serializeNotification = (row, language, area) => ({
   id: row.id,
+  key: row.idempotency_key ?? row.id,
   user_id: row.user_id,
   topic: row.topic,
   kind: row.kind,

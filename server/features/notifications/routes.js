@@ -1,11 +1,12 @@
 import * as v from 'valibot';
+import { rawText } from '@civar/domain/schemas/fields';
+import { languageSchema } from '@civar/domain/schemas/notification';
 import { requireMember } from '../../platform/access.js';
 import {
   createCursorQuerySchema,
   selectCursorPage,
 } from '../../platform/cursor.js';
 import { requireFound } from '../../platform/errors.js';
-import { idParamsSchema } from '../../platform/requests.js';
 import {
   countUnread,
   findNotification,
@@ -16,7 +17,7 @@ import {
 } from './history.js';
 
 const historyQuerySchema = createCursorQuerySchema({
-  language: v.optional(v.picklist(['en', 'tr'])),
+  language: v.optional(languageSchema),
 });
 
 export function registerNotificationRoutes(app, { db, clock, area }) {
@@ -61,10 +62,14 @@ export function registerNotificationRoutes(app, { db, clock, area }) {
 
   app.put(
     '/me/notifications/:id/read',
-    requireMember('Mark one notification as read', { params: idParamsSchema }),
+    requireMember('Mark one notification as read, by its id or key', {
+      params: v.object({ id: rawText(100) }),
+    }),
     async ({ member, params }) => {
-      requireFound(await findNotification(db, member.id, params.id));
-      await markRead(db, member.id, clock.now(), params.id);
+      const { id } = requireFound(
+        await findNotification(db, member.id, params.id),
+      );
+      await markRead(db, member.id, clock.now(), id);
       return getUnreadCount(member);
     },
   );

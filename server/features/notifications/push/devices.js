@@ -1,0 +1,48 @@
+import { hash, randomBytes } from 'node:crypto';
+import {
+  createUnauthorizedError,
+  mapConstraintErrors,
+} from '../../../platform/errors.js';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export const DEVICE_TAG_PREFIX = 'devices.token_hash:';
+
+export const createDeviceToken = () => randomBytes(32).toString('base64url');
+
+export const hashDeviceToken = token => hash('sha256', token);
+
+/** Creates or updates the device of the member's session. */
+export function saveDevice(db, member, { token, topics, language }, now) {
+  const fields = { token_hash: hashDeviceToken(token), topics, language };
+  return db
+    .insertInto('devices')
+    .values({
+      ...fields,
+      session_id: member.session_id,
+      user_id: member.id,
+      created_at: now,
+    })
+    .onConflict(conflict => conflict.column('session_id').doUpdateSet(fields))
+    .returning(['topics', 'language'])
+    .executeTakeFirstOrThrow()
+    .catch(error => {
+      // The session ended after this request was authenticated.
+      throw error.code === FOREIGN_KEY_VIOLATION
+        ? createUnauthorizedError()
+        : error;
+    })
+    .catch(
+      mapConstraintErrors({ device_token_is_unique: { token: 'invalid' } }),
+    );
+}
+
+export const findDevices = (db, tokenHashes) =>
+  db
+    .selectFrom('devices')
+    .selectAll()
+    .where(eb => eb('token_hash', '=', eb.fn.any(eb.val(tokenHashes))))
+    .execute();
+
+export const isTopicEnabled = (device, topic) =>
+  topic === 'system' || device.topics.includes(topic);
