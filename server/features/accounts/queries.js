@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { getNextUpdatedAt } from '../../platform/records.js';
 import { roleColumn } from '../../platform/sessions.js';
 
 export const findProfile = (db, id) =>
@@ -7,3 +9,40 @@ export const findProfile = (db, id) =>
     .select(['created_at', 'updated_at', roleColumn])
     .where('id', '=', id)
     .executeTakeFirst();
+
+/** Returns the whole row, including `password_hash`: never send it to a client. */
+export const findAccount = (db, email) =>
+  db
+    .selectFrom('profiles')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+export async function findOrCreateAccount(db, { email, language }, now) {
+  await db
+    .insertInto('profiles')
+    .values({
+      email,
+      ...(language && { language }),
+      created_at: now,
+      updated_at: now,
+    })
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .execute();
+  return findAccount(db, email);
+}
+
+export const updateProfile = (db, id, changes, now) =>
+  db
+    .updateTable('profiles')
+    .set({ ...changes, updated_at: getNextUpdatedAt(now) })
+    .where('id', '=', id)
+    .execute();
+
+const acquireLock = (trx, key) =>
+  sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(trx);
+
+/** Serialises transactions on `email`, whether or not its account exists. */
+export const lockEmail = (trx, email) => acquireLock(trx, `email:${email}`);
+
+export const lockAccountDeletion = trx => acquireLock(trx, 'account_deletion');

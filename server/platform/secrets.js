@@ -1,0 +1,5 @@
+import { hash, randomBytes } from 'node:crypto';
+
+export const generateToken = () => randomBytes(32).toString('base64url');
+
+export const computeDigest = text => hash('sha256', text, 'buffer');
