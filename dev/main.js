@@ -4,8 +4,10 @@ import { systemClock } from '../server/platform/clock.js';
 import { CommandError, exitWithError } from '../server/platform/errors.js';
 import { environment, readSettings } from '../server/platform/settings.js';
 import { startServer } from '../server/start.js';
+import { createAccountsPlugin } from './accountsPlugin.js';
 import { getDatabaseUrl, ensureDatabase } from './database.js';
 import { fixedGeocoder } from './standIns/geocoder.js';
+import { createMailbox } from './standIns/mailbox.js';
 import { DEMO_AREA, seedDemoTown } from './town/index.js';
 import { markEmptyDatabaseAsDemo } from './town/steps.js';
 import { createApiProxy, createViteConfig } from './viteConfig.js';
@@ -18,6 +20,7 @@ const readDevSettings = env =>
     PUBLIC_URL: `http://localhost:${env.PORT || 3000}`,
     SMTP_URL: 'smtp://localhost',
     MAIL_FROM: 'Civar <hello@civar.example>',
+    CONTACT_EMAIL: 'hello@civar.example',
     ...env,
     HOST,
     DATABASE_URL: getDatabaseUrl(),
@@ -34,10 +37,13 @@ const createAreaCenterPlugin = center => ({
   ],
 });
 
-async function startPreview(port, { url, services }) {
+async function startPreview(port, { url, services }, isDemo) {
   const vite = await createServer(
     mergeConfig(createViteConfig('development'), {
-      plugins: [createAreaCenterPlugin(services.area.center)],
+      plugins: [
+        createAreaCenterPlugin(services.area.center),
+        createAccountsPlugin(services, isDemo),
+      ],
       server: {
         host: HOST,
         port,
@@ -63,12 +69,17 @@ async function main() {
     settings,
     clock: systemClock,
     geocoder: isDemo ? fixedGeocoder : addressGeocoder,
+    mailer: createMailbox(),
     logging: { level: 'warn' },
   });
   if (isDemo) {
     await seedDemoTown(server.services);
   }
-  const preview = await startPreview(Number(env.PREVIEW_PORT || 5173), server);
+  const preview = await startPreview(
+    Number(env.PREVIEW_PORT || 5173),
+    server,
+    isDemo,
+  );
 
   console.log(`Civar is running for ${settings.AREA_NAME}.`);
   console.log(`  App     ${preview}`);

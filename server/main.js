@@ -3,6 +3,7 @@ import { addressGeocoder } from './features/geocoding/geocoder.js';
 import { systemClock } from './platform/clock.js';
 import { exitWithError } from './platform/errors.js';
 import { environment, readSettings } from './platform/settings.js';
+import { createSmtpMailer } from './platform/smtpMailer.js';
 import { startServer } from './start.js';
 
 async function main() {
@@ -11,6 +12,7 @@ async function main() {
     settings,
     clock: systemClock,
     geocoder: addressGeocoder,
+    mailer: createSmtpMailer(settings),
   });
 
   closeWithGrace({ delay: 10_000, logger: app.log }, async ({ err }) => {

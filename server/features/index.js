@@ -1,4 +1,7 @@
 import { registerAccountRoutes } from './accounts/routes.js';
+import { deleteExpiredAuthRecords } from './auth/cleanup.js';
+import { sendCodeMail } from './auth/codeMail.js';
+import { registerAuthRoutes } from './auth/routes.js';
 import { registerCategoryRoutes } from './categories/routes.js';
 import { registerDutyRoutes } from './duty/routes.js';
 import { registerEventRoutes } from './events/routes.js';
@@ -24,6 +27,7 @@ export const apiRoutes = [
   registerEventRoutes,
   registerGeocodingRoutes,
   registerImageRoutes,
+  registerAuthRoutes,
   registerAccountRoutes,
   registerNotificationRoutes,
   registerPushRoutes,
@@ -31,4 +35,7 @@ export const apiRoutes = [
   registerManageRoutes,
 ];
 
-export const jobs = { tasks: {}, periodicJobs: [...notificationJobs] };
+export const jobs = {
+  tasks: { sendCodeMail },
+  periodicJobs: [deleteExpiredAuthRecords, ...notificationJobs],
+};

@@ -32,7 +32,11 @@ CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
   access_hash bytea NOT NULL UNIQUE,
-  refresh_hash bytea NOT NULL UNIQUE,
+  refresh_family_hash bytea NOT NULL UNIQUE,
+  -- The refresh token last used, and the tokens issued in exchange for it.
+  used_refresh_hash bytea,
+  unused_refresh_hashes bytea[] NOT NULL,
   renewed_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (renewed_at);

@@ -1,34 +1,101 @@
-import { hash, randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { MINUTE } from '@civar/domain/areaTime';
+import { DAY, MINUTE } from '@civar/domain/areaTime';
+import { computeDigest, generateToken } from './secrets.js';
 
 const ACCESS_LIFETIME_MS = 15 * MINUTE;
-
-const newToken = () => randomBytes(32).toString('base64url');
-const hashOf = token => hash('sha256', token, 'buffer');
+const IDLE_TIMEOUT_MS = 180 * DAY;
+const MAX_UNUSED_REFRESH_TOKENS = 5;
 
 export const roleColumn = sql`role_of(profiles)`.as('role');
 
+// A session's refresh tokens share a `family` prefix, so a reused token
+// identifies its session without a record of every token issued.
+const generateTokens = family => ({
+  access_token: generateToken(),
+  refresh_token: `${family}.${generateToken()}`,
+});
+
 export async function startSession(db, userId, now) {
-  const tokens = { access_token: newToken(), refresh_token: newToken() };
+  const family = generateToken();
+  const tokens = generateTokens(family);
   await db
     .insertInto('sessions')
     .values({
       user_id: userId,
-      access_hash: hashOf(tokens.access_token),
-      refresh_hash: hashOf(tokens.refresh_token),
+      access_hash: computeDigest(tokens.access_token),
+      refresh_family_hash: computeDigest(family),
+      unused_refresh_hashes: [computeDigest(tokens.refresh_token)],
       renewed_at: now,
     })
     .execute();
   return tokens;
 }
 
-/** The holder of a live access token, as `{id, role, session_id}`. */
+export const endSession = (db, id) =>
+  db.deleteFrom('sessions').where('id', '=', id).execute();
+
+export const endAllSessions = (db, userId) =>
+  db.deleteFrom('sessions').where('user_id', '=', userId).execute();
+
+export const deleteExpiredSessions = (db, now) =>
+  db
+    .deleteFrom('sessions')
+    .where('renewed_at', '<=', new Date(now - IDLE_TIMEOUT_MS))
+    .execute();
+
+const lockSession = (trx, family, now) =>
+  trx
+    .selectFrom('sessions')
+    .selectAll()
+    .where('refresh_family_hash', '=', computeDigest(family))
+    .where('renewed_at', '>', new Date(now - IDLE_TIMEOUT_MS))
+    .forUpdate()
+    .executeTakeFirst();
+
+/**
+ * Returns `{userId, tokens}`, or null if `refreshToken` is invalid. The last
+ * used token stays valid because its response may have been lost. Any older
+ * token indicates theft and ends the session.
+ */
+export const rotateSession = (db, refreshToken, now) =>
+  db.transaction().execute(async trx => {
+    const [family] = refreshToken.split('.');
+    const session = await lockSession(trx, family, now);
+    if (!session) {
+      return null;
+    }
+    const tokenHash = computeDigest(refreshToken);
+    const { used_refresh_hash, unused_refresh_hashes } = session;
+    const isRetry = used_refresh_hash?.equals(tokenHash);
+    const isUnused = unused_refresh_hashes.some(hash => hash.equals(tokenHash));
+    if (!isRetry && !isUnused) {
+      await endSession(trx, session.id);
+      return null;
+    }
+
+    const tokens = generateTokens(family);
+    await trx
+      .updateTable('sessions')
+      .set({
+        access_hash: computeDigest(tokens.access_token),
+        used_refresh_hash: tokenHash,
+        unused_refresh_hashes: [
+          ...(isRetry ? unused_refresh_hashes : []),
+          computeDigest(tokens.refresh_token),
+        ].slice(-MAX_UNUSED_REFRESH_TOKENS),
+        renewed_at: now,
+      })
+      .where('id', '=', session.id)
+      .execute();
+    return { userId: session.user_id, tokens };
+  });
+
+/** Returns `{id, role, session_id}` for an unexpired `accessToken`. */
 export const findCaller = (db, accessToken, now) =>
   db
     .selectFrom('sessions')
     .innerJoin('profiles', 'profiles.id', 'sessions.user_id')
     .select(['profiles.id', roleColumn, 'sessions.id as session_id'])
-    .where('access_hash', '=', hashOf(accessToken))
+    .where('access_hash', '=', computeDigest(accessToken))
     .where('renewed_at', '>', new Date(now - ACCESS_LIFETIME_MS))
     .executeTakeFirst();

@@ -25,17 +25,31 @@ test('an address is the same after English or Turkish case changes', () => {
 });
 
 test('malformed addresses and address lists are rejected', () => {
-  const inputs = ['deniz', 'deniz@example', 'de..niz@example.com', 'deniz.@example.com', 'a@example.com,b@example.com', 'a@example.com\nBcc: b@example.com'];
-  assert.deepEqual(inputs.filter(input => validate(email, input).value), []);
+  const inputs = [
+    'deniz',
+    'deniz@example',
+    'de..niz@example.com',
+    'deniz.@example.com',
+    'a@example.com,b@example.com',
+    'a@example.com\nBcc: b@example.com',
+  ];
+  assert.deepEqual(
+    inputs.filter(input => validate(email, input).value),
+    [],
+  );
 });
 
 test('a password has 8 to 128 characters', () => {
   assert.deepEqual(
-    [7, 8, 128, 129].map(length => getSignUpErrors({ password: 'x'.repeat(length) })?.password),
+    [7, 8, 128, 129].map(
+      length => getSignUpErrors({ password: 'x'.repeat(length) })?.password,
+    ),
     ['too_short:8', undefined, undefined, 'too_long:128'],
   );
 });
 
 test('a single emoji is too short for a display name', () => {
-  assert.deepEqual(getSignUpErrors({ display_name: '🙂' }), { display_name: 'too_short:2' });
+  assert.deepEqual(getSignUpErrors({ display_name: '🙂' }), {
+    display_name: 'too_short:2',
+  });
 });

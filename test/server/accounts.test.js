@@ -25,7 +25,10 @@ test('PUT /me ignores the role, the address and the avatar', async () => {
     email: 'other@example.com',
     avatar_url: 'https://other.example/photo.jpg',
   });
-  assert.deepEqual([body.role, body.email, body.avatar_url], ['member', email, null]);
+  assert.deepEqual(
+    [body.role, body.email, body.avatar_url],
+    ['member', email, null],
+  );
 });
 
 test('PUT /me with a stale updated_at gets a 409', async () => {
@@ -55,13 +58,17 @@ test('the last admin cannot be deleted', async () => {
 
 test('one of two admins deleted in parallel remains', async () => {
   const admins = [await addAdmin(server), await addAdmin(server)];
-  const responses = await Promise.all(admins.map(({ api }) => api.delete('/me')));
+  const responses = await Promise.all(
+    admins.map(({ api }) => api.delete('/me')),
+  );
   assert.deepEqual(responses.map(({ status }) => status).sort(), [204, 422]);
 });
 
 test('grant creates an admin who signs in by code', async () => {
   await runAdmin(server, ['grant', 'Editor@Example.com']);
-  const challenge = await server.requestChallenge('request-code', { email: 'editor@example.com' });
+  const challenge = await server.requestChallenge('request-code', {
+    email: 'editor@example.com',
+  });
   assert.equal((await server.verifyCode(challenge)).body.profile.role, 'admin');
 });
 
@@ -73,5 +80,8 @@ test('grant promotes a signed-in member immediately', async () => {
 
 test('grant rejects an invalid address in one line', async () => {
   const { code, stderr } = await runAdmin(server, ['grant', 'editor']);
-  assert.deepEqual([code, stderr], [1, '"editor" is not a valid e-mail address.\n']);
+  assert.deepEqual(
+    [code, stderr],
+    [1, '"editor" is not a valid e-mail address.\n'],
+  );
 });

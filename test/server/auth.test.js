@@ -3,7 +3,12 @@ import { after, before, describe, test } from 'node:test';
 import { MINUTE } from '@civar/domain/areaTime';
 import { findAccount } from '../../server/features/accounts/queries.js';
 import { buildTransportOptions } from '../../server/platform/smtpMailer.js';
-import { PASSWORD, generateEmail, getWrongCode, startAuthServer } from '../support/auth.js';
+import {
+  PASSWORD,
+  generateEmail,
+  getWrongCode,
+  startAuthServer,
+} from '../support/auth.js';
 import { createTestClient } from '../support/client.js';
 
 let server;
@@ -16,14 +21,18 @@ const getProfile = session =>
   createTestClient(server.url, session.access_token).get('/me');
 const requestCode = (email = generateEmail()) =>
   server.requestChallenge('request-code', { email });
-const requestReset = email => server.requestChallenge('request-reset', { email });
+const requestReset = email =>
+  server.requestChallenge('request-reset', { email });
 const resetPassword = (challenge, password = 'a new password') =>
   server.api.post('/auth/reset-password', { ...challenge, password });
 
 describe('sign-up', () => {
   test('the mailed code opens a member account', async () => {
     const { body } = await getProfile(await server.createAccount());
-    assert.deepEqual([body.display_name, body.role], ['Deniz Arslan', 'member']);
+    assert.deepEqual(
+      [body.display_name, body.role],
+      ['Deniz Arslan', 'member'],
+    );
   });
 
   test('the password does not work before the code is entered', async () => {
@@ -64,7 +73,9 @@ describe('sign-in by password', () => {
     const { email } = (await server.createAccount()).profile;
     const known = await server.signIn(email, 'wrong password');
     const unknown = await server.signIn(generateEmail());
-    assert.deepEqual(known.body.error.fields, { password: 'wrong_credentials' });
+    assert.deepEqual(known.body.error.fields, {
+      password: 'wrong_credentials',
+    });
     assert.deepEqual([unknown.status, unknown.body], [422, known.body]);
   });
 
@@ -89,7 +100,9 @@ describe('codes', () => {
 
   test('a code sent twice in parallel works once', async () => {
     const challenge = await requestCode();
-    const responses = await Promise.all([challenge, challenge].map(server.verifyCode));
+    const responses = await Promise.all(
+      [challenge, challenge].map(server.verifyCode),
+    );
     assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 422]);
   });
 
@@ -103,14 +116,21 @@ describe('codes', () => {
   test('only 5 of 12 parallel wrong codes are checked', async () => {
     const challenge = await requestCode();
     const wrongAnswer = { ...challenge, code: getWrongCode(challenge.code) };
-    const responses = await Promise.all(Array(12).fill(wrongAnswer).map(server.verifyCode));
-    const checked = responses.filter(({ body }) => body.error.fields.code === 'wrong_code');
+    const responses = await Promise.all(
+      Array(12).fill(wrongAnswer).map(server.verifyCode),
+    );
+    const checked = responses.filter(
+      ({ body }) => body.error.fields.code === 'wrong_code',
+    );
     assert.equal(checked.length, 5);
   });
 
   test('the correct code works after a wrong one', async () => {
     const challenge = await requestCode();
-    await server.verifyCode({ ...challenge, code: getWrongCode(challenge.code) });
+    await server.verifyCode({
+      ...challenge,
+      code: getWrongCode(challenge.code),
+    });
     assert.equal((await server.verifyCode(challenge)).status, 200);
   });
 });
@@ -142,7 +162,9 @@ describe('password reset', () => {
   });
 
   test('an unknown address gets a challenge that behaves like any other', async () => {
-    const request = await server.api.post('/auth/request-reset', { email: generateEmail() });
+    const request = await server.api.post('/auth/request-reset', {
+      email: generateEmail(),
+    });
     const { body } = await resetPassword({ ...request.body, code: '123456' });
     assert.equal(request.status, 202);
     assert.deepEqual(body.error.fields, { code: 'wrong_code' });
@@ -161,7 +183,10 @@ describe('mail', () => {
     assert.match(html, RegExp(code));
   });
 
-  for (const [language, subject] of [['en', /^Your Civar code/], ['tr', /^Civar kodunuz/]]) {
+  for (const [language, subject] of [
+    ['en', /^Your Civar code/],
+    ['tr', /^Civar kodunuz/],
+  ]) {
     test(`it uses the member's language (${language})`, async () => {
       const { email } = (await server.createAccount({ language })).profile;
       assert.match((await receiveCodeMail(email)).subject, subject);
@@ -174,7 +199,13 @@ describe('mail', () => {
   });
 
   test('TLS is required unless the host is loopback', () => {
-    const hosts = ['localhost', '127.0.0.1', '[::1]', 'mail.example', '127.0.0.1.example'];
+    const hosts = [
+      'localhost',
+      '127.0.0.1',
+      '[::1]',
+      'mail.example',
+      '127.0.0.1.example',
+    ];
     assert.deepEqual(
       hosts.filter(host => buildTransportOptions(`smtp://${host}`).requireTLS),
       ['mail.example', '127.0.0.1.example'],

@@ -3,7 +3,11 @@ import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_IMAGE_BYTES, parseImageId } from '@civar/domain/images';
 import { addAdmin, addMember } from '../support/factories/members.js';
-import { createImage, createImageForm, uploadAvatar } from '../support/images.js';
+import {
+  createImage,
+  createImageForm,
+  uploadAvatar,
+} from '../support/images.js';
 import { startTestServer } from '../support/server.js';
 
 let server;
@@ -14,7 +18,8 @@ before(async () => {
 });
 after(() => server.stop());
 
-const uploadImage = (bytes, member = admin) => member.api.post('/images', createImageForm(bytes));
+const uploadImage = (bytes, member = admin) =>
+  member.api.post('/images', createImageForm(bytes));
 const getImage = path => server.api.get(`/images/${parseImageId(path)}`);
 
 test('a rotated JPEG with a GPS tag is served upright without metadata', async () => {
@@ -24,11 +29,17 @@ test('a rotated JPEG with a GPS tag is served upright without metadata', async (
     .jpeg()
     .toBuffer();
   const { url } = (await uploadImage(bytes)).body;
-  const { width, height, exif } = await sharp((await getImage(url)).body).metadata();
+  const { width, height, exif } = await sharp(
+    (await getImage(url)).body,
+  ).metadata();
   assert.deepEqual([width, height, exif], [20, 40, undefined]);
 });
 
-for (const [format, expected] of [['png', 201], ['webp', 201], ['gif', 422]]) {
+for (const [format, expected] of [
+  ['png', 201],
+  ['webp', 201],
+  ['gif', 422],
+]) {
   test(`${format} bytes named photo.jpg get a ${expected}`, async () => {
     const bytes = await createImage().toFormat(format).toBuffer();
     assert.equal((await uploadImage(bytes)).status, expected);
@@ -36,7 +47,10 @@ for (const [format, expected] of [['png', 201], ['webp', 201], ['gif', 422]]) {
 }
 
 test('empty, truncated and SVG files are rejected', async () => {
-  const truncated = (await createImage(400, 400).jpeg().toBuffer()).subarray(0, 500);
+  const truncated = (await createImage(400, 400).jpeg().toBuffer()).subarray(
+    0,
+    500,
+  );
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
   for (const bytes of ['', truncated, svg]) {
     const { body } = await uploadImage(bytes);
@@ -50,7 +64,9 @@ test('a file over 10 MB gets a 413', async () => {
 });
 
 test('an image over 50 megapixels is rejected', async () => {
-  const { body } = await uploadImage(await createImage(7100, 7100).jpeg().toBuffer());
+  const { body } = await uploadImage(
+    await createImage(7100, 7100).jpeg().toBuffer(),
+  );
   assert.deepEqual(body.error.fields, { file: 'too_many_pixels' });
 });
 

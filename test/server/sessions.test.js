@@ -11,7 +11,8 @@ before(async () => {
 });
 after(() => server.stop());
 
-const refreshTokens = ({ refresh_token }) => server.api.post('/auth/refresh', { refresh_token });
+const refreshTokens = ({ refresh_token }) =>
+  server.api.post('/auth/refresh', { refresh_token });
 const getAccessStatus = async ({ access_token }) =>
   (await createTestClient(server.url, access_token).get('/me')).status;
 const advanceClock = ms => server.clock.set(server.clock.now().getTime() + ms);

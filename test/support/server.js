@@ -1,3 +1,4 @@
+import { createMailbox } from '../../dev/standIns/mailbox.js';
 import { addressGeocoder } from '../../server/features/geocoding/geocoder.js';
 import { readSettings } from '../../server/platform/settings.js';
 import { startServer } from '../../server/start.js';
@@ -31,6 +32,7 @@ export async function startTestServer({ env, ...dependencies } = {}) {
     }),
     clock: createFakeClock(),
     geocoder: addressGeocoder,
+    mailer: createMailbox(),
     logging: { level: 'error' },
     ...dependencies,
   }).catch(async error => {

@@ -40,7 +40,8 @@ export async function startSmtpServer() {
     /** Waits for and removes the oldest unread message to `email`. */
     async receiveMessage(email) {
       const signal = AbortSignal.timeout(RECEIVE_TIMEOUT_MS);
-      const findIndex = () => unreadMessages.findIndex(({ to }) => to === email);
+      const findIndex = () =>
+        unreadMessages.findIndex(({ to }) => to === email);
       while (findIndex() === -1) {
         await once(events, 'message', { signal });
       }

@@ -1,6 +1,8 @@
 import logo from '../../../assets/art/mark.svg';
+import Mailbox from './Mailbox.js';
 import OpenedLinks from './OpenedLinks.js';
 import PhoneSettings from './PhoneSettings.js';
+import TestLogins from './TestLogins.js';
 import './panel.css';
 
 export default function Panel() {
@@ -10,6 +12,8 @@ export default function Panel() {
         <img src={logo} alt="" width="36" />
         Civar preview
       </header>
+      <TestLogins />
+      <Mailbox />
       <PhoneSettings />
       <OpenedLinks />
     </>

@@ -39,6 +39,11 @@
     cursor: pointer;
   }
 
+  .buttons {
+    display: flex;
+    gap: 8px;
+  }
+
   select {
     width: 170px;
   }

@@ -1,7 +1,4 @@
-import {
-  ApiError,
-  createValidationError,
-} from '../../platform/errors.js';
+import { ApiError, createValidationError } from '../../platform/errors.js';
 import {
   endAllSessions,
   rotateSession,

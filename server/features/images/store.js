@@ -6,38 +6,41 @@ import { insertImage } from './queries.js';
 const FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXELS = 50_000_000;
 
-const unreadable = () => {
+const throwNotAnImage = () => {
   throw createValidationError({ file: 'not_an_image' });
 };
 
-async function encode(bytes) {
+/** Returns an upright JPEG without metadata for each of IMAGE_WIDTHS. */
+export async function encodeImage(bytes) {
   // Loaded on first use: most server processes never see an upload.
   const { default: sharp } = await import('sharp');
   const { format, width, height } = await Promise.resolve()
     .then(() => sharp(bytes, { limitInputPixels: false }).metadata())
-    .catch(unreadable);
+    .catch(throwNotAnImage);
   if (!FORMATS.includes(format)) {
-    unreadable();
+    throwNotAnImage();
   }
   if (width * height > MAX_PIXELS) {
     throw createValidationError({ file: 'too_many_pixels' });
   }
   const upright = sharp(bytes).autoOrient().flatten({ background: 'white' });
   return Promise.all(
-    Object.entries(IMAGE_WIDTHS).map(async ([size, most]) => ({
+    Object.entries(IMAGE_WIDTHS).map(async ([size, maxWidth]) => ({
       size,
       ...(await upright
         .clone()
-        .resize(most, most * 2, { fit: 'inside', withoutEnlargement: true })
+        .resize(maxWidth, maxWidth * 2, {
+          fit: 'inside',
+          withoutEnlargement: true,
+        })
         .jpeg({ quality: 82 })
         .toBuffer({ resolveWithObject: true })),
     })),
-  ).catch(unreadable);
+  ).catch(throwNotAnImage);
 }
 
-/** Stores a picture upright, with no metadata, in each width; gives its path. */
-export async function storeImage(db, bytes, now) {
-  const sizes = await encode(bytes);
+/** Inserts the result of `encodeImage` and returns the image's path. */
+export async function saveEncodedImage(db, sizes, now) {
   const { width, height } = sizes.at(-1).info;
   const id = randomUUID();
   await insertImage(
@@ -47,3 +50,6 @@ export async function storeImage(db, bytes, now) {
   );
   return buildImagePath(id);
 }
+
+export const storeImage = async (db, bytes, now) =>
+  saveEncodedImage(db, await encodeImage(bytes), now);
