@@ -1,5 +1,11 @@
 import { getISODay } from 'date-fns/getISODay';
-import { getAreaDay, getEndOfDay, toCalendarDate, toMs } from './areaTime.js';
+import {
+  DAY,
+  getAreaDay,
+  getEndOfDay,
+  toCalendarDate,
+  toMs,
+} from './areaTime.js';
 
 export const EVENT_STATUSES = ['pending', 'published', 'cancelled', 'rejected'];
 
@@ -24,3 +30,29 @@ export function getWeekRange(now, area) {
     end: getEndOfDay(now, area, 7 - isoDay),
   };
 }
+
+export const isEventInRange = (event, { start, end }) =>
+  toMs(event.starts_at) < end && toMs(event.ends_at) > start;
+
+/** False for an event that only runs past midnight. */
+export const isMultiDayEvent = event =>
+  toMs(event.ends_at) - toMs(event.starts_at) >= DAY;
+
+/** Applies `changes` to `{state, following, going_count}`. */
+export function applyAttendanceChanges(attendance, changes) {
+  const updated = { ...attendance, ...changes };
+  const countDelta =
+    Number(updated.state === 'going') - Number(attendance.state === 'going');
+  return {
+    ...updated,
+    going_count: Math.max(0, attendance.going_count + countDelta),
+  };
+}
+
+/** True if the member follows the event or may attend it. */
+export const isInterested = ({ state, following }) =>
+  following || state === 'going' || state === 'maybe';
+
+/** True while members can answer and follow the event. */
+export const isEventOpen = (event, now) =>
+  event.status === 'published' && !hasEventEnded(event, now);

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { seedEvents } from './events/index.js';
 import { seedMembers } from './members.js';
 import { seedPlaces } from './places/index.js';
 import { seedRoster } from './roster.js';
@@ -11,7 +12,7 @@ export const DEMO_AREA = {
   AREA_PHONE_CODE: '258',
 };
 
-const SEEDERS = [seedPlaces, seedMembers, seedRoster];
+const SEEDERS = [seedPlaces, seedMembers, seedRoster, seedEvents];
 
 /** Runs at every start. Each seeder is idempotent. */
 export async function seedDemoTown(services) {

@@ -5,7 +5,7 @@ const EVENTS_PER_PAGE = 50;
 const MAX_MEMBER_EVENTS = 500;
 
 export const eventsApi = api
-  .enhanceEndpoints({ addTagTypes: ['Event'] })
+  .enhanceEndpoints({ addTagTypes: ['Event', 'EventList', 'MyEvents'] })
   .injectEndpoints({
     endpoints: build => ({
       /** The argument is `{period, place_id}`; both are optional. */
@@ -14,17 +14,17 @@ export const eventsApi = api
           url: '/events',
           params: { ...filters, per_page: EVENTS_PER_PAGE },
         })),
-        providesTags: ['Event'],
+        providesTags: ['EventList'],
       }),
       event: build.query({
         query: id => `/events/${encodeURIComponent(id)}`,
-        providesTags: ['Event'],
+        providesTags: (_event, _error, id) => [{ type: 'Event', id }],
       }),
       /** Returns an array of events with `state`, `following`, `followed_at`. */
       myEvents: build.query({
         query: () => `/me/events?per_page=${MAX_MEMBER_EVENTS}`,
         transformResponse: ({ items }) => items,
-        providesTags: ['Event'],
+        providesTags: ['MyEvents'],
       }),
     }),
   });

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ProfileScreen from '../screens/account/ProfileScreen';
+import EventsScreen from '../screens/events/EventsScreen';
 import GuideScreen from '../screens/guide/GuideScreen';
 import { listScreens } from '../screens/guide/screens';
 import HomeScreen from '../screens/home/HomeScreen';
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator();
 const INITIAL_SCREENS = {
   Home: HomeScreen,
   Guide: GuideScreen,
+  Events: EventsScreen,
   Profile: ProfileScreen,
 };
 

@@ -1,8 +1,10 @@
+import { eventScreens } from '../screens/events/screens';
 import { guideScreens } from '../screens/guide/screens';
 import { manageScreens } from '../screens/manage/screens';
 
 /** Screens of the root stack, by route name. */
 export const SCREENS = {
   ...guideScreens,
+  ...eventScreens,
   ...manageScreens,
 };

@@ -1,13 +1,15 @@
 import { getEndOfDay } from '@civar/domain/areaTime';
 import { allowAnyone } from '../../platform/access.js';
 import { loadPublicRoster } from '../duty/roster.js';
+import { loadHomeEvents } from '../events/publicEvents.js';
 import { loadPublicCategories } from '../places/cachedCards.js';
 
 async function buildHome(services, scope) {
   const { db, area, settings } = services;
-  const [categories, roster] = await Promise.all([
+  const [categories, roster, events] = await Promise.all([
     loadPublicCategories(db, scope),
     loadPublicRoster(services, scope),
+    loadHomeEvents(db, scope),
   ]);
   const dutyUntil = new Date(getEndOfDay(scope.now, area, 1));
   return {
@@ -18,6 +20,7 @@ async function buildHome(services, scope) {
     duty_shifts: roster.shifts.filter(shift => shift.starts_at < dutyUntil),
     duty_until: dutyUntil,
     roster_version: roster.version,
+    events,
   };
 }
 

@@ -13,18 +13,20 @@ function flattenPages(pages = []) {
 
 /**
  * Renders a `definePaginatedQuery` result with all query states. `renderItem`
- * receives `{item, index, items}` and `empty` holds the `EmptyState` props. Other
- * props go to `ScreenList`.
+ * receives `{item, index, items}` and `empty` holds the `EmptyState` props.
+ * `filter` is an optional item predicate. Other props go to `ScreenList`.
  */
 export default function PaginatedList({
   query,
   skeleton,
   empty,
+  filter,
   renderItem,
   ...listProps
 }) {
   const pages = query.currentData?.pages;
-  const items = useMemo(() => flattenPages(pages), [pages]);
+  const allItems = useMemo(() => flattenPages(pages), [pages]);
+  const items = filter ? allItems.filter(filter) : allItems;
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
 
   return (

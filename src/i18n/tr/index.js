@@ -1,6 +1,7 @@
 import common from './common.json';
 import duty from './duty.json';
+import events from './events.json';
 import guide from './guide.json';
 import manage from './manage.json';
 
-export default [common, duty, guide, manage];
+export default [common, duty, events, guide, manage];

@@ -13,6 +13,9 @@ const POLICY = {
       selectCategories(state).some(category => category.id === id),
   },
   place: { latest: 150 },
+  events: { essential: ({ place_id }) => !place_id, latest: 50 },
+  event: { latest: 50 },
+  myEvents: { latest: 1, personal: true },
 };
 
 /** Selects the entries to persist, as `{key, entry, essential, personal}`. */

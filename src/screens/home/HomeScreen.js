@@ -8,6 +8,7 @@ import { CardsSkeleton } from '../../components/states/skeletons';
 import { useSearchAction } from '../../navigation/useSearchAction';
 import CategoryGrid from './CategoryGrid';
 import DutyToday from './DutyToday';
+import NextEvents from './NextEvents';
 
 export default function HomeScreen() {
   const query = useHomeQuery();
@@ -22,6 +23,7 @@ export default function HomeScreen() {
           <ScreenScroll onRefresh={query.refetch}>
             <DutyToday />
             <CategoryGrid categories={home.categories} />
+            <NextEvents events={home.events} />
           </ScreenScroll>
         )}
       </QueryView>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import DetailScreen from '../../../components/layout/DetailScreen';
 import { CARD_GAP, GUTTER } from '../../../styles/metrics';
+import PlaceEvents from '../../events/PlaceEvents';
 import Gallery from './Gallery';
 import Hours from './Hours';
 import Location from './Location';
@@ -25,6 +26,7 @@ export default function PlaceScreen({ route }) {
           <View style={styles.sections}>
             {place.hours && <Hours hours={place.hours} />}
             <Location place={place} />
+            <PlaceEvents place={place} />
             <Nearby place={place} />
           </View>
         </>

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../styles/metrics';
+import Card from '../Card';
+import IconLabel from '../IconLabel';
+import ThemedText from '../ThemedText';
+import EventBadges from './EventBadges';
+import EventImage from './EventImage';
+import GoingCount from './GoingCount';
+
+export default memo(function EventRow({ event, timeLabel }) {
+  const navigation = useNavigation();
+  return (
+    <Card
+      onPress={() => navigation.navigate('Event', { id: event.id })}
+      style={styles.row}
+    >
+      <EventImage event={event} size="small" style={styles.thumbnail} />
+      <View style={styles.text}>
+        <ThemedText variant="meta" font="bold" color="link">
+          {timeLabel}
+        </ThemedText>
+        <ThemedText variant="title" lines={2}>
+          {event.title}
+        </ThemedText>
+        {event.place && (
+          <IconLabel icon="map-marker-outline">{event.place.name}</IconLabel>
+        )}
+        <GoingCount event={event} />
+        <EventBadges event={event} />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, padding: 12 },
+  thumbnail: { width: 88, height: 88, borderRadius: RADIUS.control },
+  text: { flex: 1, justifyContent: 'center', gap: 4 },
+});

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  isEventInProgress,
+  isEventOpen,
+  isMultiDayEvent,
+} from '@civar/domain/events';
+import Badge from '../../../components/Badge';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import { useDates } from '../../../hooks/useDates';
+import { useDistance } from '../../../hooks/useOrigin';
+import { formatEventDays, formatEventTimes } from '../../../utils/events';
+import { joinWithDot } from '../../../utils/text';
+
+function TimingBadge({ event }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const day = dates.getDay(event.starts_at);
+  if (isEventInProgress(event, dates.now)) {
+    return <Badge tone="ok" label={t('events.now')} />;
+  }
+  return (
+    dates.countDaysAhead(day) <= 1 && (
+      <Badge tone="link" label={dates.formatRelativeDay(day)} />
+    )
+  );
+}
+
+function ScheduleRow({ event }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const times = isMultiDayEvent(event)
+    ? t('events.multiDayTimes', {
+        start: dates.formatTime(event.starts_at),
+        end: dates.formatTime(event.ends_at),
+      })
+    : formatEventTimes(event, dates);
+  return (
+    <ListRow
+      leading={<IconTile icon="calendar-month-outline" />}
+      title={formatEventDays(event, dates, 'full')}
+      hint={times}
+      trailing={isEventOpen(event, dates.now) && <TimingBadge event={event} />}
+      style={styles.row}
+    />
+  );
+}
+
+function VenueRow({ place }) {
+  const navigation = useNavigation();
+  const distance = useDistance(place);
+  return (
+    <ListRow
+      leading={<IconTile icon="map-marker-outline" />}
+      title={place.name}
+      hint={joinWithDot(place.address, distance?.label)}
+      onPress={() => navigation.navigate('Place', { id: place.id })}
+      style={styles.row}
+    />
+  );
+}
+
+/** The event's date, times and venue. */
+export default function EventFacts({ event }) {
+  return (
+    <View>
+      <ScheduleRow event={event} />
+      {event.place && <VenueRow place={event.place} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 0, paddingVertical: 5 },
+});

@@ -1,0 +1,38 @@
+import { isMultiDayEvent } from '@civar/domain/events';
+import { joinWithDot } from './text';
+
+// `dates` is the result of `useDates`.
+
+export const isCurrentYear = (day, dates) =>
+  day.slice(0, 4) === dates.today.slice(0, 4);
+
+function formatDate(instant, dates, pattern) {
+  const day = dates.getDay(instant);
+  return dates.formatDay(
+    day,
+    isCurrentYear(day, dates) ? pattern : 'shortWithYear',
+  );
+}
+
+/** Returns '20:30 – 23:00'. */
+export const formatEventTimes = (event, dates) =>
+  `${dates.formatTime(event.starts_at)} – ${dates.formatTime(event.ends_at)}`;
+
+/** Returns the start day in `pattern`, or '16 Oct – 18 Oct' if multi-day. */
+export const formatEventDays = (event, dates, pattern) =>
+  isMultiDayEvent(event)
+    ? `${formatDate(event.starts_at, dates, 'short')} – ${formatDate(event.ends_at, dates, 'short')}`
+    : formatDate(event.starts_at, dates, pattern);
+
+/** Returns 'Fri 16 Oct · 20:30', or only the days if multi-day. */
+export const formatEventSchedule = (event, dates, pattern = 'medium') =>
+  joinWithDot(
+    formatEventDays(event, dates, pattern),
+    !isMultiDayEvent(event) && dates.formatTime(event.starts_at),
+  );
+
+/** Returns the label for a row under a day heading. */
+export const formatEventRange = (event, dates) =>
+  isMultiDayEvent(event)
+    ? formatEventDays(event, dates)
+    : formatEventTimes(event, dates);
