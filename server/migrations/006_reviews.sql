@@ -71,3 +71,20 @@ CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON reviews
 CREATE TRIGGER announce_review_author
   AFTER UPDATE OF display_name, avatar_url ON profiles
   FOR EACH ROW EXECUTE FUNCTION announce_change('id');
+
+-- Emits 'place_details.category_id:<id>' unless only the rating changed, so
+-- that a review does not invalidate the other columns of a category's cards.
+CREATE FUNCTION announce_place_details() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  rating_columns text[] := '{rating_avg, rating_count}';
+BEGIN
+  IF to_jsonb(OLD) - rating_columns IS DISTINCT FROM to_jsonb(NEW) - rating_columns THEN
+    PERFORM pg_notify('changes', 'place_details.category_id:' || category_id)
+    FROM unnest(ARRAY[OLD.category_id, NEW.category_id]) AS category_id
+    WHERE category_id IS NOT NULL;
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER announce_details AFTER INSERT OR UPDATE OR DELETE ON places
+  FOR EACH ROW EXECUTE FUNCTION announce_place_details();

@@ -1,8 +1,21 @@
+import { filterAndSortPlaces } from '@civar/domain/places';
 import { computeDigest } from '../../platform/cachedHandler.js';
 import { listCategories } from '../categories/queries.js';
-import { selectCards } from './queries.js';
+import { readRatingsJson, selectCards } from './queries.js';
 
-// Published place cards, cached per category.
+// Published place cards, cached per category. Ratings change far more often
+// than the other columns, so they are cached separately and merged in.
+
+const REFERENCE_BYTES = 8;
+
+// Pre-sorted input makes every later sort by name linear.
+const sortByName = cards => filterAndSortPlaces(cards, { sort: 'name' }).items;
+
+/** A cache value for cards whose size another entry already accounts for. */
+const createCardList = cards => ({
+  cards,
+  byteLength: cards.length * REFERENCE_BYTES,
+});
 
 export const loadCategoryRows = (db, parentScope) =>
   parentScope.loadPart('categories', scope => {
@@ -10,25 +23,61 @@ export const loadCategoryRows = (db, parentScope) =>
     return listCategories(db);
   });
 
-/** Returns a category's `cards` and a `version` digest of them. */
-const loadCategoryCards = (db, parentScope, { id }) =>
-  parentScope.loadPart(`cards:${id}`, async scope => {
+/** Returns `cards` with possibly stale ratings, and a `digest` without them. */
+const loadDetails = (db, parentScope, { id }) =>
+  parentScope.loadPart(`cardDetails:${id}`, async scope => {
+    scope.addTags(`place_details.category_id:${id}`);
+    const cards = sortByName(
+      await selectCards(db).where('category_id', '=', id).execute(),
+    );
+    const json = JSON.stringify(
+      cards.map(card => ({ ...card, rating_avg: 0, rating_count: 0 })),
+    );
+    return { cards, digest: computeDigest(json), byteLength: json.length };
+  });
+
+const loadRatings = (db, parentScope, { id }) =>
+  parentScope.loadPart(`ratings:${id}`, async scope => {
     scope.addTags(`places.category_id:${id}`);
-    const cards = await selectCards(db)
-      .where('category_id', '=', id)
-      .orderBy('name_folded')
-      .orderBy('id')
-      .execute();
-    const json = JSON.stringify(cards);
-    return { cards, version: computeDigest(json), byteLength: json.length };
+    const json = await readRatingsJson(db, id);
+    return { json, digest: computeDigest(json), byteLength: json.length };
+  });
+
+const loadDetailsAndRatings = (db, scope, category) =>
+  Promise.all([
+    loadDetails(db, scope, category),
+    loadRatings(db, scope, category),
+  ]);
+
+/** Unchanged cards keep their identity, so their memoized values stay valid. */
+function mergeRatings(cards, ratingsJson) {
+  const entriesById = new Map(
+    JSON.parse(ratingsJson).map(entry => [entry[0], entry]),
+  );
+  return cards.map(card => {
+    const [, rating_avg = 0, rating_count = 0] = entriesById.get(card.id) ?? [];
+    return card.rating_avg === rating_avg && card.rating_count === rating_count
+      ? card
+      : { ...card, rating_avg, rating_count };
+  });
+}
+
+const loadCategoryCards = (db, parentScope, category) =>
+  parentScope.loadPart(`cards:${category.id}`, async scope => {
+    const [details, ratings] = await loadDetailsAndRatings(db, scope, category);
+    return createCardList(mergeRatings(details.cards, ratings.json));
   });
 
 export async function loadPublicCategories(db, scope) {
   const rows = await loadCategoryRows(db, scope);
   return Promise.all(
-    rows.map(async category => {
-      const { cards, version } = await loadCategoryCards(db, scope, category);
-      return { ...category, place_count: cards.length, version };
+    rows.map(async row => {
+      const [details, ratings] = await loadDetailsAndRatings(db, scope, row);
+      return {
+        ...row,
+        place_count: details.cards.length,
+        version: computeDigest(details.digest + ratings.digest),
+      };
     }),
   );
 }
@@ -39,13 +88,13 @@ const loadAllCards = (db, parentScope) =>
     const cardLists = await Promise.all(
       rows.map(row => loadCategoryCards(db, scope, row)),
     );
-    return cardLists.flatMap(({ cards }) => cards);
+    return createCardList(cardLists.flatMap(({ cards }) => cards));
   });
 
 /** Returns the cards of the category `slug`, or all cards without `slug`. */
 export async function loadPublicCards(db, scope, slug) {
   if (!slug) {
-    return loadAllCards(db, scope);
+    return (await loadAllCards(db, scope)).cards;
   }
   const rows = await loadCategoryRows(db, scope);
   const category = rows.find(row => row.slug === slug);

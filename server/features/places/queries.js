@@ -34,6 +34,19 @@ export const selectCards = db =>
     sql`places.photos[:1]`.as('photos'),
   ]);
 
+/**
+ * Returns a category's ratings as the JSON text of `[[id, average, count]]`.
+ * One text value is much cheaper to transfer and digest than thousands of rows.
+ */
+export async function readRatingsJson(db, categoryId) {
+  const entry = sql`json_build_array(id, rating_avg, rating_count)`;
+  const { json } = await selectPublished(db)
+    .select(sql`json_agg(${entry} ORDER BY id)::text`.as('json'))
+    .where('category_id', '=', categoryId)
+    .executeTakeFirst();
+  return json ?? '[]';
+}
+
 export const findPublishedPlace = (db, id) =>
   selectPublished(db)
     .select(PLACE_COLUMNS)
