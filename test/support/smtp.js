@@ -14,6 +14,7 @@ export async function startSmtpServer() {
 
   const server = new SMTPServer({
     authOptional: true,
+    disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, { envelope }, callback) {
       const { subject, text, html } = await simpleParser(stream);
