@@ -5,7 +5,10 @@ function isEqual(a, b) {
   if (!isObject(a) || !isObject(b)) {
     return a === b;
   }
-  return Object.keys({ ...a, ...b }).every(key => isEqual(a[key], b[key]));
+  return (
+    Array.isArray(a) === Array.isArray(b) &&
+    Object.keys({ ...a, ...b }).every(key => isEqual(a[key], b[key]))
+  );
 }
 
 /** Returns the fields of `values` that differ from those of `original`. */

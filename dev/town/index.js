@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { seedEvents } from './events/index.js';
 import { seedMembers } from './members.js';
+import { seedPendingEdits } from './pendingEdits.js';
 import { seedPlaces } from './places/index.js';
 import { seedRoster } from './roster.js';
 import { CREATE_STEPS_TABLE } from './steps.js';
@@ -12,7 +13,13 @@ export const DEMO_AREA = {
   AREA_PHONE_CODE: '258',
 };
 
-const SEEDERS = [seedPlaces, seedMembers, seedRoster, seedEvents];
+const SEEDERS = [
+  seedPlaces,
+  seedMembers,
+  seedRoster,
+  seedEvents,
+  seedPendingEdits,
+];
 
 /** Runs at every start. Each seeder is idempotent. */
 export async function seedDemoTown(services) {

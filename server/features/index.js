@@ -2,6 +2,7 @@ import { registerAccountRoutes } from './accounts/routes.js';
 import { deleteExpiredAuthRecords } from './auth/cleanup.js';
 import { sendCodeMail } from './auth/codeMail.js';
 import { registerAuthRoutes } from './auth/routes.js';
+import { registerManagedCategoryRoutes } from './categories/manageRoutes.js';
 import { registerCategoryRoutes } from './categories/routes.js';
 import { registerDutyRoutes } from './duty/routes.js';
 import { registerEventRoutes } from './events/routes.js';
@@ -14,6 +15,8 @@ import { registerBroadcastRoutes } from './notifications/broadcasts/routes.js';
 import { notificationJobs } from './notifications/jobs/index.js';
 import { registerPushRoutes } from './notifications/push/routes.js';
 import { registerNotificationRoutes } from './notifications/routes.js';
+import { registerPendingEditRoutes } from './pendingEdits/routes.js';
+import { registerManagedPlaceRoutes } from './places/manage/routes.js';
 import { registerPlaceRoutes } from './places/routes.js';
 import { registerReviewRoutes } from './reviews/routes.js';
 
@@ -33,6 +36,9 @@ export const apiRoutes = [
   registerPushRoutes,
   registerBroadcastRoutes,
   registerManageRoutes,
+  registerManagedCategoryRoutes,
+  registerManagedPlaceRoutes,
+  registerPendingEditRoutes,
 ];
 
 export const jobs = {

@@ -2,11 +2,15 @@ import { sql } from 'kysely';
 import { getNextUpdatedAt } from '../../platform/records.js';
 import { roleColumn } from '../../platform/sessions.js';
 
+const ownedPlaceIdsColumn = sql`ARRAY(
+  SELECT place_id FROM place_owners WHERE user_id = profiles.id
+)`.as('owned_place_ids');
+
 export const findProfile = (db, id) =>
   db
     .selectFrom('profiles')
     .select(['id', 'email', 'display_name', 'avatar_url', 'language'])
-    .select(['created_at', 'updated_at', roleColumn])
+    .select(['created_at', 'updated_at', roleColumn, ownedPlaceIdsColumn])
     .where('id', '=', id)
     .executeTakeFirst();
 

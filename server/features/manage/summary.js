@@ -1,10 +1,14 @@
+import { countCategories } from '../categories/queries.js';
+import { countPendingEdits } from '../pendingEdits/queries.js';
+import { countManagedPlaces } from '../places/manage/queries.js';
+
 /**
  * Each loader takes `(services, member)` and resolves to fields of the summary.
  * For an owner, it must count only what belongs to that owner.
  */
 const LOADERS_BY_ROLE = {
-  owner: [],
-  admin: [],
+  owner: [countManagedPlaces, countPendingEdits],
+  admin: [countManagedPlaces, countPendingEdits, countCategories],
 };
 
 export async function loadSummary(services, member) {

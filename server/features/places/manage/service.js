@@ -1,0 +1,93 @@
+import {
+  createValidationError,
+  mapConstraintErrors,
+  requireFound,
+} from '../../../platform/errors.js';
+import { lockRecord } from '../../../platform/records.js';
+import {
+  deleteEditsOfFormerOwners,
+  selectEdits,
+} from '../../pendingEdits/queries.js';
+import { insertPlaces } from '../queries.js';
+import { findPlace, listOwners, updatePlace } from './queries.js';
+import {
+  requireManagedPlace,
+  requireNoUnfinishedShifts,
+  requireStoredPhotos,
+} from './rules.js';
+
+const rejectUnknownCategory = mapConstraintErrors({
+  places_category_id_fkey: { category_id: 'unknown_category' },
+});
+
+async function attachOwners(db, place) {
+  const owners = await listOwners(db, place.id);
+  return { ...place, owners, owner_ids: owners.map(({ id }) => id) };
+}
+
+/** Only admins receive the owners, whose e-mail addresses are personal data. */
+export async function loadManagedPlace(db, member, id) {
+  const place = requireFound(await findPlace(db, id));
+  await requireManagedPlace(db, member, id);
+  const edits = selectEdits(db, member, { status: 'pending' });
+  return {
+    ...(member.role === 'admin' ? await attachOwners(db, place) : place),
+    pending_edits: await edits.where('place_id', '=', id).execute(),
+  };
+}
+
+export async function createPlace({ db, clock }, fields) {
+  await requireStoredPhotos(db, fields.photos);
+  const [place] = await insertPlaces(db, [fields], clock.now()).catch(
+    rejectUnknownCategory,
+  );
+  return attachOwners(db, place);
+}
+
+export const changePlace = ({ db, clock }, id, { updated_at, ...fields }) =>
+  db.transaction().execute(async trx => {
+    const now = clock.now();
+    const before = await lockRecord(trx, 'places', id, updated_at);
+    const after = { ...before, ...fields };
+    if (after.status !== 'published') {
+      await requireNoUnfinishedShifts(trx, [id], 'status', now);
+    }
+    if (after.category_id !== before.category_id) {
+      await requireNoUnfinishedShifts(trx, [id], 'category_id', now);
+    }
+    await requireStoredPhotos(trx, fields.photos);
+    return attachOwners(
+      trx,
+      await updatePlace(trx, id, fields, now).catch(rejectUnknownCategory),
+    );
+  });
+
+export const deletePlace = ({ db, clock }, id) =>
+  db.transaction().execute(async trx => {
+    await lockRecord(trx, 'places', id);
+    await requireNoUnfinishedShifts(trx, [id], 'id', clock.now());
+    await trx.deleteFrom('places').where('id', '=', id).execute();
+  });
+
+export const replaceOwners = ({ db, clock }, id, { emails, updated_at }) =>
+  db.transaction().execute(async trx => {
+    await lockRecord(trx, 'places', id, updated_at);
+    const owners = await trx
+      .selectFrom('profiles')
+      .select('id')
+      .where(eb => eb('email', '=', eb.fn.any(eb.val(emails))))
+      .forKeyShare()
+      .execute();
+    if (owners.length < new Set(emails).size) {
+      throw createValidationError({ emails: 'no_account' });
+    }
+    await trx.deleteFrom('place_owners').where('place_id', '=', id).execute();
+    if (owners.length > 0) {
+      await trx
+        .insertInto('place_owners')
+        .values(owners.map(owner => ({ place_id: id, user_id: owner.id })))
+        .execute();
+    }
+    await deleteEditsOfFormerOwners(trx, id);
+    return attachOwners(trx, await updatePlace(trx, id, {}, clock.now()));
+  });
