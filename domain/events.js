@@ -1,6 +1,7 @@
 import { getISODay } from 'date-fns/getISODay';
 import {
   DAY,
+  HOUR,
   getAreaDay,
   getEndOfDay,
   toCalendarDate,
@@ -13,8 +14,7 @@ export const PUBLIC_EVENT_STATUSES = ['published', 'cancelled'];
 
 export const ATTENDANCE_STATES = ['going', 'maybe', 'not_going'];
 
-export const isPublicEvent = event =>
-  PUBLIC_EVENT_STATUSES.includes(event.status);
+const isPublicEvent = event => PUBLIC_EVENT_STATUSES.includes(event.status);
 
 // An event runs from `starts_at` inclusive to `ends_at` exclusive.
 export const hasEventEnded = (event, now) => toMs(event.ends_at) <= toMs(now);
@@ -56,3 +56,20 @@ export const isInterested = ({ state, following }) =>
 /** True while members can answer and follow the event. */
 export const isEventOpen = (event, now) =>
   event.status === 'published' && !hasEventEnded(event, now);
+
+/** An owner may edit only an event that has not been published. */
+export const canEditEvent = (event, role) =>
+  role === 'admin' || !isPublicEvent(event);
+
+const DEFAULT_DURATION_MS = 2 * HOUR;
+
+/**
+ * Returns the `ends_at` that keeps the event's duration when it starts at
+ * `newStart`. Missing or reversed times give DEFAULT_DURATION_MS.
+ */
+export function getEndAfterMove({ starts_at, ends_at }, newStart) {
+  const durationMs = starts_at && ends_at ? toMs(ends_at) - toMs(starts_at) : 0;
+  const endMs =
+    toMs(newStart) + (durationMs > 0 ? durationMs : DEFAULT_DURATION_MS);
+  return new Date(endMs).toISOString();
+}

@@ -41,12 +41,24 @@ export const NOTIFICATION_KINDS = {
   event_rescheduled: {
     topic: 'events',
     targetType: 'event',
-    en: ({ title, starts_at }, formatDateTime) => [
+    en: ({ title, starts_at, ends_at }, formatDateTime) => [
       `New time: ${title}`,
+      `Starts ${formatDateTime(starts_at)}. Ends ${formatDateTime(ends_at)}.`,
+    ],
+    tr: ({ title, starts_at, ends_at }, formatDateTime) => [
+      `Zamanı değişti: ${title}`,
+      `Başlangıç: ${formatDateTime(starts_at)}. Bitiş: ${formatDateTime(ends_at)}.`,
+    ],
+  },
+  event_reinstated: {
+    topic: 'events',
+    targetType: 'event',
+    en: ({ title, starts_at }, formatDateTime) => [
+      `Back on: ${title}`,
       `Starts ${formatDateTime(starts_at)}.`,
     ],
     tr: ({ title, starts_at }, formatDateTime) => [
-      `Zamanı değişti: ${title}`,
+      `Yeniden planlandı: ${title}`,
       `Başlangıç: ${formatDateTime(starts_at)}.`,
     ],
   },
@@ -64,6 +76,7 @@ export const NOTIFICATION_KINDS = {
   },
   event_rejected: {
     topic: 'system',
+    targetType: 'managed_event',
     en: ({ title, note }) => [
       'Your event was not approved',
       appendNote(`You can edit ${title} and submit it again.`, note),

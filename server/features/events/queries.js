@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 import { PUBLIC_EVENT_STATUSES } from '@civar/domain/events';
 import { foldText, tokenizeQuery } from '@civar/domain/text';
 
-const EVENT_COLUMNS = [
+/** Requires a left join of the venue as `places`. */
+export const EVENT_COLUMNS = [
   'events.id',
   'events.title',
   'events.body',
   'events.image_url',
-  'places.id as place_id',
   'events.starts_at',
   'events.ends_at',
   'events.status',
@@ -34,7 +34,7 @@ export const selectPublicEvents = db =>
         .onRef('places.id', '=', 'events.place_id')
         .on('places.status', '=', 'published'),
     )
-    .select(EVENT_COLUMNS)
+    .select([...EVENT_COLUMNS, 'places.id as place_id'])
     .where('events.status', 'in', PUBLIC_EVENT_STATUSES);
 
 /** Returns a `where` callback that matches every word of `query`. */

@@ -11,6 +11,7 @@ import {
 } from '../../platform/requests.js';
 import { saveAttendance } from './attendance.js';
 import { buildCalendarFile } from './calendar.js';
+import { registerManagedEventRoutes } from './manage/routes.js';
 import { loadEventPage, loadPublicEvent } from './publicEvents.js';
 import { createTextFilter, selectMemberEvents } from './queries.js';
 
@@ -79,4 +80,6 @@ export function registerEventRoutes(app, services) {
         query,
       ),
   );
+
+  registerManagedEventRoutes(app, services);
 }

@@ -1,4 +1,5 @@
 import { countCategories } from '../categories/queries.js';
+import { countManagedEvents } from '../events/manage/queries.js';
 import { countPendingEdits } from '../pendingEdits/queries.js';
 import { countManagedPlaces } from '../places/manage/queries.js';
 
@@ -7,8 +8,13 @@ import { countManagedPlaces } from '../places/manage/queries.js';
  * For an owner, it must count only what belongs to that owner.
  */
 const LOADERS_BY_ROLE = {
-  owner: [countManagedPlaces, countPendingEdits],
-  admin: [countManagedPlaces, countPendingEdits, countCategories],
+  owner: [countManagedPlaces, countManagedEvents, countPendingEdits],
+  admin: [
+    countManagedPlaces,
+    countManagedEvents,
+    countPendingEdits,
+    countCategories,
+  ],
 };
 
 export async function loadSummary(services, member) {

@@ -1,3 +1,4 @@
+import { managedEventScreens } from '../manage/events/screens';
 import EventScreen from './detail/EventScreen';
 import MyEventsScreen from './MyEventsScreen';
 import PlaceEventsScreen from './PlaceEventsScreen';
@@ -6,4 +7,5 @@ export const eventScreens = {
   Event: EventScreen,
   MyEvents: MyEventsScreen,
   PlaceEvents: PlaceEventsScreen,
+  ...managedEventScreens,
 };

@@ -1,9 +1,9 @@
-import { parseImageId } from '@civar/domain/images';
 import {
   createForbiddenError,
   createValidationError,
 } from '../../../platform/errors.js';
 import { countRows } from '../../../platform/records.js';
+import { requireStoredImages } from '../../images/references.js';
 import { selectManagedPlaces } from './queries.js';
 
 export async function requireManagedPlace(db, member, placeId) {
@@ -27,11 +27,5 @@ export async function requireNoUnfinishedShifts(trx, placeIds, field, now) {
   }
 }
 
-export async function requireStoredPhotos(db, photos = []) {
-  const images = db
-    .selectFrom('images')
-    .where('id', 'in', photos.map(parseImageId));
-  if (photos.length > 0 && (await countRows(images)) < photos.length) {
-    throw createValidationError({ photos: 'bad_image' });
-  }
-}
+export const requireStoredPhotos = (db, photos) =>
+  requireStoredImages(db, 'photos', photos);

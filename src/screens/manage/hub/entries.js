@@ -5,7 +5,26 @@
  */
 
 /** Queues. `getCount(summary)` returns how many items are waiting. */
-export const WAITING_ENTRIES = [];
+export const WAITING_ENTRIES = [
+  {
+    title: 'managedEvents.waiting',
+    icon: 'calendar-clock-outline',
+    tone: 'plum',
+    roles: ['admin'],
+    route: ['ManagedEvents', { status: 'pending' }],
+    getCount: summary => summary.pending_events,
+  },
+];
 
 /** Sections. `getHint(summary, t, dates)` returns the line under the title. */
-export const CONTENT_ENTRIES = [];
+export const CONTENT_ENTRIES = [
+  {
+    title: 'tabs.events',
+    icon: 'calendar-month-outline',
+    tone: 'plum',
+    roles: ['owner', 'admin'],
+    route: ['ManagedEvents'],
+    getHint: (summary, t) =>
+      t('managedEvents.upcomingCount', { count: summary.upcoming_events }),
+  },
+];

@@ -1,0 +1,41 @@
+import { eventsApi } from './events';
+import { defineDeleteMutation, defineSaveMutation } from './manage';
+import { definePaginatedQuery } from './pagination';
+
+const LIST_TAGS = ['ManagedEventList', 'EventList', 'MyEvents', 'Home'];
+
+const managedEventsApi = eventsApi
+  .enhanceEndpoints({ addTagTypes: ['ManagedEvent', 'ManagedEventList'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      managedEvents: build.infiniteQuery({
+        ...definePaginatedQuery(params => ({ url: '/manage/events', params })),
+        providesTags: ['ManagedEventList'],
+      }),
+      managedEvent: build.query({
+        query: id => `/manage/events/${id}`,
+        providesTags: ['ManagedEvent'],
+      }),
+      saveEvent: build.mutation(
+        defineSaveMutation('/events', ['ManagedEvent', ...LIST_TAGS]),
+      ),
+      setEventStatus: build.mutation({
+        query: ({ event: { id, updated_at }, status, note }) => ({
+          url: `/events/${id}`,
+          method: 'PUT',
+          body: { status, note, updated_at },
+        }),
+        // Also on an error, so that a 409 loads what was changed meanwhile.
+        invalidatesTags: ['ManagedEvent', ...LIST_TAGS],
+      }),
+      deleteEvent: build.mutation(defineDeleteMutation('/events', LIST_TAGS)),
+    }),
+  });
+
+export const {
+  useManagedEventsInfiniteQuery,
+  useManagedEventQuery,
+  useSaveEventMutation,
+  useSetEventStatusMutation,
+  useDeleteEventMutation,
+} = managedEventsApi;
