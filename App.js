@@ -10,6 +10,7 @@ import ToastHost from './src/components/ToastHost';
 import { DeviceContext } from './src/device/DeviceContext';
 import { useGuideSync } from './src/hooks/useGuide';
 import Navigation from './src/navigation/Navigation';
+import NotificationSync from './src/notifications/NotificationSync';
 import { startStore } from './src/redux/store';
 import AppearanceProvider from './src/styles/AppearanceProvider';
 
@@ -47,6 +48,7 @@ export default function App({ device }) {
                 <Navigation />
               </DirectionsProvider>
               <BackgroundTasks />
+              <NotificationSync />
               <ToastHost />
             </AppearanceProvider>
           </SafeAreaProvider>

@@ -6,6 +6,7 @@ import { environment, readSettings } from '../server/platform/settings.js';
 import { startServer } from '../server/start.js';
 import { createAccountsPlugin } from './accountsPlugin.js';
 import { getDatabaseUrl, ensureDatabase } from './database.js';
+import { createPushPlugin } from './pushPlugin.js';
 import { fixedGeocoder } from './standIns/geocoder.js';
 import { createMailbox } from './standIns/mailbox.js';
 import { DEMO_AREA, seedDemoTown } from './town/index.js';
@@ -43,6 +44,7 @@ async function startPreview(port, { url, services }, isDemo) {
       plugins: [
         createAreaCenterPlugin(services.area.center),
         createAccountsPlugin(services, isDemo),
+        createPushPlugin(services),
       ],
       server: {
         host: HOST,

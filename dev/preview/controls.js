@@ -10,6 +10,9 @@ let state = {
   accuracy: 10,
   location: 'found',
   map: 'drawn',
+  notificationPermission: 'undetermined',
+  hasExactAlarms: true,
+  scheduledNotifications: [],
   // An empty string uses the browser's setting.
   language: '',
   scheme: '',
@@ -17,6 +20,9 @@ let state = {
   // Device calls recorded since the page loaded.
   opened: [],
   locationPrompts: 0,
+  notificationPrompts: 0,
+  displayedNotifications: [],
+  banner: null,
 };
 
 /** Simulated device state, set by the panel and tests and read by stand-ins. */

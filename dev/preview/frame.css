@@ -33,6 +33,22 @@ body > div * {
   overflow-wrap: anywhere;
 }
 
+button.outside {
+  display: grid;
+  gap: 2px;
+  box-shadow: 0 6px 20px #00000055;
+  cursor: pointer;
+
+  small {
+    color: #ffb366;
+    font-size: 12px;
+  }
+
+  strong {
+    font: 15px/20px Lato-Bold;
+  }
+}
+
 p.outside {
   margin: 0;
   pointer-events: none;

@@ -26,6 +26,17 @@ export const NOTIFICATION_KINDS = {
       `Başlangıç: ${formatDateTime(starts_at)}.`,
     ],
   },
+  // Scheduled on the phone, so it cannot reflect a later change to the event.
+  scheduled_reminder: {
+    en: ({ title, starts_at }, formatDateTime) => [
+      `Reminder: ${title}`,
+      `Planned for ${formatDateTime(starts_at)}. Tap for the latest.`,
+    ],
+    tr: ({ title, starts_at }, formatDateTime) => [
+      `Hatırlatma: ${title}`,
+      `Planlanan zaman: ${formatDateTime(starts_at)}. Güncel bilgi için dokunun.`,
+    ],
+  },
   event_cancelled: {
     topic: 'events',
     targetType: 'event',
@@ -144,7 +155,7 @@ export const NOTIFICATION_KINDS = {
 };
 
 /** Formats `instant` in the area's zone, as in 'Friday 16 October, 20:00'. */
-export function formatAreaDateTime(instant, language, area) {
+function formatAreaDateTime(instant, language, area) {
   const { pattern, locale } = DATE_FORMATS[language];
   const date = toCalendarDate(getAreaDay(instant, area));
   return `${format(date, pattern, { locale })}, ${getAreaTime(instant, area)}`;

@@ -7,6 +7,9 @@ export const entriesRestored = createAction('api/entriesRestored');
 
 export const selectOnline = state => state.api.config.online;
 
+/** True while the app is in the foreground. */
+export const selectFocused = state => state.api.config.focused;
+
 async function sendRequest(request, { extra, getState, signal }) {
   if (!selectOnline(getState())) {
     return { error: { status: 'offline' } };
@@ -23,9 +26,13 @@ async function sendRequest(request, { extra, getState, signal }) {
  * `request` is a path or `{url, method, params, body, onUploadProgress}`.
  * Errors are `{status, code, fields}`. Offline requests fail without being sent
  * or queued. A failed mutation shows a toast unless its status is in the
- * endpoint's `extraOptions.inlineStatuses`.
+ * endpoint's `extraOptions.inlineStatuses`, or `extraOptions.silent` is set.
  */
-async function baseQuery(request, context, { inlineStatuses = [] } = {}) {
+async function baseQuery(
+  request,
+  context,
+  { inlineStatuses = [], silent } = {},
+) {
   const result = await sendRequest(
     typeof request === 'string' ? { url: request } : request,
     context,
@@ -34,6 +41,7 @@ async function baseQuery(request, context, { inlineStatuses = [] } = {}) {
   if (
     error &&
     context.type === 'mutation' &&
+    !silent &&
     !inlineStatuses.includes(error.status)
   ) {
     showMutationError(error);

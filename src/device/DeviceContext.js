@@ -26,6 +26,17 @@ import { createContext, useContext } from 'react';
  * pickers       photos({limit}) → files; table() → a CSV or XLSX file. A file is
  *               {name, size, part}, where `part` goes into FormData. Cancelling
  *               gives [] or null; a failure rejects.
+ * push          The PushChannel: requestPermission(); register() → a device
+ *               token, connecting if needed; onMessage(handler) → unsubscribe;
+ *               unregister().
+ * notifier      System notifications, each {key, topic, topicName, title, body,
+ *               target_type, target_id}: display(notification);
+ *               schedule(notification with dueAt); listScheduledKeys();
+ *               cancelScheduled(key); cancelAll(); requestPermission();
+ *               getSettings() → {permission: 'undetermined' | 'granted' |
+ *               'denied', hasExactAlarms}; openAlarmSettings(). All return
+ *               promises. subscribeToPresses(listener) → unsubscribe; it also
+ *               reports the press that launched the app.
  * views         Gradient({colors, locations, start, end, style}), childless.
  *               RefreshControl, as React Native's.
  *               DatePicker({mode: 'date' | 'time', value, min, max, onPick,

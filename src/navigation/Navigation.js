@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../device/DeviceContext';
+import { useOpenNotification } from '../notifications/useOpenNotification';
 import { useTheme } from '../styles/theme';
 import { FONTS } from '../styles/typography';
 import { openLink } from './openLink';
@@ -34,10 +35,11 @@ const createNavigationTheme = ({ colors, dark }) => ({
 });
 
 export default function Navigation() {
-  const { links } = useDevice();
+  const { links, notifier } = useDevice();
   const theme = useTheme();
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
+  const openNotification = useOpenNotification(navigation);
 
   useEffect(() => {
     if (ready) {
@@ -46,6 +48,12 @@ export default function Navigation() {
       return links.subscribe(open);
     }
   }, [ready, links, navigation]);
+
+  useEffect(() => {
+    if (ready) {
+      return notifier.subscribeToPresses(openNotification);
+    }
+  }, [ready, notifier, openNotification]);
 
   return (
     <NavigationContainer

@@ -1,9 +1,10 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query/react';
 import { AppState } from 'react-native';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api, selectOnline } from '../api/api';
 import { createHttp } from '../api/http';
+import { startNotificationListeners } from '../notifications/listeners';
 import { startCachePersistence } from './persistence/persistCache';
 import { transientSlices, persistedSlices } from './slices';
 import { clearSession, resumeSession } from './slices/session';
@@ -19,6 +20,8 @@ const createPersistedReducer = ({ name, reducer }, storage) =>
 
 function createStore(device) {
   const http = createHttp(device, () => store.dispatch(clearSession()));
+  const listeners = createListenerMiddleware({ extra: { device } });
+  startNotificationListeners(listeners.startListening);
   const store = configureStore({
     reducer: Object.fromEntries([
       [api.reducerPath, api.reducer],
@@ -34,7 +37,7 @@ function createStore(device) {
         // Both checks would traverse thousands of cards on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(api.middleware, listeners.middleware),
   });
   return store;
 }

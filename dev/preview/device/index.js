@@ -4,7 +4,9 @@ import DrawnMap from './DrawnMap.js';
 import Gradient from './Gradient.js';
 import { links } from './links.js';
 import { location } from './location.js';
+import { notifier } from './notifier.js';
 import { pickers } from './pickers.js';
+import { push } from './push.js';
 import RefreshControl from './RefreshControl.js';
 import { storage, tokens } from './storage.js';
 import { connectivity, system } from './system.js';
@@ -19,6 +21,8 @@ export const browserDevice = {
   location,
   links,
   pickers,
+  notifier,
+  push,
   views: {
     DatePicker,
     Gradient,

@@ -2,6 +2,7 @@ import logo from '../../../assets/art/mark.svg';
 import Mailbox from './Mailbox.js';
 import OpenedLinks from './OpenedLinks.js';
 import PhoneSettings from './PhoneSettings.js';
+import PushSimulator from './PushSimulator.js';
 import TestLogins from './TestLogins.js';
 import './panel.css';
 
@@ -15,6 +16,7 @@ export default function Panel() {
       <TestLogins />
       <Mailbox />
       <PhoneSettings />
+      <PushSimulator />
       <OpenedLinks />
     </>
   );

@@ -19,6 +19,14 @@ const CHOICES = {
       'Times out': 'timeout',
     },
   },
+  notificationPermission: {
+    label: 'Notifications',
+    options: {
+      'Not asked yet': 'undetermined',
+      Allowed: 'granted',
+      Denied: 'denied',
+    },
+  },
   language: {
     label: 'Language',
     options: { 'The browser’s': '', English: 'en', Türkçe: 'tr' },

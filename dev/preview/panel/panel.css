@@ -44,6 +44,12 @@
     gap: 8px;
   }
 
+  .topics {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6px;
+  }
+
   select {
     width: 170px;
   }

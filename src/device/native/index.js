@@ -1,8 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform, RefreshControl } from 'react-native';
+import { createPushChannel } from '../push/pushChannel';
 import { createConnectivity } from './connectivity';
 import { links } from './links';
 import { location } from './location';
+import { createNotifier } from './notifier';
 import { pickers } from './pickers';
 import { readSettings } from './settings';
 import { system } from './system';
@@ -14,6 +16,7 @@ import { createMap } from './views/createMap';
 /** The device that DeviceContext describes, given the values of `.env`. */
 export function createPhone(env) {
   const { serverUrl, mapboxToken } = readSettings(env);
+  const notifier = createNotifier();
   return {
     serverUrl,
     platform: Platform.OS,
@@ -25,6 +28,8 @@ export function createPhone(env) {
     location,
     links,
     pickers,
+    notifier,
+    push: createPushChannel(serverUrl, notifier),
     views: {
       Gradient,
       RefreshControl,

@@ -3,5 +3,6 @@ import duty from './duty.json';
 import events from './events.json';
 import guide from './guide.json';
 import manage from './manage.json';
+import notifications from './notifications.json';
 
-export default [common, duty, events, guide, manage];
+export default [common, duty, events, guide, manage, notifications];

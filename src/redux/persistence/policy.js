@@ -16,6 +16,8 @@ const POLICY = {
   events: { essential: ({ place_id }) => !place_id, latest: 50 },
   event: { latest: 50 },
   myEvents: { latest: 1, personal: true },
+  notifications: { latest: 1, personal: true },
+  unreadNotifications: { latest: 1, personal: true },
 };
 
 /** Selects the entries to persist, as `{key, entry, essential, personal}`. */

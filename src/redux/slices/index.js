@@ -1,9 +1,15 @@
 import { draftsSlice } from './drafts';
+import { notificationsSlice } from './notifications';
 import { prefsSlice } from './prefs';
 import { sessionSlice } from './session';
 import { locationSlice } from './location';
 
 /** Each slice is persisted under its own storage key. */
-export const persistedSlices = [prefsSlice, sessionSlice, draftsSlice];
+export const persistedSlices = [
+  prefsSlice,
+  sessionSlice,
+  draftsSlice,
+  notificationsSlice,
+];
 
 export const transientSlices = [locationSlice];

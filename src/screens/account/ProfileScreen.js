@@ -4,6 +4,8 @@ import { ScreenScroll } from '../../components/layout/scrollViews';
 import { useProfile } from '../../hooks/useProfile';
 import { useSearchAction } from '../../navigation/useSearchAction';
 import MyEventsRow from '../events/MyEventsRow';
+import TopicSettings from '../notifications/TopicSettings';
+import { useNotificationsAction } from '../notifications/useNotificationsAction';
 import ProfileGroup from './ProfileGroup';
 import SavedPlacesRow from './SavedPlacesRow';
 
@@ -11,12 +13,16 @@ export default function ProfileScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
   return (
-    <Screen title={t('tabs.profile')} actions={[useSearchAction()]}>
+    <Screen
+      title={t('tabs.profile')}
+      actions={[useSearchAction(), useNotificationsAction()]}
+    >
       <ScreenScroll>
         <ProfileGroup>
           {profile && <MyEventsRow />}
           <SavedPlacesRow />
         </ProfileGroup>
+        {profile && <TopicSettings />}
       </ScreenScroll>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { ScreenScroll } from '../../components/layout/scrollViews';
 import QueryView from '../../components/states/QueryView';
 import { CardsSkeleton } from '../../components/states/skeletons';
 import { useSearchAction } from '../../navigation/useSearchAction';
+import { useNotificationsAction } from '../notifications/useNotificationsAction';
 import CategoryGrid from './CategoryGrid';
 import DutyToday from './DutyToday';
 import NextEvents from './NextEvents';
@@ -16,7 +17,7 @@ export default function HomeScreen() {
     <Screen
       title={query.currentData?.area.name ?? 'Civar'}
       leading={<Image source={logo} style={styles.logo} />}
-      actions={[useSearchAction()]}
+      actions={[useSearchAction(), useNotificationsAction()]}
     >
       <QueryView query={query} skeleton={<CardsSkeleton height={100} />}>
         {home => (

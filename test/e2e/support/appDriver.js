@@ -1,4 +1,5 @@
 import { preview } from 'vite';
+import { createPushPlugin } from '../../../dev/pushPlugin.js';
 import { createApiProxy, createViteConfig } from '../../../dev/viteConfig.js';
 
 /** Serves the built preview against `server` and returns a UI driver. */
@@ -6,6 +7,7 @@ export async function startAppDriver(page, server) {
   const previewServer = await preview({
     ...createViteConfig('production'),
     logLevel: 'silent',
+    plugins: [createPushPlugin(server.services)],
     preview: { host: '127.0.0.1', port: 0, proxy: createApiProxy(server.url) },
   });
   const [url] = previewServer.resolvedUrls.local;

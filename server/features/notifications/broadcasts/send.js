@@ -1,4 +1,5 @@
 import { HOUR } from '@civar/domain/areaTime';
+import { PUBLIC_EVENT_STATUSES } from '@civar/domain/events';
 import { acquireAdvisoryLock } from '../../../platform/bulk.js';
 import { createValidationError } from '../../../platform/errors.js';
 import { isPublicAt } from '../../news/queries.js';
@@ -9,7 +10,7 @@ const DUPLICATE_WINDOW_MS = HOUR;
 const PUBLIC_TARGET_QUERIES = {
   place: db => db.selectFrom('places').where('status', '=', 'published'),
   event: db =>
-    db.selectFrom('events').where('status', 'in', ['published', 'cancelled']),
+    db.selectFrom('events').where('status', 'in', PUBLIC_EVENT_STATUSES),
   article: (db, now) => db.selectFrom('articles').where(isPublicAt(now)),
   author: db => db.selectFrom('authors'),
 };

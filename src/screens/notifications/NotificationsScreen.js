@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  useMarkAllNotificationsReadMutation,
+  useNotificationsInfiniteQuery,
+} from '../../api/notifications';
+import PaginatedList from '../../components/layout/PaginatedList';
+import Screen from '../../components/layout/Screen';
+import { ScreenScroll } from '../../components/layout/scrollViews';
+import EmptyState from '../../components/states/EmptyState';
+import TextLink from '../../components/TextLink';
+import { useProfile } from '../../hooks/useProfile';
+import { useOpenNotification } from '../../notifications/useOpenNotification';
+import HistoryItem from './HistoryItem';
+import PermissionBanner from './PermissionBanner';
+import { useUnreadCount } from './useNotificationsAction';
+
+function MarkAllReadLink() {
+  const { t } = useTranslation();
+  const [markAllRead, { isLoading }] = useMarkAllNotificationsReadMutation();
+  const unreadCount = useUnreadCount();
+  return (
+    <TextLink
+      label={t('notifications.markAllRead')}
+      disabled={unreadCount === 0 || isLoading}
+      onPress={() => markAllRead()}
+      style={styles.markAllRead}
+    />
+  );
+}
+
+function History({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const query = useNotificationsInfiniteQuery(i18n.language);
+  const openNotification = useOpenNotification(navigation);
+  return (
+    <PaginatedList
+      query={query}
+      initialNumToRender={10}
+      empty={{
+        title: t('notifications.empty'),
+        hint: t('notifications.emptyHint'),
+      }}
+      ListHeaderComponent={<PermissionBanner style={styles.banner} />}
+      renderItem={row => <HistoryItem {...row} onOpen={openNotification} />}
+    />
+  );
+}
+
+function SignInPrompt({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <ScreenScroll>
+      <EmptyState
+        title={t('notifications.signedOut')}
+        hint={t('notifications.signedOutHint')}
+        action={{
+          kind: 'primary',
+          label: t('notifications.signIn'),
+          onPress: () => navigation.navigate('SignIn'),
+        }}
+      />
+    </ScreenScroll>
+  );
+}
+
+export default function NotificationsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  return (
+    <Screen
+      title={t('notifications.title')}
+      trailing={profile && <MarkAllReadLink />}
+    >
+      {profile ? (
+        <History navigation={navigation} />
+      ) : (
+        <SignInPrompt navigation={navigation} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: 16 },
+  markAllRead: { maxWidth: 140 },
+});
