@@ -11,6 +11,9 @@ import { registerHealthRoutes } from './health/routes.js';
 import { registerHomeRoutes } from './home/routes.js';
 import { registerImageRoutes } from './images/routes.js';
 import { registerManageRoutes } from './manage/routes.js';
+import { registerArticleRoutes } from './news/articleRoutes.js';
+import { registerAuthorRoutes } from './news/authorRoutes.js';
+import { sendArticleNotifications } from './news/publishing.js';
 import { registerBroadcastRoutes } from './notifications/broadcasts/routes.js';
 import { notificationJobs } from './notifications/jobs/index.js';
 import { registerPushRoutes } from './notifications/push/routes.js';
@@ -28,6 +31,8 @@ export const apiRoutes = [
   registerReviewRoutes,
   registerDutyRoutes,
   registerEventRoutes,
+  registerArticleRoutes,
+  registerAuthorRoutes,
   registerGeocodingRoutes,
   registerImageRoutes,
   registerAuthRoutes,
@@ -43,5 +48,9 @@ export const apiRoutes = [
 
 export const jobs = {
   tasks: { sendCodeMail },
-  periodicJobs: [deleteExpiredAuthRecords, ...notificationJobs],
+  periodicJobs: [
+    deleteExpiredAuthRecords,
+    ...notificationJobs,
+    sendArticleNotifications,
+  ],
 };

@@ -24,10 +24,11 @@ CREATE TABLE articles (
   notify_readers boolean NOT NULL DEFAULT false,
   notified_at timestamptz(3),
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
-  -- Derived from title and body on write. body_folded has no Markdown syntax.
+  -- Derived from title and body on write. body_text has no Markdown syntax.
   excerpt text NOT NULL DEFAULT '',
   reading_minutes int NOT NULL DEFAULT 1,
   body_image_urls text[] NOT NULL DEFAULT '{}',
+  body_text text NOT NULL DEFAULT '',
   title_folded text NOT NULL,
   body_folded text NOT NULL DEFAULT '',
   CHECK (status = 'draft' OR published_at IS NOT NULL)

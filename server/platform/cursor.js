@@ -16,32 +16,41 @@ export const createCursorQuerySchema = filters =>
   createListQuerySchema({ before: v.optional(cursorSchema), ...filters });
 
 /**
- * Runs one page of `select`, newest first by `timeColumn` (such as
- * 'reviews.created_at'), which must be selected. The response's `next` is the
- * `before` value of the following page, or null on the last page.
+ * Returns `{items, next}` for one page of `select`, newest first by
+ * `timeColumn` (such as 'reviews.created_at'), which must be selected. `next`
+ * is the `before` value of the following page, or null on the last page.
  */
-export async function selectCursorPage(select, timeColumn, query) {
-  const { page, per_page, before } = query;
+export async function selectCursorRows(select, timeColumn, range) {
+  const { per_page, before, offset = 0 } = range;
   const [table, timeField] = timeColumn.split('.');
   const idColumn = `${table}.id`;
   const remaining = before
     ? select.where(
         sql`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) < (${sql.join(before)})`,
       )
-    : select.offset((page - 1) * per_page);
-  const [rows, total] = await Promise.all([
-    remaining
-      .orderBy(timeColumn, 'desc')
-      .orderBy(idColumn, 'desc')
-      .limit(per_page + 1)
-      .execute(),
-    countRows(select),
-  ]);
+    : select;
+  const rows = await remaining
+    .orderBy(timeColumn, 'desc')
+    .orderBy(idColumn, 'desc')
+    .offset(offset)
+    .limit(per_page + 1)
+    .execute();
   const items = rows.slice(0, per_page);
   const lastItem = items.at(-1);
   const next =
     rows.length > per_page
       ? `${lastItem[timeField].toISOString()}_${lastItem.id}`
       : null;
+  return { items, next };
+}
+
+/** Runs `selectCursorRows` for a list `query` and returns a list response. */
+export async function selectCursorPage(select, timeColumn, query) {
+  const { page, per_page, before } = query;
+  const offset = before ? 0 : (page - 1) * per_page;
+  const [{ items, next }, total] = await Promise.all([
+    selectCursorRows(select, timeColumn, { per_page, before, offset }),
+    countRows(select),
+  ]);
   return { items, page, per_page, total, next };
 }

@@ -2,14 +2,16 @@ import { getEndOfDay } from '@civar/domain/areaTime';
 import { allowAnyone } from '../../platform/access.js';
 import { loadPublicRoster } from '../duty/roster.js';
 import { loadHomeEvents } from '../events/publicEvents.js';
+import { loadHomeNews } from '../news/articleLists.js';
 import { loadPublicCategories } from '../places/cachedCards.js';
 
 async function buildHome(services, scope) {
   const { db, area, settings } = services;
-  const [categories, roster, events] = await Promise.all([
+  const [categories, roster, events, articles] = await Promise.all([
     loadPublicCategories(db, scope),
     loadPublicRoster(services, scope),
     loadHomeEvents(db, scope),
+    loadHomeNews(db, scope),
   ]);
   const dutyUntil = new Date(getEndOfDay(scope.now, area, 1));
   return {
@@ -21,6 +23,7 @@ async function buildHome(services, scope) {
     duty_until: dutyUntil,
     roster_version: roster.version,
     events,
+    ...articles,
   };
 }
 

@@ -84,6 +84,7 @@ function deriveBodyColumns(body) {
     excerpt,
     reading_minutes: readingMinutes,
     body_image_urls: imagePaths,
+    body_text: text,
     body_folded: foldText(text),
   };
 }

@@ -1,0 +1,89 @@
+import {
+  authorChangesSchema,
+  authorSchema,
+} from '@civar/domain/schemas/author';
+import { allowAnyone, requireAdmin } from '../../platform/access.js';
+import { requireFound } from '../../platform/errors.js';
+import {
+  createListQuerySchema,
+  idParamsSchema,
+} from '../../platform/requests.js';
+import {
+  buildAuthorsPage,
+  deleteAuthor,
+  findManagedAuthor,
+  listManagedAuthors,
+  loadPublicAuthor,
+  loadPublicAuthors,
+  updateAuthor,
+} from './authors.js';
+import { insertAuthors } from './queries.js';
+
+export function registerAuthorRoutes(app, services) {
+  const { db, clock, createCachedHandler } = services;
+
+  app.get(
+    '/authors',
+    allowAnyone('Authors from A to Z, with counts and `latest_articles`.', {
+      query: createListQuerySchema(),
+    }),
+    createCachedHandler(async ({ query }, scope) =>
+      buildAuthorsPage(await loadPublicAuthors(db, scope), query),
+    ),
+  );
+
+  app.get(
+    '/authors/:id',
+    allowAnyone('An author, with counts and `latest_articles`.', {
+      params: idParamsSchema,
+    }),
+    createCachedHandler(({ params }, scope) =>
+      loadPublicAuthor(db, scope, params.id),
+    ),
+  );
+
+  app.get(
+    '/manage/authors',
+    requireAdmin('Authors from A to Z. `article_count` includes drafts.', {
+      query: createListQuerySchema(),
+    }),
+    async ({ query }) => buildAuthorsPage(await listManagedAuthors(db), query),
+  );
+
+  app.get(
+    '/manage/authors/:id',
+    requireAdmin('An author. `article_count` includes drafts.', {
+      params: idParamsSchema,
+    }),
+    async ({ params }) => requireFound(await findManagedAuthor(db, params.id)),
+  );
+
+  app.post(
+    '/authors',
+    requireAdmin('Creates an author.', { body: authorSchema }),
+    async ({ body }, reply) => {
+      const [author] = await insertAuthors(db, [body], clock.now());
+      return reply.code(201).send(author);
+    },
+  );
+
+  app.put(
+    '/authors/:id',
+    requireAdmin('Changes an author.', {
+      params: idParamsSchema,
+      body: authorChangesSchema,
+    }),
+    ({ params, body }) => updateAuthor(services, params.id, body),
+  );
+
+  app.delete(
+    '/authors/:id',
+    requireAdmin('Deletes an author. An author with articles is a 422.', {
+      params: idParamsSchema,
+    }),
+    async ({ params }, reply) => {
+      requireFound(await deleteAuthor(db, params.id));
+      return reply.code(204).send();
+    },
+  );
+}

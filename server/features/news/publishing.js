@@ -1,0 +1,94 @@
+import { resolvePublicationDates } from '@civar/domain/articles';
+import { hasRequiredBody } from '@civar/domain/schemas/article';
+import {
+  createValidationError,
+  mapConstraintErrors,
+} from '../../platform/errors.js';
+import { getNextUpdatedAt, lockRecord } from '../../platform/records.js';
+import { notifyEveryone } from '../notifications/create.js';
+import { findManagedArticle } from './managedArticles.js';
+import {
+  insertArticles,
+  insertPlaceLinks,
+  isPublicAt,
+  toArticleRow,
+} from './queries.js';
+
+const rejectUnknownReferences = mapConstraintErrors({
+  articles_author_id_fkey: { author_id: 'unknown_author' },
+  article_places_place_id_fkey: { place_ids: 'unknown_places' },
+});
+
+/** The update claims each row, so concurrent callers notify once per article. */
+async function notifyReaders(trx, now) {
+  const articles = await trx
+    .updateTable('articles')
+    .set({ notified_at: now })
+    .where('notify_readers', '=', true)
+    .where('notified_at', 'is', null)
+    .where(isPublicAt(now))
+    .returning(['id', 'title', 'type'])
+    .execute();
+  for (const { id, ...params } of articles) {
+    const message = { kind: 'article_published', params, target_id: id };
+    await notifyEveryone(trx, message, now);
+  }
+}
+
+/** Periodic job: notifies readers of scheduled articles that became public. */
+export const sendArticleNotifications = ({ db }, now) =>
+  db.transaction().execute(trx => notifyReaders(trx, now));
+
+export const createArticle = ({ db, clock }, fields) =>
+  db
+    .transaction()
+    .execute(async trx => {
+      const now = clock.now();
+      const dates = resolvePublicationDates({}, fields, now);
+      const [{ id }] = await insertArticles(
+        trx,
+        [{ ...fields, ...dates }],
+        now,
+      );
+      await notifyReaders(trx, now);
+      return findManagedArticle(trx, id);
+    })
+    .catch(rejectUnknownReferences);
+
+async function replacePlaceLinks(trx, id, place_ids) {
+  await trx.deleteFrom('article_places').where('article_id', '=', id).execute();
+  await insertPlaceLinks(trx, [{ id, place_ids }]);
+}
+
+export const updateArticle = ({ db, clock }, id, { place_ids, ...changes }) =>
+  db
+    .transaction()
+    .execute(async trx => {
+      const now = clock.now();
+      const stored = await lockRecord(trx, 'articles', id, changes.updated_at);
+      if (!hasRequiredBody({ ...stored, ...changes })) {
+        throw createValidationError({ body: 'required' });
+      }
+      await trx
+        .updateTable('articles')
+        .set({
+          ...toArticleRow(changes),
+          ...resolvePublicationDates(stored, changes, now),
+          updated_at: getNextUpdatedAt(now),
+        })
+        .where('id', '=', id)
+        .execute();
+      if (place_ids) {
+        await replacePlaceLinks(trx, id, place_ids);
+      }
+      await notifyReaders(trx, now);
+      return findManagedArticle(trx, id);
+    })
+    .catch(rejectUnknownReferences);
+
+export const deleteArticle = (db, id) =>
+  db
+    .deleteFrom('articles')
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirst();
