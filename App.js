@@ -9,6 +9,7 @@ import { DirectionsProvider } from './src/components/places/Directions';
 import ToastHost from './src/components/ToastHost';
 import { DeviceContext } from './src/device/DeviceContext';
 import { useGuideSync } from './src/hooks/useGuide';
+import { useNewsSync } from './src/hooks/useNewsSync';
 import Navigation from './src/navigation/Navigation';
 import NotificationSync from './src/notifications/NotificationSync';
 import { startStore } from './src/redux/store';
@@ -30,6 +31,7 @@ function useStartedStore(device) {
 /** Mounts the hooks that run for the app's lifetime. */
 function BackgroundTasks() {
   useGuideSync();
+  useNewsSync();
   return null;
 }
 

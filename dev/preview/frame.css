@@ -8,9 +8,10 @@ body {
   overflow: clip;
 }
 
-/* A phone's scroll bars take no room. */
+/* A phone's scroll bars take no room, and it has no scroll anchoring. */
 body > div * {
   scrollbar-width: none;
+  overflow-anchor: none;
 }
 
 #panel {

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
+import { usePopStyle } from '../hooks/useAnimation';
 import { RADIUS, MIN_TOUCH_SIZE } from '../styles/metrics';
 import { createThemedStyles } from '../styles/theme';
 import Icon from './Icon';
@@ -6,24 +7,31 @@ import Touchable from './Touchable';
 
 const ICON_COLORS = { plain: 'ink', round: 'onCover', tonal: 'link' };
 
-/** Use `kind="round"` over images. `dot` shows an unread indicator. */
+/**
+ * Use `kind="round"` over images. `dot` shows an unread indicator. The icon
+ * pops when `active` becomes true.
+ */
 export default function IconButton({
   icon,
   kind = 'plain',
   color = ICON_COLORS[kind],
   size = kind === 'tonal' ? 20 : 24,
   dot,
+  active,
   style,
   ...props
 }) {
   const styles = useStyles();
+  const popStyle = usePopStyle(active);
   return (
     <Touchable {...props} style={[styles.button, styles[kind], style]}>
-      <Icon
-        name={icon}
-        size={size}
-        color={props.disabled ? 'outline' : color}
-      />
+      <Animated.View style={popStyle}>
+        <Icon
+          name={icon}
+          size={size}
+          color={props.disabled ? 'outline' : color}
+        />
+      </Animated.View>
       {dot && <View style={styles.dot} />}
     </Touchable>
   );

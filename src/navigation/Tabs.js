@@ -4,6 +4,7 @@ import EventsScreen from '../screens/events/EventsScreen';
 import GuideScreen from '../screens/guide/GuideScreen';
 import { listScreens } from '../screens/guide/screens';
 import HomeScreen from '../screens/home/HomeScreen';
+import NewsScreen from '../screens/news/NewsScreen';
 import ScreenStack from './ScreenStack';
 import TabBar from './TabBar';
 
@@ -13,6 +14,7 @@ const INITIAL_SCREENS = {
   Home: HomeScreen,
   Guide: GuideScreen,
   Events: EventsScreen,
+  News: NewsScreen,
   Profile: ProfileScreen,
 };
 

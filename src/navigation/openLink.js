@@ -13,10 +13,15 @@ const LINKED_SCREENS = {
 
 const APP_LINK = new RegExp(`^${APP_SCHEME}([\\w/-]+)`, 'i');
 
+/** Returns the route `{name, params}` of a civar:// `url`, or undefined. */
+export function parseAppLink(url) {
+  const path = APP_LINK.exec(url)?.[1];
+  return path && getStateFromPath(path, LINKED_SCREENS)?.routes[0];
+}
+
 /** Navigates to the screen for a civar:// `url`. Ignores any other URL. */
 export function openLink(navigation, url) {
-  const path = APP_LINK.exec(url)?.[1];
-  const route = path && getStateFromPath(path, LINKED_SCREENS)?.routes[0];
+  const route = parseAppLink(url);
   if (route) {
     navigation.navigate(route.name, route.params);
   }

@@ -1,12 +1,14 @@
 import { eventScreens } from '../screens/events/screens';
 import { guideScreens } from '../screens/guide/screens';
 import { manageScreens } from '../screens/manage/screens';
+import { newsScreens } from '../screens/news/screens';
 import { notificationScreens } from '../screens/notifications/screens';
 
 /** Screens of the root stack, by route name. */
 export const SCREENS = {
   ...guideScreens,
   ...eventScreens,
+  ...newsScreens,
   ...manageScreens,
   ...notificationScreens,
 };

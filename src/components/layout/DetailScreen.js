@@ -18,7 +18,7 @@ const TITLE_SCROLL_THRESHOLD = 72;
  * Layout for a single record. `cover`, `footer` and `children` are render
  * functions of the query's data. The header floats over the cover and turns
  * opaque once the cover scrolls out; `underHeader` is then pinned below it.
- * Other props go to the scroll view.
+ * Other props go to `ScrollComponent`.
  */
 export default function DetailScreen({
   query,
@@ -30,6 +30,7 @@ export default function DetailScreen({
   footer,
   white,
   onScroll,
+  ScrollComponent = ScreenScroll,
   children,
   ...scrollProps
 }) {
@@ -63,7 +64,7 @@ export default function DetailScreen({
       <QueryView query={query} skeleton={<DetailSkeleton />} staleBar={false}>
         {() => (
           <>
-            <ScreenScroll
+            <ScrollComponent
               onRefresh={query.refetch}
               onScroll={handleScroll}
               scrollEventThrottle={16}
@@ -84,7 +85,7 @@ export default function DetailScreen({
                 </View>
               )}
               {children(data)}
-            </ScreenScroll>
+            </ScrollComponent>
             {footer?.(data)}
           </>
         )}

@@ -59,9 +59,10 @@ export default function Header({
           )}
         </View>
         {trailing && <View style={styles.trailing}>{trailing}</View>}
-        {actions.filter(Boolean).map(action => (
-          <IconButton key={action.icon} kind={kind} {...action} />
-        ))}
+        {actions.map(
+          (action, index) =>
+            action && <IconButton key={index} kind={kind} {...action} />,
+        )}
       </View>
     </View>
   );

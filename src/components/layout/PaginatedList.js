@@ -21,6 +21,7 @@ export default function PaginatedList({
   skeleton,
   empty,
   filter,
+  staleBar,
   renderItem,
   ...listProps
 }) {
@@ -30,7 +31,7 @@ export default function PaginatedList({
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
 
   return (
-    <QueryView query={query} skeleton={skeleton}>
+    <QueryView query={query} skeleton={skeleton} staleBar={staleBar}>
       {() => (
         <ScreenList
           data={items}

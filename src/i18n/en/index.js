@@ -3,6 +3,7 @@ import duty from './duty.json';
 import events from './events.json';
 import guide from './guide.json';
 import manage from './manage.json';
+import news from './news.json';
 import notifications from './notifications.json';
 
-export default [common, duty, events, guide, manage, notifications];
+export default [common, duty, events, guide, manage, notifications, news];

@@ -1,9 +1,12 @@
 import { selectCategories } from '../guide';
+import { selectIsArticleRecent } from '../news';
+import { selectIsArticleSaved } from '../slices/reading';
 
 /**
  * Persistence rules by endpoint name. An entry is persisted if `essential(arg,
- * state)` is true or it is among the `latest` fetched. `personal` entries are
- * removed at sign-out. Infinite queries persist only their first page.
+ * state)` or `pinned(arg, state)` is true, or it is among the `latest` fetched.
+ * Only essential entries survive full storage. `personal` entries are removed
+ * at sign-out. Infinite queries persist only their first page.
  */
 const POLICY = {
   home: { essential: () => true },
@@ -13,6 +16,13 @@ const POLICY = {
       selectCategories(state).some(category => category.id === id),
   },
   place: { latest: 150 },
+  articles: { pinned: ({ type }) => Boolean(type), latest: 50 },
+  article: {
+    essential: (id, state) => selectIsArticleSaved(state, id),
+    pinned: (id, state) => selectIsArticleRecent(state, id),
+  },
+  authors: { latest: 1 },
+  author: { latest: 20 },
   events: { essential: ({ place_id }) => !place_id, latest: 50 },
   event: { latest: 50 },
   myEvents: { latest: 1, personal: true },
@@ -29,10 +39,11 @@ export function selectPersistableEntries(state) {
     .sort(([, a], [, b]) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)
     .flatMap(([key, entry]) => {
       const name = entry.endpointName;
-      const { latest = 0, personal } = POLICY[name];
+      const { latest = 0, personal, pinned } = POLICY[name];
       const essential = POLICY[name].essential?.(entry.originalArgs, state);
-      counts[name] = (counts[name] ?? 0) + (essential ? 0 : 1);
-      return essential || counts[name] <= latest
+      const isUncounted = essential || pinned?.(entry.originalArgs, state);
+      counts[name] = (counts[name] ?? 0) + (isUncounted ? 0 : 1);
+      return isUncounted || counts[name] <= latest
         ? [{ key, entry, essential, personal }]
         : [];
     });

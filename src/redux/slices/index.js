@@ -1,6 +1,7 @@
 import { draftsSlice } from './drafts';
 import { notificationsSlice } from './notifications';
 import { prefsSlice } from './prefs';
+import { readingSlice } from './reading';
 import { sessionSlice } from './session';
 import { locationSlice } from './location';
 
@@ -10,6 +11,7 @@ export const persistedSlices = [
   sessionSlice,
   draftsSlice,
   notificationsSlice,
+  readingSlice,
 ];
 
 export const transientSlices = [locationSlice];

@@ -4,6 +4,7 @@ import { ScreenScroll } from '../../components/layout/scrollViews';
 import { useProfile } from '../../hooks/useProfile';
 import { useSearchAction } from '../../navigation/useSearchAction';
 import MyEventsRow from '../events/MyEventsRow';
+import SavedArticlesRow from '../news/SavedArticlesRow';
 import TopicSettings from '../notifications/TopicSettings';
 import { useNotificationsAction } from '../notifications/useNotificationsAction';
 import ProfileGroup from './ProfileGroup';
@@ -21,6 +22,7 @@ export default function ProfileScreen() {
         <ProfileGroup>
           {profile && <MyEventsRow />}
           <SavedPlacesRow />
+          <SavedArticlesRow />
         </ProfileGroup>
         {profile && <TopicSettings />}
       </ScreenScroll>

@@ -9,6 +9,7 @@ import { useSearchAction } from '../../navigation/useSearchAction';
 import { useNotificationsAction } from '../notifications/useNotificationsAction';
 import CategoryGrid from './CategoryGrid';
 import DutyToday from './DutyToday';
+import LatestNews from './LatestNews';
 import NextEvents from './NextEvents';
 
 export default function HomeScreen() {
@@ -25,6 +26,7 @@ export default function HomeScreen() {
             <DutyToday />
             <CategoryGrid categories={home.categories} />
             <NextEvents events={home.events} />
+            <LatestNews articles={home.news} />
           </ScreenScroll>
         )}
       </QueryView>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import DetailScreen from '../../../components/layout/DetailScreen';
 import { CARD_GAP, GUTTER } from '../../../styles/metrics';
 import PlaceEvents from '../../events/PlaceEvents';
+import PlaceArticles from '../../news/PlaceArticles';
 import Gallery from './Gallery';
 import Hours from './Hours';
 import Location from './Location';
@@ -27,6 +28,7 @@ export default function PlaceScreen({ route }) {
             {place.hours && <Hours hours={place.hours} />}
             <Location place={place} />
             <PlaceEvents place={place} />
+            <PlaceArticles place={place} />
             <Nearby place={place} />
           </View>
         </>

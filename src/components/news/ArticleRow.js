@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../styles/metrics';
+import { joinWithDot } from '../../utils/text';
+import IconLabel from '../IconLabel';
+import ListRow from '../ListRow';
+import ThemedText from '../ThemedText';
+import ArticleCover from './ArticleCover';
+import { useArticleLabels } from './useArticleLabels';
+import { useOpenArticle } from './useOpenArticle';
+
+/** A row that opens `article`. `details` are keys of `useArticleLabels`. */
+function ArticleRow({ article, details = ['author', 'date'], style }) {
+  const labels = useArticleLabels(article);
+  return (
+    <ListRow
+      title={article.title}
+      color={labels.read ? 'muted' : 'ink'}
+      chevron={false}
+      trailing={
+        <ArticleCover article={article} size="small" style={styles.thumbnail} />
+      }
+      onPress={useOpenArticle(article)}
+      style={[styles.row, style]}
+    >
+      <View style={styles.details}>
+        <ThemedText variant="meta" color="muted" lines={2}>
+          {joinWithDot(...details.map(key => labels[key]))}
+        </ThemedText>
+        {labels.read && <IconLabel icon="check">{labels.read}</IconLabel>}
+      </View>
+    </ListRow>
+  );
+}
+
+export default memo(ArticleRow);
+
+const styles = StyleSheet.create({
+  row: { paddingRight: 12 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    marginTop: 4,
+  },
+  thumbnail: { width: 92, height: 76, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import ArticleCover from '../../components/news/ArticleCover';
+import { useArticleLabels } from '../../components/news/useArticleLabels';
+import { useOpenArticle } from '../../components/news/useOpenArticle';
+import ThemedText from '../../components/ThemedText';
+import Touchable from '../../components/Touchable';
+import { RADIUS } from '../../styles/metrics';
+import { joinWithDot } from '../../utils/text';
+
+function ArticleTile({ article }) {
+  const { read } = useArticleLabels(article);
+  return (
+    <Touchable
+      label={joinWithDot(article.title, read)}
+      onPress={useOpenArticle(article)}
+      style={styles.tile}
+    >
+      <ArticleCover article={article} size="small" style={styles.cover} />
+      <ThemedText variant="badge" color={read ? 'muted' : 'ink'} lines={3}>
+        {article.title}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
+export default function AuthorCard({ author, style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, name, beat, photo_url, article_count, latest_articles } = author;
+  return (
+    <Card style={style}>
+      <ListRow
+        leading={<Avatar name={name} path={photo_url} size={52} />}
+        title={name}
+        titleVariant="section"
+        hint={joinWithDot(
+          beat,
+          t('news.author.count', { count: article_count }),
+        )}
+        onPress={() => navigation.navigate('Author', { id })}
+      />
+      {latest_articles.length > 0 && (
+        <View style={styles.tiles}>
+          {latest_articles.map(article => (
+            <ArticleTile key={article.id} article={article} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', paddingHorizontal: 12, paddingBottom: 16 },
+  tile: { width: '33.33%', gap: 6, paddingHorizontal: 4 },
+  cover: { aspectRatio: 1.6, borderRadius: RADIUS.control },
+});
