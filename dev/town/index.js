@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { seedEvents } from './events/index.js';
 import { seedMembers } from './members.js';
 import { seedPendingEdits } from './pendingEdits.js';
+import { seedNews } from './news/index.js';
 import { seedPlaces } from './places/index.js';
 import { seedRoster } from './roster.js';
 import { CREATE_STEPS_TABLE } from './steps.js';
@@ -18,6 +19,7 @@ const SEEDERS = [
   seedMembers,
   seedRoster,
   seedEvents,
+  seedNews,
   seedPendingEdits,
 ];
 
