@@ -10,6 +10,7 @@ import ToastHost from './src/components/ToastHost';
 import { DeviceContext } from './src/device/DeviceContext';
 import { useGuideSync } from './src/hooks/useGuide';
 import { useNewsSync } from './src/hooks/useNewsSync';
+import { useProfileSync } from './src/hooks/useProfileSync';
 import Navigation from './src/navigation/Navigation';
 import NotificationSync from './src/notifications/NotificationSync';
 import { startStore } from './src/redux/store';
@@ -31,6 +32,7 @@ function useStartedStore(device) {
 /** Mounts the hooks that run for the app's lifetime. */
 function BackgroundTasks() {
   useGuideSync();
+  useProfileSync();
   useNewsSync();
   return null;
 }

@@ -1,6 +1,6 @@
 import i18n from '../i18n';
-import { clearSession, signedIn } from '../redux/slices/session';
-import { api, selectOnline } from './api';
+import { signedIn } from '../redux/slices/session';
+import { api } from './api';
 
 const FORM_OPTIONS = { inlineStatuses: [422] };
 
@@ -40,6 +40,10 @@ export const authApi = api.injectEndpoints({
     resetPassword: build.mutation(
       defineSessionMutation('/auth/reset-password'),
     ),
+    signOut: build.mutation({
+      query: () => ({ url: '/auth/sign-out', method: 'POST' }),
+      extraOptions: { silent: true },
+    }),
   }),
 });
 
@@ -47,16 +51,5 @@ export const {
   useSignInMutation,
   useVerifyCodeMutation,
   useResetPasswordMutation,
+  useSignOutMutation,
 } = authApi;
-
-/** Ends the session. Local data is cleared even if the request fails. */
-export const signOut =
-  () =>
-  async (dispatch, getState, { http }) => {
-    if (selectOnline(getState())) {
-      await http
-        .request({ url: '/auth/sign-out', method: 'POST' })
-        .catch(() => {});
-    }
-    await dispatch(clearSession());
-  };

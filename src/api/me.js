@@ -1,3 +1,4 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { api } from './api';
 import { buildUploadRequest } from './images';
 
@@ -10,6 +11,10 @@ const meApi = api.injectEndpoints({
       invalidatesTags: (_profile, error) =>
         error?.status === 409 ? ['Me'] : [],
       extraOptions: { inlineStatuses: [422] },
+    }),
+    saveLanguage: build.mutation({
+      query: language => ({ url: '/me', method: 'PUT', body: { language } }),
+      extraOptions: { silent: true },
     }),
     uploadAvatar: build.mutation({
       query: upload => buildUploadRequest('PUT', '/me/avatar', upload),
@@ -28,22 +33,17 @@ const meApi = api.injectEndpoints({
 export const {
   useMeQuery,
   useUpdateProfileMutation,
+  useSaveLanguageMutation,
   useUploadAvatarMutation,
   useDeleteAvatarMutation,
   useDeleteAccountMutation,
 } = meApi;
 
-export const {
-  me: meEndpoint,
-  updateProfile: updateProfileEndpoint,
-  uploadAvatar: uploadAvatarEndpoint,
-} = meApi.endpoints;
+export const meEndpoint = meApi.endpoints.me;
 
-/** Sets the language of mail and notifications. A failure shows no toast. */
-export const saveLanguage =
-  language =>
-  (dispatch, _getState, { http }) =>
-    http.request({ url: '/me', method: 'PUT', body: { language } }).then(
-      () => dispatch(api.util.invalidateTags(['Me'])),
-      () => {},
-    );
+/** Matches the mutation results whose payload is the updated profile. */
+export const isProfileUpdate = isAnyOf(
+  meApi.endpoints.updateProfile.matchFulfilled,
+  meApi.endpoints.saveLanguage.matchFulfilled,
+  meApi.endpoints.uploadAvatar.matchFulfilled,
+);

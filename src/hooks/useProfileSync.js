@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { selectOnline } from '../api/api';
-import { saveLanguage, useMeQuery } from '../api/me';
+import { useMeQuery, useSaveLanguageMutation } from '../api/me';
 import { useProfile } from './useProfile';
 
 /**
@@ -10,7 +10,7 @@ import { useProfile } from './useProfile';
  * and saves the interface language to it.
  */
 export function useProfileSync() {
-  const dispatch = useDispatch();
+  const [saveLanguage] = useSaveLanguageMutation();
   const profile = useProfile();
   const isOnline = useSelector(selectOnline);
   const { language } = useTranslation().i18n;
@@ -19,7 +19,7 @@ export function useProfileSync() {
   useMeQuery(undefined, { skip: !profile });
   useEffect(() => {
     if (isOnline && isLanguageStale) {
-      dispatch(saveLanguage(language));
+      saveLanguage(language);
     }
-  }, [dispatch, isOnline, isLanguageStale, language]);
+  }, [saveLanguage, isOnline, isLanguageStale, language]);
 }

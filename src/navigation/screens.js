@@ -1,3 +1,4 @@
+import { accountScreens } from '../screens/account/screens';
 import { eventScreens } from '../screens/events/screens';
 import { guideScreens } from '../screens/guide/screens';
 import { manageScreens } from '../screens/manage/screens';
@@ -7,6 +8,7 @@ import { notificationScreens } from '../screens/notifications/screens';
 /** Screens of the root stack, by route name. */
 export const SCREENS = {
   ...guideScreens,
+  ...accountScreens,
   ...eventScreens,
   ...newsScreens,
   ...manageScreens,

@@ -1,3 +1,4 @@
+import account from './account.json';
 import common from './common.json';
 import duty from './duty.json';
 import events from './events.json';
@@ -6,4 +7,13 @@ import manage from './manage.json';
 import news from './news.json';
 import notifications from './notifications.json';
 
-export default [common, duty, events, guide, manage, notifications, news];
+export default [
+  account,
+  common,
+  duty,
+  events,
+  guide,
+  manage,
+  notifications,
+  news,
+];

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { api, entriesRestored } from '../../api/api';
-import { meEndpoint } from '../../api/me';
+import { isProfileUpdate, meEndpoint } from '../../api/me';
 import { selectPublicEntries } from '../persistence/policy';
 
 /** The signed-in profile. Tokens are stored only in the keychain. */
@@ -8,16 +8,25 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: { profile: null },
   reducers: {
+    /** Dispatched on an interactive sign-in, not when a session resumes. */
+    signedIn: (_state, { payload }) => ({ profile: payload }),
     /** Every slice with personal data must reset on this action. */
     signedOut: () => ({ profile: null }),
   },
   extraReducers: builder =>
-    builder.addMatcher(meEndpoint.matchFulfilled, (_state, { payload }) => ({
-      profile: payload,
-    })),
+    builder
+      .addMatcher(meEndpoint.matchFulfilled, (_state, { payload }) => ({
+        profile: payload,
+      }))
+      .addMatcher(isProfileUpdate, (state, { payload }) => {
+        // The response can arrive after sign-out.
+        if (state.profile?.id === payload.id) {
+          state.profile = payload;
+        }
+      }),
 });
 
-export const { signedOut } = sessionSlice.actions;
+export const { signedIn, signedOut } = sessionSlice.actions;
 
 /** Removes tokens and personal data. Public cache entries are retained. */
 export const clearSession =

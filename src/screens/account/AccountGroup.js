@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { signOut } from '../../api/auth';
+import { useSignOutMutation } from '../../api/auth';
 import { describeFieldError } from '../../api/errors';
 import { useDeleteAccountMutation } from '../../api/me';
 import Banner from '../../components/Banner';
@@ -36,11 +36,12 @@ function ConfirmRow({ icon, color, label, ...sheetProps }) {
 function SignOutRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [isBusy, setBusy] = useState(false);
+  const [signOut, { isLoading }] = useSignOutMutation();
 
   async function confirmSignOut() {
-    setBusy(true);
-    await dispatch(signOut());
+    await signOut();
+    // The local session is cleared even if the request failed.
+    await dispatch(clearSession());
     showToast('ok', t('profile.signOut.done'));
   }
 
@@ -52,7 +53,7 @@ function SignOutRow() {
       label={t('profile.signOut.label')}
       title={t('profile.signOut.title')}
       message={t('profile.signOut.message')}
-      busy={isBusy}
+      busy={isLoading}
       onConfirm={confirmSignOut}
     />
   );

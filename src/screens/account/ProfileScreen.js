@@ -7,8 +7,12 @@ import MyEventsRow from '../events/MyEventsRow';
 import SavedArticlesRow from '../news/SavedArticlesRow';
 import TopicSettings from '../notifications/TopicSettings';
 import { useNotificationsAction } from '../notifications/useNotificationsAction';
+import AccountGroup from './AccountGroup';
+import ProfileCard from './ProfileCard';
 import ProfileGroup from './ProfileGroup';
 import SavedPlacesRow from './SavedPlacesRow';
+import SettingsGroup from './SettingsGroup';
+import VisitorCard from './VisitorCard';
 
 export default function ProfileScreen() {
   const { t } = useTranslation();
@@ -19,12 +23,15 @@ export default function ProfileScreen() {
       actions={[useSearchAction(), useNotificationsAction()]}
     >
       <ScreenScroll>
+        {profile ? <ProfileCard profile={profile} /> : <VisitorCard />}
         <ProfileGroup>
           {profile && <MyEventsRow />}
           <SavedPlacesRow />
           <SavedArticlesRow />
         </ProfileGroup>
         {profile && <TopicSettings />}
+        <SettingsGroup />
+        {profile && <AccountGroup />}
       </ScreenScroll>
     </Screen>
   );
