@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import { seedEvents } from '../../dev/town/events/index.js';
 import { getDemoId } from '../../dev/town/fixtures.js';
 import { DEMO_ACCOUNTS, seedMembers } from '../../dev/town/members.js';
 import { seedPlaces } from '../../dev/town/places/index.js';
+import { CREATE_STEPS_TABLE } from '../../dev/town/steps.js';
 import { parseAreaTime } from '../support/area.js';
 import { addEvent } from '../support/factories/events.js';
 import { addPlace } from '../support/factories/guide.js';
@@ -12,6 +14,7 @@ const LONGEST_NAME =
   'Şehit Öğretmen Sebahattin Abdülkadir Hacımustafaoğlu Kültür ve Sanat Merkezi Evi';
 
 async function openDemoTown(server, app, role) {
+  await sql.raw(CREATE_STEPS_TABLE).execute(server.db);
   for (const runSeeder of [seedPlaces, seedMembers, seedEvents]) {
     await server.awaitWrite(runSeeder(server.services));
   }
