@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     columnGap: 12,
     marginBottom: 4,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: '26%', minHeight: 56 },
+  buttons: { flexDirection: 'row', gap: 8 },
+  button: { flex: 1, minHeight: 56 },
 });
