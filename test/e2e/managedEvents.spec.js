@@ -1,18 +1,13 @@
 import { addEvent } from '../support/factories/events.js';
-import { addPlace } from '../support/factories/guide.js';
-import { addAdmin, addMember } from '../support/factories/members.js';
+import { addOwnedHotel } from '../support/factories/manage.js';
+import { addAdmin } from '../support/factories/members.js';
 import { listNotifications } from '../support/factories/notifications.js';
 import { expect, expectAccessible, test } from './support/test.js';
 
-async function addOwner(server) {
-  const place = await addPlace(server, 'hotel', { name: 'Kaplıca Otel' });
-  return { place, owner: await addMember(server, { owns: [place] }) };
-}
-
 async function addOwnerEvent(server, fields) {
-  const { place, owner } = await addOwner(server);
+  const { hotel, owner } = await addOwnedHotel(server);
   const event = await addEvent(server, {
-    place_id: place.id,
+    place_id: hotel.id,
     created_by: owner.id,
     ...fields,
   });
@@ -69,7 +64,7 @@ test("an owner submits an event in the area's time", async ({
   app,
   page,
 }) => {
-  const { place, owner } = await addOwner(server);
+  const { hotel, owner } = await addOwnedHotel(server);
   await openHub(app, owner);
   await app.getButton(/^Events:/).click();
   await app.getButton('New event').first().click();
@@ -82,25 +77,27 @@ test("an owner submits an event in the area's time", async ({
   await expect(app.getButton(/Night swim.*Waiting/)).toBeVisible();
   expect((await owner.api.get('/manage/events')).body.items).toMatchObject([
     {
-      place_id: place.id,
+      place_id: hotel.id,
       starts_at: '2026-10-23T16:00:00.000Z',
       ends_at: '2026-10-23T18:00:00.000Z',
     },
   ]);
 });
 
-test('an owner reads the rejection note and resubmits', async ({
+test('an owner opens a rejection from its notification and resubmits', async ({
   server,
   app,
 }) => {
-  const { owner } = await addOwnerEvent(server, {
+  const { owner, event } = await addOwnerEvent(server, { status: 'pending' });
+  const admin = await addAdmin(server);
+  await admin.api.put(`/events/${event.id}`, {
     status: 'rejected',
     note: 'Add the price.',
   });
-  await openHub(app, owner);
-  await app.getButton(/^Events:/).click();
-  await app.getButton(/Saz night/).click();
-  await expect(app.getText('Add the price.')).toBeVisible();
+  await app.open({ as: owner });
+  await app.getButton(/^Notifications/).click();
+  await app.getButton(/Your event was not approved/).click();
+  await expect(app.getText(/^“Add the price.”$/)).toBeVisible();
   await app.getButton('Edit').click();
   await app.getField('Description').fill('Entry is free.');
   await app.getButton('Send for approval').click();

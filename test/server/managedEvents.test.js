@@ -2,19 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addEvent, addEvents } from '../support/factories/events.js';
-import { addPlace } from '../support/factories/guide.js';
-import { addAdmin, addMember } from '../support/factories/members.js';
+import { addOwnedHotel } from '../support/factories/manage.js';
+import { addAdmin } from '../support/factories/members.js';
 import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer();
 after(server.stop);
 
 async function addOwner() {
-  const place = await addPlace(server, 'hotel', { name: 'Kaplıca Otel' });
-  return {
-    ...(await addMember(server, { owns: [place] })),
-    place_id: place.id,
-  };
+  const { hotel, owner } = await addOwnedHotel(server);
+  return { ...owner, place_id: hotel.id };
 }
 
 const admin = await addAdmin(server);
