@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { seedEvents } from './events/index.js';
 import { seedMembers } from './members.js';
+import { seedNotifications } from './notifications.js';
 import { seedPendingEdits } from './pendingEdits.js';
 import { seedNews } from './news/index.js';
 import { seedPlaces } from './places/index.js';
@@ -21,6 +22,7 @@ const SEEDERS = [
   seedEvents,
   seedNews,
   seedPendingEdits,
+  seedNotifications,
 ];
 
 /** Runs at every start. Each seeder is idempotent. */

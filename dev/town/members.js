@@ -30,6 +30,7 @@ const buildProfile = name => ({
   display_name: name,
   is_admin: name === DEMO_ACCOUNTS.admin,
   language: 'en',
+  created_at: new Date('2025-03-01'),
 });
 
 export const seedMembers = ({ db }) =>

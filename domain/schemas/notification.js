@@ -3,7 +3,7 @@ import { id, line, text } from './fields.js';
 
 /** The topics that a member can turn off. 'system' is always on. */
 export const OPTIONAL_TOPICS = ['events', 'news', 'pharmacy'];
-export const TOPICS = [...OPTIONAL_TOPICS, 'system'];
+export const TOPICS = ['system', ...OPTIONAL_TOPICS];
 
 export const BROADCAST_LIMITS = { title: 120, body: 1000 };
 

@@ -4,6 +4,7 @@ import { useMarkNotificationReadMutation } from '../api/notifications';
 const SCREENS_BY_TARGET_TYPE = {
   place: 'Place',
   event: 'Event',
+  managed_event: 'ManagedEvent',
   article: 'Article',
   author: 'Author',
   duty: 'Pharmacies',

@@ -1,5 +1,6 @@
 import { countCategories } from '../categories/queries.js';
 import { countManagedEvents } from '../events/manage/queries.js';
+import { loadBroadcastSummary } from '../notifications/broadcasts/queries.js';
 import { countPendingEdits } from '../pendingEdits/queries.js';
 import { countManagedPlaces } from '../places/manage/queries.js';
 
@@ -14,6 +15,7 @@ const LOADERS_BY_ROLE = {
     countManagedEvents,
     countPendingEdits,
     countCategories,
+    loadBroadcastSummary,
   ],
 };
 

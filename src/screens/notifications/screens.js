@@ -1,3 +1,8 @@
+import BroadcastScreen from '../manage/broadcast/BroadcastScreen';
+import { restrictScreens } from '../manage/kit/restrictScreens';
 import NotificationsScreen from './NotificationsScreen';
 
-export const notificationScreens = { Notifications: NotificationsScreen };
+export const notificationScreens = {
+  Notifications: NotificationsScreen,
+  ...restrictScreens('admin', { Broadcast: BroadcastScreen }),
+};

@@ -5,7 +5,8 @@ import {
   selectCursorPage,
 } from '../../../platform/cursor.js';
 import { serializeNotification } from '../history.js';
-import { selectBroadcasts, sendBroadcast } from './send.js';
+import { selectBroadcasts } from './queries.js';
+import { sendBroadcast } from './send.js';
 
 export function registerBroadcastRoutes(app, { db, clock, area }) {
   // A broadcast has the same text in every language.

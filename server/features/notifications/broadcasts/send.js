@@ -4,6 +4,7 @@ import { acquireAdvisoryLock } from '../../../platform/bulk.js';
 import { createValidationError } from '../../../platform/errors.js';
 import { isPublicAt } from '../../news/queries.js';
 import { notifyEveryone } from '../create.js';
+import { findIdenticalBroadcast } from './queries.js';
 
 const DUPLICATE_WINDOW_MS = HOUR;
 
@@ -15,13 +16,6 @@ const PUBLIC_TARGET_QUERIES = {
   author: db => db.selectFrom('authors'),
 };
 
-export const selectBroadcasts = db =>
-  db
-    .selectFrom('notifications')
-    .selectAll()
-    .where('user_id', 'is', null)
-    .where('kind', '=', 'broadcast');
-
 async function requirePublicTarget(db, { target_type, target_id }, now) {
   const target = await PUBLIC_TARGET_QUERIES[target_type](db, now)
     .select('id')
@@ -31,15 +25,6 @@ async function requirePublicTarget(db, { target_type, target_id }, now) {
     throw createValidationError({ target_id: 'target_not_public' });
   }
 }
-
-const findRecentDuplicate = (db, message, now) =>
-  selectBroadcasts(db)
-    .where('sent_at', '>', new Date(now - DUPLICATE_WINDOW_MS))
-    .where('topic', '=', message.topic)
-    .where('params', '=', JSON.stringify(message.params))
-    .where('target_type', 'is not distinct from', message.target_type)
-    .where('target_id', 'is not distinct from', message.target_id)
-    .executeTakeFirst();
 
 /**
  * Sends a broadcast and returns its row. A repeat within DUPLICATE_WINDOW_MS
@@ -52,7 +37,8 @@ export function sendBroadcast(db, { title, body, ...fields }, now) {
       await requirePublicTarget(trx, message, now);
     }
     await acquireAdvisoryLock(trx, 'broadcasts');
-    const duplicate = await findRecentDuplicate(trx, message, now);
+    const sentAfter = new Date(now - DUPLICATE_WINDOW_MS);
+    const duplicate = await findIdenticalBroadcast(trx, message, sentAfter);
     return duplicate ?? notifyEveryone(trx, message, now);
   });
 }

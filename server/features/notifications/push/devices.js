@@ -1,16 +1,14 @@
-import { hash, randomBytes } from 'node:crypto';
 import {
   createUnauthorizedError,
   mapConstraintErrors,
 } from '../../../platform/errors.js';
+import { computeDigest } from '../../../platform/secrets.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
 export const DEVICE_TAG_PREFIX = 'devices.token_hash:';
 
-export const createDeviceToken = () => randomBytes(32).toString('base64url');
-
-export const hashDeviceToken = token => hash('sha256', token);
+export const hashDeviceToken = token => computeDigest(token).toString('hex');
 
 /** Creates or updates the device of the member's session. */
 export function saveDevice(db, member, { token, topics, language }, now) {

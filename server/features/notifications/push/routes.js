@@ -1,6 +1,7 @@
 import { deviceSchema } from '@civar/domain/schemas/notification';
 import { allowAnyone, requireMember } from '../../../platform/access.js';
-import { createDeviceToken, saveDevice } from './devices.js';
+import { generateToken } from '../../../platform/secrets.js';
+import { saveDevice } from './devices.js';
 import { PushSender } from './PushSender.js';
 
 export function registerPushRoutes(app, services) {
@@ -10,7 +11,7 @@ export function registerPushRoutes(app, services) {
   app.post(
     '/push/tokens',
     allowAnyone('Generate a device token, inactive until it is registered'),
-    (_request, reply) => reply.code(201).send({ token: createDeviceToken() }),
+    (_request, reply) => reply.code(201).send({ token: generateToken() }),
   );
 
   app.put(

@@ -27,4 +27,15 @@ export const CONTENT_ENTRIES = [
     getHint: (summary, t) =>
       t('managedEvents.upcomingCount', { count: summary.upcoming_events }),
   },
+  {
+    title: 'broadcast.title',
+    icon: 'bullhorn-outline',
+    tone: 'link',
+    roles: ['admin'],
+    route: ['Broadcast'],
+    getHint: ({ last_broadcast_at: sentAt }, t, { formatDay, getDay }) =>
+      sentAt
+        ? t('broadcast.lastSent', { day: formatDay(getDay(sentAt), 'short') })
+        : t('broadcast.noneSent'),
+  },
 ];

@@ -5,7 +5,7 @@ import SelectSheet from './SelectSheet';
 
 /**
  * Binds a `SelectSheet` to the field `name`. `optional` allows clearing it to
- * null. Other props go to the sheet.
+ * null. `onChange` runs when the value changes. Other props go to the sheet.
  */
 export default function SelectField({
   form,
@@ -14,11 +14,20 @@ export default function SelectField({
   hint,
   optional,
   options,
+  onChange,
   getLabel = value => options.find(option => option.value === value)?.label,
   ...sheetProps
 }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const [isOpen, setOpen] = useState(false);
+
+  function changeValue(value) {
+    if (value !== field.value) {
+      field.onChange(value);
+      onChange?.(value);
+    }
+  }
+
   return (
     <>
       <PickerInput
@@ -27,7 +36,7 @@ export default function SelectField({
         hint={hint}
         error={fieldState.error?.message}
         onPress={() => setOpen(true)}
-        onClear={optional && (() => field.onChange(null))}
+        onClear={optional && (() => changeValue(null))}
       />
       <SelectSheet
         {...sheetProps}
@@ -35,7 +44,7 @@ export default function SelectField({
         title={label}
         options={options}
         value={field.value}
-        onSelect={field.onChange}
+        onSelect={changeValue}
         onClose={() => setOpen(false)}
       />
     </>
