@@ -1,4 +1,5 @@
 import { distanceBetween } from './distance.js';
+import { memoizeByReference } from './memoize.js';
 import { compareNames, foldText, hasAllWords, tokenizeQuery } from './text.js';
 
 export const PLACE_SORTS = ['nearest', 'rating', 'name'];
@@ -7,17 +8,6 @@ const NEARBY_LIMIT = 4;
 const NEARBY_RADIUS_M = 2000;
 // A lower bound for one degree of latitude, used to skip distant places.
 const METRES_PER_DEGREE = 111_194;
-
-/** Memoizes `compute` by argument identity. Arguments must be immutable. */
-function memoizeByReference(compute) {
-  const results = new WeakMap();
-  return key => {
-    if (!results.has(key)) {
-      results.set(key, compute(key));
-    }
-    return results.get(key);
-  };
-}
 
 const sortByName = memoizeByReference(places =>
   [...places].sort(

@@ -22,12 +22,14 @@ import { registerPendingEditRoutes } from './pendingEdits/routes.js';
 import { registerManagedPlaceRoutes } from './places/manage/routes.js';
 import { registerPlaceRoutes } from './places/routes.js';
 import { registerReviewRoutes } from './reviews/routes.js';
+import { registerSearchRoutes } from './search/routes.js';
 
 export const apiRoutes = [
   registerHealthRoutes,
   registerHomeRoutes,
   registerCategoryRoutes,
   registerPlaceRoutes,
+  registerSearchRoutes,
   registerReviewRoutes,
   registerDutyRoutes,
   registerEventRoutes,

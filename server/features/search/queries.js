@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import { toNeedles } from '@civar/domain/search';
+
+/** Returns up to `maxCount` ranked matches per group, public at `now`. */
+export async function findMatches(db, terms, now, maxCount) {
+  const longestFirst = [...terms].sort((a, b) => b.length - a.length);
+  const { rows } = await sql`SELECT * FROM search_guide(
+    ${toNeedles(longestFirst)}, ${toNeedles(longestFirst, true)},
+    ${` ${terms.join(' ')}`}, ${now.getTime()}, ${maxCount}
+  )`.execute(db);
+  return rows[0];
+}
+
+/** Returns the most similar vocabulary words for each of `terms`. */
+export async function findSimilarWords(db, terms) {
+  const { rows } = await sql`
+    SELECT find_similar_words(term) AS words FROM unnest(${terms}::text[]) AS term
+  `.execute(db);
+  return rows.map(row => row.words);
+}
+
+export async function findNextEventEnd(db, now) {
+  const { next } = await db
+    .selectFrom('events')
+    .select(eb => eb.fn.min('ends_at').as('next'))
+    .where('ends_at', '>', now)
+    .executeTakeFirst();
+  return next;
+}
