@@ -4,6 +4,7 @@ import { guideScreens } from '../screens/guide/screens';
 import { manageScreens } from '../screens/manage/screens';
 import { newsScreens } from '../screens/news/screens';
 import { notificationScreens } from '../screens/notifications/screens';
+import { searchScreens } from '../screens/search/screens';
 
 /** Screens of the root stack, by route name. */
 export const SCREENS = {
@@ -13,4 +14,5 @@ export const SCREENS = {
   ...newsScreens,
   ...manageScreens,
   ...notificationScreens,
+  ...searchScreens,
 };

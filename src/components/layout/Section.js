@@ -4,10 +4,11 @@ import { CARD_GAP, MIN_TOUCH_SIZE } from '../../styles/metrics';
 import TextLink from '../TextLink';
 import ThemedText from '../ThemedText';
 
-/** A titled section with an optional `note` or "See all" link. */
+/** A titled section with an optional `badge`, `note` or "See all" link. */
 export default function Section({
   title,
   leading,
+  badge,
   note,
   onSeeAll,
   style,
@@ -22,6 +23,7 @@ export default function Section({
           <ThemedText variant="section" heading={2} style={styles.title}>
             {title}
           </ThemedText>
+          {badge}
         </View>
         {Boolean(note) && (
           <ThemedText variant="meta" color="muted">

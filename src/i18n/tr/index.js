@@ -6,6 +6,7 @@ import guide from './guide.json';
 import manage from './manage.json';
 import news from './news.json';
 import notifications from './notifications.json';
+import search from './search.json';
 
 export default [
   account,
@@ -16,4 +17,5 @@ export default [
   manage,
   notifications,
   news,
+  search,
 ];

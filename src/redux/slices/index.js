@@ -2,6 +2,7 @@ import { draftsSlice } from './drafts';
 import { notificationsSlice } from './notifications';
 import { prefsSlice } from './prefs';
 import { readingSlice } from './reading';
+import { recentSearchesSlice } from './recentSearches';
 import { sessionSlice } from './session';
 import { locationSlice } from './location';
 
@@ -12,6 +13,7 @@ export const persistedSlices = [
   draftsSlice,
   notificationsSlice,
   readingSlice,
+  recentSearchesSlice,
 ];
 
 export const transientSlices = [locationSlice];

@@ -1,32 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import illustration from '../../../assets/art/home-header.png';
-import Button from '../../components/Button';
 import GradientOverlay from '../../components/GradientOverlay';
-import TextLink from '../../components/TextLink';
 import ThemedText from '../../components/ThemedText';
 import { useDates } from '../../hooks/useDates';
-import { useDuty } from '../../hooks/useDuty';
 import { CARD_GAP, GUTTER, RADIUS } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import DutyCard from '../pharmacies/DutyCard';
-import NearestFirst from '../pharmacies/NearestFirst';
-import UnpublishedCard from '../pharmacies/UnpublishedCard';
-
-/** Picks the two nearest current shifts, then the nearest upcoming ones. */
-const pickVisibleShifts = ({ current, later }) => [
-  ...current.slice(0, 2),
-  ...later.slice(0, current.length > 0 ? 1 : 2),
-];
+import DutySummary from '../pharmacies/DutySummary';
 
 export default function DutyToday() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const dates = useDates();
-  const duty = useDuty();
-  const openRoster = () => navigation.navigate('Pharmacies');
 
   return (
     <View style={styles.section}>
@@ -49,24 +34,7 @@ export default function DutyToday() {
           {t('duty.title')}
         </ThemedText>
       </View>
-      {!duty.published && (
-        <UnpublishedCard message={t('duty.unpublished')}>
-          <Button
-            compact
-            kind="tonal"
-            label={t('duty.all')}
-            onPress={openRoster}
-          />
-        </UnpublishedCard>
-      )}
-      {pickVisibleShifts(duty).map(shift => (
-        <DutyCard key={shift.id} shift={shift} duty={duty} />
-      ))}
-      {duty.published && (
-        <NearestFirst>
-          <TextLink more label={t('duty.fullRoster')} onPress={openRoster} />
-        </NearestFirst>
-      )}
+      <DutySummary />
     </View>
   );
 }

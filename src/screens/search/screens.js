@@ -1,0 +1,3 @@
+import SearchScreen from './SearchScreen';
+
+export const searchScreens = { Search: SearchScreen };
