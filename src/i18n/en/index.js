@@ -4,6 +4,7 @@ import duty from './duty.json';
 import events from './events.json';
 import guide from './guide.json';
 import manage from './manage.json';
+import managePlaces from './managePlaces.json';
 import news from './news.json';
 import notifications from './notifications.json';
 import search from './search.json';
@@ -18,4 +19,5 @@ export default [
   notifications,
   news,
   search,
+  managePlaces,
 ];

@@ -14,6 +14,11 @@ export const draftsSlice = createSlice({
     draftSaved({ byKey }, { payload: { key, changes, updatedAt } }) {
       byKey[key] = { updatedAt, ...byKey[key], changes };
     },
+    draftRebased({ byKey }, { payload: { key, updatedAt } }) {
+      if (byKey[key]) {
+        byKey[key].updatedAt = updatedAt;
+      }
+    },
     draftRemoved({ byKey }, { payload: key }) {
       delete byKey[key];
     },
@@ -21,6 +26,6 @@ export const draftsSlice = createSlice({
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
 });
 
-export const { draftSaved, draftRemoved } = draftsSlice.actions;
+export const { draftSaved, draftRebased, draftRemoved } = draftsSlice.actions;
 
 export const selectDraft = (state, key) => state.drafts.byKey[key];

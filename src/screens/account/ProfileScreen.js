@@ -4,6 +4,7 @@ import { ScreenScroll } from '../../components/layout/scrollViews';
 import { useProfile } from '../../hooks/useProfile';
 import { useSearchAction } from '../../navigation/useSearchAction';
 import MyEventsRow from '../events/MyEventsRow';
+import ManageProfileGroup from '../manage/ManageProfileGroup';
 import SavedArticlesRow from '../news/SavedArticlesRow';
 import TopicSettings from '../notifications/TopicSettings';
 import { useNotificationsAction } from '../notifications/useNotificationsAction';
@@ -24,6 +25,7 @@ export default function ProfileScreen() {
     >
       <ScreenScroll>
         {profile ? <ProfileCard profile={profile} /> : <VisitorCard />}
+        <ManageProfileGroup />
         <ProfileGroup>
           {profile && <MyEventsRow />}
           <SavedPlacesRow />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import DetailScreen from '../../../components/layout/DetailScreen';
 import { CARD_GAP, GUTTER } from '../../../styles/metrics';
 import PlaceEvents from '../../events/PlaceEvents';
+import { useEditPlaceAction } from '../../manage/places/useEditPlaceAction';
 import PlaceArticles from '../../news/PlaceArticles';
 import Gallery from './Gallery';
 import Hours from './Hours';
@@ -19,6 +20,7 @@ export default function PlaceScreen({ route }) {
     <DetailScreen
       query={query}
       title={query.currentData?.name}
+      actions={[useEditPlaceAction(route.params.id)]}
       cover={renderCover}
     >
       {place => (

@@ -4,8 +4,24 @@
  * GET /manage/summary.
  */
 
+const PLACES_ENTRY = {
+  icon: 'map-marker-outline',
+  tone: 'link',
+  route: ['ManagedPlaces'],
+  getHint: (summary, t) =>
+    t('managePlaces.publishedCount', { count: summary.published_place_count }),
+};
+
 /** Queues. `getCount(summary)` returns how many items are waiting. */
 export const WAITING_ENTRIES = [
+  {
+    title: 'approvals.title',
+    icon: 'file-edit-outline',
+    tone: 'info',
+    roles: ['admin'],
+    route: ['PendingEdits'],
+    getCount: summary => summary.pending_edit_count,
+  },
   {
     title: 'managedEvents.waiting',
     icon: 'calendar-clock-outline',
@@ -18,6 +34,17 @@ export const WAITING_ENTRIES = [
 
 /** Sections. `getHint(summary, t, dates)` returns the line under the title. */
 export const CONTENT_ENTRIES = [
+  { ...PLACES_ENTRY, title: 'managePlaces.title', roles: ['admin'] },
+  { ...PLACES_ENTRY, title: 'managePlaces.mine', roles: ['owner'] },
+  {
+    title: 'approvals.mine',
+    icon: 'file-edit-outline',
+    tone: 'info',
+    roles: ['owner'],
+    route: ['PendingEdits'],
+    getHint: (summary, t) =>
+      t('approvals.waitingCount', { count: summary.pending_edit_count }),
+  },
   {
     title: 'tabs.events',
     icon: 'calendar-month-outline',

@@ -6,18 +6,13 @@ import IconButton from '../../../components/IconButton';
 import RemoteImage from '../../../components/RemoteImage';
 import ThemedText from '../../../components/ThemedText';
 import { RADIUS } from '../../../styles/metrics';
+import ReorderButtons from './ReorderButtons';
 import UploadButton from './UploadButton';
 
 function PhotoRow({ paths, index, onChange }) {
   const { t } = useTranslation();
   const label = t('manage.images.photo', { number: index + 1 });
   const otherPaths = paths.filter((_, otherIndex) => otherIndex !== index);
-  const moveToIndex = newIndex =>
-    onChange([
-      ...otherPaths.slice(0, newIndex),
-      paths[index],
-      ...otherPaths.slice(newIndex),
-    ]);
 
   return (
     <View style={styles.row}>
@@ -30,19 +25,11 @@ function PhotoRow({ paths, index, onChange }) {
       >
         {index === 0 ? t('manage.images.cover') : index + 1}
       </ThemedText>
-      <IconButton
-        icon="arrow-up"
-        size={20}
-        label={t('manage.form.moveUp', { label })}
-        disabled={index === 0}
-        onPress={() => moveToIndex(index - 1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        size={20}
-        label={t('manage.form.moveDown', { label })}
-        disabled={index === paths.length - 1}
-        onPress={() => moveToIndex(index + 1)}
+      <ReorderButtons
+        items={paths}
+        index={index}
+        label={label}
+        onChange={onChange}
       />
       <IconButton
         icon="trash-can-outline"

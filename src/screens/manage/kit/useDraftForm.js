@@ -3,6 +3,7 @@ import { useSelector, useStore } from 'react-redux';
 import { getChangedFields } from '@civar/domain/changes';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import {
+  draftRebased,
   draftRemoved,
   draftSaved,
   selectDraft,
@@ -89,11 +90,16 @@ export function useDraftForm({ name, schema, record = {}, defaults }) {
     form.reset(savedValues);
   }
 
+  /** Marks `version` as this user's own write, which is not a conflict. */
+  const acceptVersion = version =>
+    store.dispatch(draftRebased({ key, updatedAt: version }));
+
   return {
     ...form,
     submit,
     discardDraft,
+    acceptVersion,
     hasDraft,
-    hasConflict: hasDraft && draftUpdatedAt !== updatedAt,
+    hasConflict: hasDraft && draftUpdatedAt < updatedAt,
   };
 }

@@ -1,0 +1,50 @@
+import { api } from './api';
+import { defineDeleteMutation, defineSaveMutation } from './manage';
+import { definePaginatedQuery } from './pagination';
+
+const LIST_TAGS = ['ManagedPlaces', 'Home', 'Place'];
+
+const managedPlacesApi = api
+  .enhanceEndpoints({ addTagTypes: ['ManagedPlaces', 'ManagedPlace'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      managedPlaces: build.infiniteQuery({
+        ...definePaginatedQuery(params => ({ url: '/manage/places', params })),
+        providesTags: ['ManagedPlaces'],
+      }),
+      managedPlace: build.query({
+        query: id => `/manage/places/${id}`,
+        providesTags: ['ManagedPlace'],
+      }),
+      savePlace: build.mutation(
+        defineSaveMutation('/places', [...LIST_TAGS, 'ManagedPlace']),
+      ),
+      deletePlace: build.mutation(defineDeleteMutation('/places', LIST_TAGS)),
+      replaceOwners: build.mutation({
+        query: ({ id, ...body }) => ({
+          url: `/places/${id}/owners`,
+          method: 'PUT',
+          body,
+        }),
+        extraOptions: { inlineStatuses: [422] },
+        invalidatesTags: ['ManagedPlace'],
+      }),
+      geocodeAddress: build.mutation({
+        query: address => ({
+          url: '/geocode',
+          method: 'POST',
+          body: { address },
+        }),
+        extraOptions: { inlineStatuses: [422] },
+      }),
+    }),
+  });
+
+export const {
+  useManagedPlacesInfiniteQuery,
+  useManagedPlaceQuery,
+  useSavePlaceMutation,
+  useDeletePlaceMutation,
+  useReplaceOwnersMutation,
+  useGeocodeAddressMutation,
+} = managedPlacesApi;

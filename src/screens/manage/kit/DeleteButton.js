@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import ConfirmButton from './ConfirmButton';
+import { useCloseWithToast } from './useCloseWithToast';
+
+/**
+ * A `ConfirmButton` that runs the mutation `onDelete`, then discards the draft
+ * of `form` and leaves the screen.
+ */
+export default function DeleteButton({ form, onDelete, ...props }) {
+  const { t } = useTranslation();
+  const closeWithToast = useCloseWithToast();
+
+  async function deleteRecord() {
+    const { error } = await onDelete();
+    if (!error) {
+      form.discardDraft();
+      closeWithToast(t('manage.form.deleted'));
+    }
+  }
+
+  return (
+    <ConfirmButton
+      icon="trash-can-outline"
+      confirmLabel={t('manage.form.delete')}
+      onConfirm={deleteRecord}
+      {...props}
+    />
+  );
+}

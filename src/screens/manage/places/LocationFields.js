@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import FormField from '../../../components/form/FormField';
+import { useDevice } from '../../../device/DeviceContext';
+import { useArea } from '../../../hooks/useArea';
+import { RADIUS } from '../../../styles/metrics';
+import { usePinEditor } from './usePinEditor';
+
+function PinStatus({ status }) {
+  const { t } = useTranslation();
+  const isPrecise = status === 'door' || status === 'position';
+  return (
+    <Banner
+      tone={isPrecise ? 'ok' : 'warn'}
+      icon={isPrecise ? 'map-marker-check-outline' : 'map-marker-alert-outline'}
+      title={t([`managePlaces.pin.${status}`, `location.${status}`])}
+      hint={t('managePlaces.pin.hint', { context: status })}
+    />
+  );
+}
+
+function MovablePinMap({ pin, onMovePin }) {
+  const { t } = useTranslation();
+  const { Map } = useDevice().views;
+  const [hasFailed, setFailed] = useState(false);
+  if (!Map || hasFailed) {
+    return null;
+  }
+  return (
+    <Map
+      pin={pin}
+      label={t('managePlaces.pin.map')}
+      onMovePin={onMovePin}
+      onFail={() => setFailed(true)}
+      style={styles.map}
+    />
+  );
+}
+
+export default function LocationFields({ form }) {
+  const { t } = useTranslation();
+  const { center } = useArea();
+  const editor = usePinEditor(form);
+  const { pin, status } = editor;
+  const hasAddress =
+    useWatch({ control: form.control, name: 'address' }).trim() !== '';
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="address"
+        label={t('managePlaces.fields.address')}
+        autoCapitalize="words"
+        onChange={editor.clearStatus}
+        onBlur={() => hasAddress && !pin && editor.movePinToAddress()}
+      />
+      <View style={styles.row}>
+        <Button
+          compact
+          kind="tonal"
+          icon="map-search-outline"
+          label={t('managePlaces.pin.find')}
+          busy={editor.isGeocoding}
+          disabled={!hasAddress}
+          onPress={editor.movePinToAddress}
+          style={styles.cell}
+        />
+        <Button
+          compact
+          kind="tonal"
+          icon="crosshairs-gps"
+          label={t('managePlaces.pin.locate')}
+          busy={editor.isLocating}
+          onPress={editor.movePinToPosition}
+          style={styles.cell}
+        />
+      </View>
+      {(pin || status === 'notFound') && (
+        <MovablePinMap pin={pin ?? center} onMovePin={editor.movePin} />
+      )}
+      {status && <PinStatus status={status} />}
+      <View style={styles.row}>
+        {['lat', 'lng'].map(name => (
+          <FormField
+            key={name}
+            form={form}
+            name={name}
+            label={t(`managePlaces.fields.${name}`)}
+            inputMode="decimal"
+            onChange={editor.clearStatus}
+            style={styles.cell}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  cell: { flex: 1 },
+  map: { height: 220, overflow: 'hidden', borderRadius: RADIUS.control },
+});
