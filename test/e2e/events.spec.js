@@ -141,13 +141,18 @@ test('the buttons are disabled when the event ends', async ({
 test('answering an event that was cancelled meanwhile shows its banner', async ({
   server,
   app,
+  page,
 }) => {
   await openEventAsMember(server, app);
-  await expect(app.getRadio('Going')).toBeEnabled();
+  const sendRequests = await holdAttendanceRequests(page, route =>
+    route.continue(),
+  );
+  await app.getRadio('Going').click();
   await server.awaitWrite(
     server.db.updateTable('events').set({ status: 'cancelled' }).execute(),
   );
-  await app.getRadio('Going').click();
+  sendRequests();
+
   await expect(app.getText(/^This event has been cancelled$/)).toBeVisible();
   await expect(app.getRadio('Going')).toBeDisabled();
 });
