@@ -1,9 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { useNotificationsInfiniteQuery } from '../api/notifications';
 import { useProfile } from '../hooks/useProfile';
 import { useDeviceRegistration } from './useDeviceRegistration';
 import { usePushMessages } from './usePushMessages';
 import { useReminderSchedule } from './useReminderSchedule';
 
 function MemberSync() {
+  // This subscription keeps history current for offline reading.
+  useNotificationsInfiniteQuery(useTranslation().i18n.language);
   usePushMessages();
   useDeviceRegistration();
   useReminderSchedule();

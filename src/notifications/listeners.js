@@ -1,5 +1,5 @@
 import { setAttendanceEndpoint } from '../api/attendance';
-import { signedOut } from '../redux/slices/session';
+import { signedIn, signedOut } from '../redux/slices/session';
 import { requestNotificationPermission } from './permission';
 import { getPresenter } from './presenter';
 
@@ -10,7 +10,8 @@ const isFollowConfirmed = action =>
 export function startNotificationListeners(startListening) {
   startListening({
     predicate: (action, state) =>
-      isFollowConfirmed(action) && !state.notifications.permissionAsked,
+      (signedIn.match(action) || isFollowConfirmed(action)) &&
+      !state.notifications.permissionAsked,
     effect: (_action, { dispatch }) =>
       dispatch(requestNotificationPermission()),
   });

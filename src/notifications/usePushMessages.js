@@ -5,10 +5,12 @@ import { useDevice } from '../device/DeviceContext';
 import i18n from '../i18n';
 import { getPresenter } from './presenter';
 
-const STALE_TAGS_BY_TARGET_TYPE = {
-  event: ['Event', 'EventList', 'MyEvents', 'Home'],
-  place: ['Place', 'Home'],
-};
+// Invalidation evicts entries that no screen shows, so a reminder, which changes
+// nothing, leaves the event's offline copy alone.
+const getStaleTags = ({ kind, target_type, target_id }) =>
+  target_type === 'event' && kind !== 'event_reminder'
+    ? ['Notification', 'MyEvents', 'Home', { type: 'Event', id: target_id }]
+    : ['Notification'];
 
 /** Displays each push, and refetches history and the data that it concerns. */
 export function usePushMessages() {
@@ -18,9 +20,8 @@ export function usePushMessages() {
     () =>
       device.push.onMessage(notification => {
         const topicName = i18n.t(`notifications.topics.${notification.topic}`);
-        const tags = STALE_TAGS_BY_TARGET_TYPE[notification.target_type] ?? [];
         getPresenter(device).displayPush({ ...notification, topicName });
-        dispatch(api.util.invalidateTags(['Notification', ...tags]));
+        dispatch(api.util.invalidateTags(getStaleTags(notification)));
       }),
     [device, dispatch],
   );

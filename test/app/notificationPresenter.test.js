@@ -1,5 +1,6 @@
 import { HOUR } from '@civar/domain/areaTime';
 import { createPresenter } from '../../src/notifications/presenter';
+import { createMemoryStorage } from './support/memoryStorage';
 
 let scheduledKeys;
 let device;
@@ -16,13 +17,9 @@ const createReminders = count =>
   );
 
 beforeEach(() => {
-  const storedItems = new Map();
   scheduledKeys = new Set();
   device = {
-    storage: {
-      getItem: async key => storedItems.get(key) ?? null,
-      setItem: async (key, text) => storedItems.set(key, text),
-    },
+    storage: createMemoryStorage(),
     notifier: {
       display: jest.fn(),
       schedule: async ({ key }) => scheduledKeys.add(key),

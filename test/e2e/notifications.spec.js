@@ -1,4 +1,5 @@
 import { HOUR } from '@civar/domain/areaTime';
+import { hashPassword } from '../../server/features/auth/passwords.js';
 import { addAttendance, addEvent } from '../support/factories/events.js';
 import { addPlace } from '../support/factories/guide.js';
 import { addAdmin, addMember } from '../support/factories/members.js';
@@ -17,6 +18,9 @@ const addEventInTwoHours = server =>
     title: 'Saz night',
     starts_at: +server.clock.now() + 2 * HOUR,
   });
+
+const listDevices = server =>
+  server.db.selectFrom('devices').select('topics').execute();
 
 async function openAsFollower({ page, app, server }) {
   const member = await addMember(server);
@@ -100,9 +104,45 @@ test('turning the events topic off stops reminders on the phone and the server',
   await app.getSwitch('Events').click();
 
   await expectScheduledCount(app, 0);
-  await expect
-    .poll(() => server.db.selectFrom('devices').select('topics').execute())
-    .toEqual([{ topics: ['news'] }]);
+  await expect.poll(() => listDevices(server)).toEqual([{ topics: ['news'] }]);
+});
+
+test('permission is requested after sign-in, not at launch', async ({
+  app,
+  server,
+}) => {
+  const password = 'warm-springs-42';
+  const member = await addMember(server, {
+    password_hash: await hashPassword(password),
+  });
+  const getPromptCount = async () =>
+    (await app.getControls()).notificationPrompts;
+  await app.open();
+  await app.getButton('Notifications').click();
+  await app.getButton('Sign in').click();
+  await app.getField('Email').fill(member.email);
+  await app.getField('Password').fill(password);
+  expect(await getPromptCount()).toBe(0);
+
+  await app.getButton('Sign in').click();
+
+  await expect(app.getHeading('No notifications yet')).toBeVisible();
+  expect(await getPromptCount()).toBe(1);
+});
+
+test('signing out removes the device and its scheduled reminders', async ({
+  page,
+  app,
+  server,
+}) => {
+  await openAsFollower({ page, app, server });
+
+  await app.getTab('Profile').click();
+  await app.getButton('Sign out').click();
+  await page.getByRole('dialog').locator(app.getButton('Sign out')).click();
+
+  await expectScheduledCount(app, 0);
+  await expect.poll(() => listDevices(server)).toEqual([]);
 });
 
 test('history fills while permission is denied', async ({

@@ -12,6 +12,7 @@ const KIND_ICONS = {
   event_reminder: { icon: 'calendar-clock-outline', tone: 'plum' },
   event_cancelled: { icon: 'calendar-remove-outline', tone: 'warn' },
   event_rescheduled: { icon: 'calendar-sync-outline', tone: 'warn' },
+  event_reinstated: { icon: 'calendar-check-outline', tone: 'ok' },
   event_approved: APPROVED_ICON,
   event_rejected: REJECTED_ICON,
   edit_approved: APPROVED_ICON,
