@@ -5,6 +5,7 @@ export const STAR_VALUES = [1, 2, 3, 4, 5];
 export const MAX_REVIEW_LENGTH = 1000;
 export const REPORT_REASONS = ['offensive', 'spam', 'personal_data', 'other'];
 export const MODERATION_STATUSES = ['reported', 'visible', 'hidden'];
+export const REPLY_STATUSES = ['unanswered', 'answered'];
 
 const expectedUpdatedAt = v.optional(instant);
 
@@ -23,6 +24,10 @@ export const reviewChangesSchema = v.object({
 export const replySchema = v.object({
   owner_reply: orNull(text(MAX_REVIEW_LENGTH)),
   updated_at: expectedUpdatedAt,
+});
+
+export const replyFormSchema = v.object({
+  owner_reply: text(MAX_REVIEW_LENGTH, 1),
 });
 
 export const visibilitySchema = v.object({

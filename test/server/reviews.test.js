@@ -165,3 +165,18 @@ test("another place's owner cannot reply", async () => {
   });
   assert.equal(status, 403);
 });
+
+test("an owner's unanswered list holds only visible text reviews of their places", async () => {
+  const hotel = await addHotel();
+  const { api } = await addMember(server, { owns: [hotel] });
+  const unanswered = await addReview(server, hotel, { body: 'Good.' });
+  await addReview(server, hotel, { body: '' });
+  await addReview(server, hotel, { body: 'Good.', owner_reply: 'Thank you.' });
+  await addReview(server, hotel, { body: 'Good.', hidden: true });
+  await addReview(server, await addHotel(), { body: 'Good.' });
+  const { body } = await api.get('/manage/owner-reviews?status=unanswered');
+  assert.deepEqual(
+    body.items.map(({ id }) => id),
+    [unanswered.id],
+  );
+});

@@ -1,21 +1,12 @@
-import { sql } from 'kysely';
-import { tokenizeQuery } from '@civar/domain/text';
 import { selectCursorPage } from '../../platform/cursor.js';
 import { requireFound } from '../../platform/errors.js';
 import { slicePage } from '../../platform/requests.js';
 import {
   countReviewsByStars,
+  filterByBody,
   findPlaceRating,
   selectVisibleReviews,
 } from './queries.js';
-
-/** Restricts `select` to reviews whose body contains every word of `query`. */
-export const filterByBody = (select, query = '') =>
-  select.where(eb =>
-    eb.and(
-      tokenizeQuery(query).map(word => sql`strpos(body_folded, ${word}) > 0`),
-    ),
-  );
 
 /** Builds one page of a place's visible reviews, with the rating `summary`. */
 export async function buildReviewsPage(db, scope, placeId, query) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { STAR_VALUES } from '@civar/domain/schemas/review';
-import { foldText } from '@civar/domain/text';
+import { foldText, tokenizeQuery } from '@civar/domain/text';
 import { getNextUpdatedAt } from '../../platform/records.js';
 
 const REVIEW_COLUMNS = [
@@ -39,6 +39,14 @@ export const selectReviews = db =>
 
 export const selectVisibleReviews = (db, placeId) =>
   selectReviews(db).where('place_id', '=', placeId).where('hidden', '=', false);
+
+/** Restricts `select` to reviews whose body contains every word of `query`. */
+export const filterByBody = (select, query = '') =>
+  select.where(eb =>
+    eb.and(
+      tokenizeQuery(query).map(word => sql`strpos(body_folded, ${word}) > 0`),
+    ),
+  );
 
 /** `criteria` maps column names to required values. */
 export const findReview = (db, criteria) =>

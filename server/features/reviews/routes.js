@@ -1,4 +1,9 @@
-import { replySchema, reviewChangesSchema } from '@civar/domain/schemas/review';
+import * as v from 'valibot';
+import {
+  REPLY_STATUSES,
+  replySchema,
+  reviewChangesSchema,
+} from '@civar/domain/schemas/review';
 import {
   allowAnyone,
   requireMember,
@@ -11,8 +16,10 @@ import {
 import { idParamsSchema } from '../../platform/requests.js';
 import { registerBlockRoutes } from './blocks/routes.js';
 import { registerModerationRoutes } from './moderation/routes.js';
-import { buildReviewsPage, filterByBody } from './publicReviews.js';
+import { listOwnerReviews } from './ownerReviews.js';
+import { buildReviewsPage } from './publicReviews.js';
 import {
+  filterByBody,
   findReview,
   isPlaceOwner,
   selectReviewedPlace,
@@ -83,6 +90,16 @@ export function registerReviewRoutes(app, services) {
       review: (await findReview(db, getReviewKey(request))) ?? null,
       is_owner: await isPlaceOwner(db, request.params.id, request.member.id),
     }),
+  );
+
+  app.get(
+    '/manage/owner-reviews',
+    requireOwner("Visible reviews of the caller's places, newest first.", {
+      query: createCursorQuerySchema({
+        status: v.optional(v.picklist(REPLY_STATUSES)),
+      }),
+    }),
+    ({ member, query }) => listOwnerReviews(db, member.id, query),
   );
 
   app.put(

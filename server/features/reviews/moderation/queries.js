@@ -60,8 +60,11 @@ export async function listReviewsForModeration(db, query) {
   );
 }
 
-export const countReportedReviews = db =>
-  countRows(db.selectFrom('reviews').where(STATUS_CONDITIONS.reported));
+export const loadModerationSummary = async ({ db }) => ({
+  reported_review_count: await countRows(
+    db.selectFrom('reviews').where(STATUS_CONDITIONS.reported),
+  ),
+});
 
 /** A member has one report per review; a repeat replaces its `reason`. */
 export const upsertReport = (db, report) =>

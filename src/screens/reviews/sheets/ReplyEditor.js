@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  MAX_REVIEW_LENGTH,
+  replyFormSchema,
+} from '@civar/domain/schemas/review';
+import { useSaveReplyMutation } from '../../../api/reviews';
+import FormField from '../../../components/form/FormField';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import ThemedText from '../../../components/ThemedText';
+import { getAuthorName } from '../authorName';
+import StarRating from '../StarRating';
+import EditorSheet from './EditorSheet';
+
+export default function ReplyEditor({ review, ...sheetProps }) {
+  const { t } = useTranslation();
+  const [saveReply] = useSaveReplyMutation();
+  const [isNew] = useState(!review.owner_reply);
+  const form = useSchemaForm(replyFormSchema, {
+    owner_reply: review.owner_reply ?? '',
+  });
+  const deleteReply = () => saveReply({ ...review, owner_reply: null });
+  return (
+    <EditorSheet
+      {...sheetProps}
+      form={form}
+      keyPrefix="reviews.reply"
+      title={t(isNew ? 'reviews.reply.write' : 'reviews.reply.edit')}
+      subtitle={getAuthorName(review.author, t)}
+      onSave={values => saveReply({ ...review, ...values })}
+      onDelete={isNew ? undefined : deleteReply}
+    >
+      <StarRating value={review.stars} />
+      {Boolean(review.body) && (
+        <ThemedText color="muted" lines={4}>
+          {review.body}
+        </ThemedText>
+      )}
+      <FormField
+        multiline
+        form={form}
+        name="owner_reply"
+        label={t('reviews.reply.label')}
+        hint={t('reviews.reply.hint')}
+        limit={MAX_REVIEW_LENGTH}
+      />
+    </EditorSheet>
+  );
+}
