@@ -5,6 +5,7 @@ import { seedNotifications } from './notifications.js';
 import { seedPendingEdits } from './pendingEdits.js';
 import { seedNews } from './news/index.js';
 import { seedPlaces } from './places/index.js';
+import { seedReviews } from './reviews/index.js';
 import { seedRoster } from './roster.js';
 import { CREATE_STEPS_TABLE } from './steps.js';
 
@@ -18,6 +19,7 @@ export const DEMO_AREA = {
 const SEEDERS = [
   seedPlaces,
   seedMembers,
+  seedReviews,
   seedRoster,
   seedEvents,
   seedNews,

@@ -4,6 +4,7 @@ import { guideScreens } from '../screens/guide/screens';
 import { manageScreens } from '../screens/manage/screens';
 import { newsScreens } from '../screens/news/screens';
 import { notificationScreens } from '../screens/notifications/screens';
+import { reviewScreens } from '../screens/reviews/screens';
 import { searchScreens } from '../screens/search/screens';
 
 /** Screens of the root stack, by route name. */
@@ -15,4 +16,5 @@ export const SCREENS = {
   ...manageScreens,
   ...notificationScreens,
   ...searchScreens,
+  ...reviewScreens,
 };

@@ -24,8 +24,8 @@ export const listOwnerReviews = (db, ownerId, query) =>
     query,
   );
 
-export const loadReplySummary = async ({ db }, member) => ({
-  unanswered_review_count: await countRows(
+export const countUnansweredReviews = async ({ db }, member) => ({
+  unanswered_reviews: await countRows(
     selectOwnerReviews(db, member.id, 'unanswered'),
   ),
 });

@@ -7,6 +7,7 @@ import manage from './manage.json';
 import managePlaces from './managePlaces.json';
 import news from './news.json';
 import notifications from './notifications.json';
+import reviews from './reviews.json';
 import search from './search.json';
 
 export default [
@@ -20,4 +21,5 @@ export default [
   news,
   search,
   managePlaces,
+  reviews,
 ];

@@ -16,6 +16,10 @@ const POLICY = {
       selectCategories(state).some(category => category.id === id),
   },
   place: { latest: 150 },
+  placeReviews: { latest: 100 },
+  reviewStatus: { latest: 100, personal: true },
+  myReviews: { latest: 1, personal: true },
+  blockedMembers: { latest: 1, personal: true },
   articles: { pinned: ({ type }) => Boolean(type), latest: 50 },
   article: {
     essential: (id, state) => selectIsArticleSaved(state, id),

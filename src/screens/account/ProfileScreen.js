@@ -8,6 +8,7 @@ import ManageProfileGroup from '../manage/ManageProfileGroup';
 import SavedArticlesRow from '../news/SavedArticlesRow';
 import TopicSettings from '../notifications/TopicSettings';
 import { useNotificationsAction } from '../notifications/useNotificationsAction';
+import { BlockedMembersRow, MyReviewsRow } from '../reviews/profileRows';
 import AccountGroup from './AccountGroup';
 import ProfileCard from './ProfileCard';
 import ProfileGroup from './ProfileGroup';
@@ -27,9 +28,11 @@ export default function ProfileScreen() {
         {profile ? <ProfileCard profile={profile} /> : <VisitorCard />}
         <ManageProfileGroup />
         <ProfileGroup>
+          {profile && <MyReviewsRow />}
           {profile && <MyEventsRow />}
           <SavedPlacesRow />
           <SavedArticlesRow />
+          {profile && <BlockedMembersRow />}
         </ProfileGroup>
         {profile && <TopicSettings />}
         <SettingsGroup />

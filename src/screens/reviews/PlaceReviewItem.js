@@ -9,7 +9,12 @@ import ReportSheet from './sheets/ReportSheet';
 import { useSheet } from './sheets/useSheet';
 
 /** A review in a place's list, with the actions available to the viewer. */
-export default function PlaceReviewItem({ review, canReply, onEdit, onReplyOpen }) {
+export default function PlaceReviewItem({
+  review,
+  canReply,
+  onEdit,
+  onReplyOpen,
+}) {
   const { t } = useTranslation();
   const profile = useProfile();
   const requireSignIn = useRequireSignIn();

@@ -36,7 +36,8 @@ function ReviewsSection({ place }) {
               key={review.id}
               review={review}
               canReply={reviews.isOwner}
-              onEdit={editor.open} onReplyOpen={() => setPinnedReviewId(review.id)}
+              onEdit={editor.open}
+              onReplyOpen={() => setPinnedReviewId(review.id)}
             />
           ))}
         </Card>

@@ -60,8 +60,8 @@ export async function listReviewsForModeration(db, query) {
   );
 }
 
-export const loadModerationSummary = async ({ db }) => ({
-  reported_review_count: await countRows(
+export const countReportedReviews = async ({ db }) => ({
+  reported_reviews: await countRows(
     db.selectFrom('reviews').where(STATUS_CONDITIONS.reported),
   ),
 });

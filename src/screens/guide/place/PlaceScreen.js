@@ -4,6 +4,7 @@ import { CARD_GAP, GUTTER } from '../../../styles/metrics';
 import PlaceEvents from '../../events/PlaceEvents';
 import { useEditPlaceAction } from '../../manage/places/useEditPlaceAction';
 import PlaceArticles from '../../news/PlaceArticles';
+import PlaceReviews from '../../reviews/PlaceReviews';
 import Gallery from './Gallery';
 import Hours from './Hours';
 import Location from './Location';
@@ -29,6 +30,7 @@ export default function PlaceScreen({ route }) {
           <View style={styles.sections}>
             {place.hours && <Hours hours={place.hours} />}
             <Location place={place} />
+            <PlaceReviews place={place} />
             <PlaceEvents place={place} />
             <PlaceArticles place={place} />
             <Nearby place={place} />

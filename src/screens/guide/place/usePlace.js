@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { api } from '../../../api/api';
 import { usePlaceQuery } from '../../../api/places';
 import { selectCardsById, selectShifts } from '../../../redux/guide';
 
@@ -12,6 +13,7 @@ const selectCard = (state, id) =>
  * later `updated_at` overrides the cached details.
  */
 export function usePlace(id) {
+  const dispatch = useDispatch();
   const query = usePlaceQuery(id);
   const card = useSelector(state => selectCard(state, id));
   const details = query.currentData;
@@ -23,5 +25,12 @@ export function usePlace(id) {
       ? { ...details, ...card }
       : details;
   }, [card, details]);
-  return { ...query, currentData };
+
+  // The place's reviews share its tag, so they are refetched with it.
+  function refetch() {
+    dispatch(api.util.invalidateTags([{ type: 'Place', id }]));
+    return query.refetch();
+  }
+
+  return { ...query, currentData, refetch };
 }

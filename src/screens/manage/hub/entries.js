@@ -30,6 +30,22 @@ export const WAITING_ENTRIES = [
     route: ['ManagedEvents', { status: 'pending' }],
     getCount: summary => summary.pending_events,
   },
+  {
+    title: 'moderation.title',
+    icon: 'flag-outline',
+    tone: 'bad',
+    roles: ['admin'],
+    route: ['Moderation'],
+    getCount: summary => summary.reported_reviews,
+  },
+  {
+    title: 'reviews.reply.waiting',
+    icon: 'reply-outline',
+    tone: 'teal',
+    roles: ['owner'],
+    route: ['OwnerReviews', { status: 'unanswered' }],
+    getCount: summary => summary.unanswered_reviews,
+  },
 ];
 
 /** Sections. `getHint(summary, t, dates)` returns the line under the title. */
