@@ -202,5 +202,8 @@ test("an owner's list has their pending, upcoming and past events in that order"
 test("an owner's summary counts only their events", async () => {
   const { api } = await addOwnerWithEvents();
   const { body } = await api.get('/manage/summary');
-  assert.deepEqual([body.pending_events, body.upcoming_events], [1, 2]);
+  assert.deepEqual(
+    [body.pending_event_count, body.upcoming_event_count],
+    [1, 2],
+  );
 });

@@ -27,7 +27,7 @@ const POLICY = {
   },
   authors: { latest: 1 },
   author: { latest: 20 },
-  events: { essential: ({ place_id }) => !place_id, latest: 50 },
+  events: { pinned: ({ place_id }) => !place_id, latest: 50 },
   event: { latest: 50 },
   myEvents: { latest: 1, personal: true },
   notifications: { latest: 1, personal: true },

@@ -40,12 +40,12 @@ export const countManagedEvents = ({ db, clock }, member) =>
       fn
         .countAll()
         .filterWhere('events.status', '=', 'pending')
-        .as('pending_events'),
+        .as('pending_event_count'),
       fn
         .countAll()
         .filterWhere('events.status', '=', 'published')
         .filterWhere('ends_at', '>', clock.now())
-        .as('upcoming_events'),
+        .as('upcoming_event_count'),
     ])
     .executeTakeFirst();
 

@@ -28,7 +28,7 @@ export const WAITING_ENTRIES = [
     tone: 'plum',
     roles: ['admin'],
     route: ['ManagedEvents', { status: 'pending' }],
-    getCount: summary => summary.pending_events,
+    getCount: summary => summary.pending_event_count,
   },
   {
     title: 'moderation.title',
@@ -68,7 +68,7 @@ export const CONTENT_ENTRIES = [
     roles: ['owner', 'admin'],
     route: ['ManagedEvents'],
     getHint: (summary, t) =>
-      t('managedEvents.upcomingCount', { count: summary.upcoming_events }),
+      t('managedEvents.upcomingCount', { count: summary.upcoming_event_count }),
   },
   {
     title: 'broadcast.title',
