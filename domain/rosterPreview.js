@@ -1,27 +1,29 @@
-import { clashFinder } from './shiftClashes.js';
+import { createClashDetector } from './shiftClashes.js';
 
-// `POST /duty-shifts/preview` gives `{rows, saved_shifts, sheet}`. The preview
-// screen mends rows with the functions below (or sets `skipped`), shows
-// `judgeRows(rows, saved_shifts)`, and posts `batchOf` those. A row holds:
+// `POST /duty-shifts/preview` returns `{rows, saved_shifts, sheet,
+// hours_caption}`. The app edits `rows` with `rosterEdits.js`, renders
+// `classifyRows(rows, saved_shifts)` and posts `buildBatch` of the result.
+// Fields of a row:
 //
-//   line           in the file; a line that names two pharmacies gives two rows
-//   name, when     the pharmacy, and the date and hours, as written
+//   line           source line; a line with two pharmacies or dates has two rows
+//   name, when     source text of the pharmacy, and of the date and hours
 //   status         matched, needs_choice, overlap, exists, invalid or skipped
-//   reason         what to mend next, from the lists below, or null
-//   problems       `{pharmacy, shift}`: each a reason or null
+//   reason         the problem to resolve next, or null
+//   problems       `{pharmacy, shift}`: each a key of STATUS_BY_REASON or null
 //   pharmacy_place_id, starts_at, ends_at, note
-//                  null where unknown; with a shift problem, times are a proposal
-//   candidates     `{id, name, address, landmark, phone, distance_m}`, best first;
-//                  a matched row's pharmacy is among them
-//   choice_key     equal in rows whose name, phone, address and point agree
-//   hours_key      equal in the rows whose hours are in the same doubt, or null
-//   details, fill  the row's phone, address and landmark; those its pharmacy lacks
-//   clash          the other shift's `{starts_at, ends_at}` with its `id` or `line`
+//                  null if unknown; with a shift problem, the times are proposed
+//   candidates     `{id, name, address, landmark, phone, distance_m}`, ranked;
+//                  includes a matched row's pharmacy
+//   choice_key     equal for rows with equal name, phone, address and point
+//   hours_key      equal for rows with the same ambiguous hours, or null
+//   details        the row's phone, address and landmark
+//   fill           the `details` that the pharmacy has no value for, or null
+//   clash          the other shift's `{starts_at, ends_at}` and `id` or `line`
 
 export const ROSTER_LIMITS = { megabytes: 2, rows: 5000 };
 
-/** Mended by `choosePharmacy`. Each maps to the status that it gives. */
-const PHARMACY_REASONS = {
+export const STATUS_BY_REASON = {
+  // Pharmacy problems.
   no_name: 'invalid',
   bad_coordinates: 'invalid',
   zero_coordinates: 'invalid',
@@ -32,10 +34,7 @@ const PHARMACY_REASONS = {
   phone_of_another: 'needs_choice',
   namesakes_in_file: 'needs_choice',
   unsure_name: 'needs_choice',
-};
-
-/** Mended by `setShift`. */
-const SHIFT_REASONS = {
+  // Shift problems.
   no_date: 'invalid',
   bad_date: 'invalid',
   bad_time: 'invalid',
@@ -45,31 +44,55 @@ const SHIFT_REASONS = {
   wrong_weekday: 'needs_choice',
   unsure_date: 'needs_choice',
   time_in_note: 'needs_choice',
+  time_in_caption: 'needs_choice',
   unsure_hours: 'needs_choice',
   unusual_length: 'needs_choice',
 };
 
-const STATUS_BY_REASON = { ...PHARMACY_REASONS, ...SHIFT_REASONS };
+const UNRESOLVED_STATUSES = ['needs_choice', 'overlap', 'invalid'];
 
-/** Those of `details` that the pharmacy lacks, or null if there are none. */
-export function lackingDetails(pharmacy, details) {
-  const lacking = Object.entries(details).filter(
+export const isUnresolved = row => UNRESOLVED_STATUSES.includes(row.status);
+
+export const hasPharmacyReason = row =>
+  row.reason !== null && row.reason === row.problems.pharmacy;
+
+export const getRowPharmacy = row =>
+  row.candidates.find(({ id }) => id === row.pharmacy_place_id);
+
+/** Creates the row of a shift that was entered in the app. */
+export const createRow = (line, pharmacy, { starts_at, ends_at }) => ({
+  line,
+  name: pharmacy.name,
+  problems: { pharmacy: null, shift: null },
+  pharmacy_place_id: pharmacy.id,
+  starts_at,
+  ends_at,
+  note: null,
+  candidates: [pharmacy],
+  choice_key: String(line),
+  hours_key: null,
+  details: {},
+});
+
+/** Returns the `details` that `pharmacy` has no value for, or null if none. */
+export function getMissingDetails(pharmacy, details) {
+  const missing = Object.entries(details).filter(
     ([field, value]) => value && pharmacy && !pharmacy[field],
   );
-  return lacking.length > 0 ? Object.fromEntries(lacking) : null;
+  return missing.length > 0 ? Object.fromEntries(missing) : null;
 }
 
-function verdictOn(row, clashOf) {
-  const reasons = [row.problems.pharmacy, row.problems.shift].filter(Boolean);
-  const reason =
-    reasons.find(code => STATUS_BY_REASON[code] === 'invalid') ?? reasons[0];
+function classifyRow(row, detectClash) {
   if (row.skipped) {
     return { status: 'skipped' };
   }
+  const reasons = [row.problems.pharmacy, row.problems.shift].filter(Boolean);
+  const reason =
+    reasons.find(code => STATUS_BY_REASON[code] === 'invalid') ?? reasons[0];
   if (reason) {
     return { status: STATUS_BY_REASON[reason], reason };
   }
-  const clash = clashOf(row);
+  const clash = detectClash(row);
   if (!clash) {
     return { status: 'matched' };
   }
@@ -77,73 +100,46 @@ function verdictOn(row, clashOf) {
   return { status: clash.status, clash: { id, line, starts_at, ends_at } };
 }
 
-/** Sets `status`, `reason`, `clash` and `fill`. Of two rows, the later clashes. */
-export function judgeRows(rows, savedShifts) {
-  const clashOf = clashFinder(savedShifts);
+/**
+ * Returns `rows` with `status`, `reason`, `clash` and `fill` set. If two rows
+ * overlap, the later one has the clash.
+ */
+export function classifyRows(rows, savedShifts) {
+  const detectClash = createClashDetector(savedShifts);
   return rows.map(row => ({
     ...row,
     reason: null,
     clash: null,
-    fill: lackingDetails(
-      row.candidates.find(({ id }) => id === row.pharmacy_place_id),
-      row.details,
-    ),
-    ...verdictOn(row, clashOf),
+    fill: getMissingDetails(getRowPharmacy(row), row.details),
+    ...classifyRow(row, detectClash),
   }));
 }
 
-/**
- * Gives a candidate or a place card to a row and, unless `alone`, to the rows
- * that mean the same pharmacy.
- */
-export const choosePharmacy = (rows, index, pharmacy, { alone } = {}) =>
-  rows.map((row, at) =>
-    at === index || (!alone && row.choice_key === rows[index].choice_key)
-      ? {
-          ...row,
-          pharmacy_place_id: pharmacy.id,
-          candidates: row.candidates.some(({ id }) => id === pharmacy.id)
-            ? row.candidates
-            : [pharmacy, ...row.candidates],
-          problems: { ...row.problems, pharmacy: null },
-        }
-      : row,
-  );
-
-/**
- * Gives a row the `{starts_at, ends_at, note}` that passed `shiftSchema`. Taking
- * its proposed times also takes those of the rows that are in the same doubt.
- */
-export function setShift(rows, index, { starts_at, ends_at, note = null }) {
-  const mended = rows[index];
-  const asProposed =
-    starts_at === mended.starts_at && ends_at === mended.ends_at;
-  return rows.map(row => {
-    const settled = { ...row, problems: { ...row.problems, shift: null } };
-    if (row === mended) {
-      return { ...settled, starts_at, ends_at, note, hours_key: null };
+/** Merges the `fill` of classified `rows` by pharmacy. The first value wins. */
+export function listFills(rows) {
+  const fillsById = new Map();
+  for (const { pharmacy_place_id: id, fill, skipped } of rows) {
+    if (fill && !skipped) {
+      fillsById.set(id, {
+        pharmacy_place_id: id,
+        ...fill,
+        ...fillsById.get(id),
+      });
     }
-    return asProposed && row.hours_key && row.hours_key === mended.hours_key
-      ? settled
-      : row;
-  });
+  }
+  return [...fillsById.values()];
 }
 
 /**
- * The body of `POST /duty-shifts/batch` for judged rows, or null while any is
- * neither mended nor skipped. Leave `fills` out if the editor declines them.
+ * Returns the body of `POST /duty-shifts/batch` for classified `rows`, or null
+ * while any row is unresolved.
  */
-export function batchOf(rows) {
-  const kept = rows.filter(row => row.status !== 'skipped');
-  if (kept.some(row => row.status !== 'matched' && row.status !== 'exists')) {
+export function buildBatch(rows) {
+  if (rows.some(isUnresolved)) {
     return null;
   }
-  const fills = new Map();
-  for (const { pharmacy_place_id: id, fill } of kept.filter(row => row.fill)) {
-    fills.set(id, { pharmacy_place_id: id, ...fill, ...fills.get(id) });
-  }
   return {
-    shifts: kept
+    shifts: rows
       .filter(row => row.status === 'matched')
       .map(({ pharmacy_place_id, starts_at, ends_at, note }) => ({
         pharmacy_place_id,
@@ -151,6 +147,6 @@ export function batchOf(rows) {
         ends_at,
         note,
       })),
-    fills: [...fills.values()],
+    fills: listFills(rows),
   };
 }

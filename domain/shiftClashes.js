@@ -1,7 +1,7 @@
 import { toMs } from './areaTime.js';
 
-/** The position of the first span that ends after `instant`. */
-function firstEndingAfter(spans, instant) {
+/** Returns the index of the first span that ends after `instant`. */
+function findFirstEndingAfter(spans, instant) {
   let [low, high] = [0, spans.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
@@ -15,27 +15,28 @@ function firstEndingAfter(spans, instant) {
 }
 
 /**
- * Makes a judge of new shifts, to be called on each in turn. A shift that fits
- * among the `saved` ones and those let in before it gives null. Any other gives
- * `{status, other}`: 'exists' if `other` has the same times, else 'overlap'.
+ * Returns a stateful `detectClash(shift)`. If `shift` overlaps neither
+ * `savedShifts` nor an earlier accepted shift of its pharmacy, it is accepted
+ * and the result is null. Otherwise the result is `{status, other}`: 'exists'
+ * if `other` has equal times, or else 'overlap'.
  */
-export function clashFinder(saved) {
-  const byPharmacy = new Map();
+export function createClashDetector(savedShifts) {
+  const spansByPharmacy = new Map();
 
-  function admit(shift) {
+  function detectClash(shift) {
     const [start, end] = [toMs(shift.starts_at), toMs(shift.ends_at)];
-    const spans = byPharmacy.get(shift.pharmacy_place_id) ?? [];
-    const at = firstEndingAfter(spans, start);
-    const next = spans[at];
+    const spans = spansByPharmacy.get(shift.pharmacy_place_id) ?? [];
+    const index = findFirstEndingAfter(spans, start);
+    const next = spans[index];
     if (next?.start < end) {
       const isSame = next.start === start && next.end === end;
       return { status: isSame ? 'exists' : 'overlap', other: next.shift };
     }
-    spans.splice(at, 0, { start, end, shift });
-    byPharmacy.set(shift.pharmacy_place_id, spans);
+    spans.splice(index, 0, { start, end, shift });
+    spansByPharmacy.set(shift.pharmacy_place_id, spans);
     return null;
   }
 
-  saved.forEach(admit);
-  return admit;
+  savedShifts.forEach(detectClash);
+  return detectClash;
 }

@@ -1,8 +1,8 @@
 const MARKS_AND_APOSTROPHES = /[\u0300-\u036f'’‘ʼ`´]/g;
 
 /**
- * The form in which text is compared: lower case, with no accents, Turkish
- * letter forms or apostrophes. 'KAPLICA', 'Kaplıca' and 'kaplica' fold alike.
+ * Normalises `text` for comparison: lower case, with no accents, Turkish letter
+ * forms or apostrophes. 'KAPLICA' and 'Kaplıca' both become 'kaplica'.
  */
 export const foldText = text =>
   text
@@ -11,7 +11,7 @@ export const foldText = text =>
     .toLowerCase()
     .replaceAll('ı', 'i');
 
-/** The folded words of a query. Punctuation stays, and is matched as text. */
+/** Returns the folded words of `query`. Punctuation is matched literally. */
 export const tokenizeQuery = query =>
   foldText(query).split(/\s+/).filter(Boolean);
 
@@ -28,12 +28,23 @@ export const compareNames = (a, b) => collator.compare(a, b);
 
 const SMALL_WORDS = new Set(['ve', 'ile']);
 const ABBREVIATION = /^[^aeıioöuüâîû]{2,}$/;
+const ROMAN_NUMERAL = /^[IVX]+$/;
+// The linking vowel in 'Mekan-ı Şifa'.
+const LINKING_VOWEL = /^\p{L}-[ıiuü] $/u;
 
-function capitalise(word, at, name) {
+function capitalise(word, index, name) {
   const lower = word.toLocaleLowerCase('tr');
-  const next = name[at + word.length];
-  if (at > 0 && SMALL_WORDS.has(lower)) {
+  const next = name[index + word.length];
+  const prefix = name.slice(Math.max(0, index - 2), index);
+  if (
+    (index > 0 && SMALL_WORDS.has(lower)) ||
+    LINKING_VOWEL.test(prefix + lower + next)
+  ) {
     return lower;
+  }
+  const isDoorSuffix = word.length === 2 && /\d\/$/.test(prefix);
+  if (isDoorSuffix || ROMAN_NUMERAL.test(word)) {
+    return word;
   }
   return ABBREVIATION.test(lower) && next !== '.'
     ? word

@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { readAddresses } from '../features/geocoding/import/read.js';
 import { saveAddresses } from '../features/geocoding/queries.js';
 import { readInput } from './readInput.js';
-import { report } from './report.js';
+import { printReport } from './report.js';
 import { withServices } from './withServices.js';
 
 const LIMITS = { megabytes: 30, rows: 200_000 };
@@ -11,7 +11,7 @@ async function importAddresses({ db, area }, file, { dryRun }) {
   const bytes = await readInput(file, LIMITS);
   const { addresses, ...findings } = await readAddresses(bytes, area, LIMITS);
   const added = await saveAddresses(db, addresses, { dryRun });
-  report({ ...findings, usable: addresses.length, added, dryRun });
+  printReport({ ...findings, usable: addresses.length, added, dryRun });
 }
 
 export const importAddressesCommand = new Command('import-addresses')

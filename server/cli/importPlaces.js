@@ -4,7 +4,7 @@ import { readPlaces } from '../features/places/import/read.js';
 import { savePlaces } from '../features/places/import/save.js';
 import { CommandError } from '../platform/errors.js';
 import { readInput } from './readInput.js';
-import { report } from './report.js';
+import { printReport } from './report.js';
 import { withServices } from './withServices.js';
 
 const LIMITS = { megabytes: 10, rows: 50_000 };
@@ -30,7 +30,7 @@ async function importPlaces({ db, area, clock }, file, { category, dryRun }) {
     dryRun,
     now: clock.now(),
   });
-  report({ ...findings, usable: places.length, added, dryRun });
+  printReport({ ...findings, usable: places.length, added, dryRun });
 }
 
 export const importPlacesCommand = new Command('import-places')

@@ -6,18 +6,19 @@ import { MEGABYTE, checkSize } from '../platform/files/contents.js';
 
 const CAUSES = {
   ENOENT: 'there is no such file',
-  EISDIR: 'it is a folder',
+  EISDIR: 'it is a directory',
   EACCES: 'permission is denied',
 };
 
-/** The bytes of a file named on the command line. */
+/** Reads the command-line argument `file`, up to `limits.megabytes`. */
 export async function readInput(file, limits) {
-  // npm runs scripts in the project's root, and notes where it was called.
+  // npm runs scripts in the project root and sets INIT_CWD to the caller's
+  // directory.
   const path = resolve(process.env.INIT_CWD ?? '', file);
-  const upToLimit = createReadStream(path, {
+  const stream = createReadStream(path, {
     end: limits.megabytes * MEGABYTE,
   });
-  const bytes = await buffer(upToLimit).catch(({ code, message }) => {
+  const bytes = await buffer(stream).catch(({ code, message }) => {
     throw new CommandError(
       `${path} cannot be read: ${CAUSES[code] ?? message}.`,
     );

@@ -1,7 +1,7 @@
 import { CommandError } from '../platform/errors.js';
-import { AREA_REACH_KM } from '../platform/files/points.js';
+import { MAX_CENTER_DISTANCE_KM } from '../platform/files/points.js';
 
-function causeOf({ problem, field }) {
+function describeProblem({ problem, field }) {
   const [code, limit] = problem.split(':');
   return (
     {
@@ -10,7 +10,7 @@ function causeOf({ problem, field }) {
         'its coordinates are not degrees of latitude and longitude',
       zero_coordinates: 'its coordinates are 0,0',
       swapped_coordinates: 'its latitude and longitude are swapped',
-      outside_area: `it is over ${AREA_REACH_KM} km from the area's centre (AREA_CENTER)`,
+      outside_area: `it is over ${MAX_CENTER_DISTANCE_KM} km from the area's centre (AREA_CENTER)`,
       extra_cells:
         'it has more cells than the header; put quotes round a cell that holds the separator',
       required: `its ${field} is missing`,
@@ -19,12 +19,12 @@ function causeOf({ problem, field }) {
   );
 }
 
-/** Prints what an import did. It fails if the file had no usable row. */
-export function report({
+/** Prints an import's counts and errors. Throws if `usable` is 0. */
+export function printReport({
   usable,
   added,
   refused,
-  leftOut = [],
+  omittedCells = [],
   sheet,
   unit = 'line',
   dryRun,
@@ -33,10 +33,12 @@ export function report({
     console.log(`Only the first sheet, ${JSON.stringify(sheet)}, was read.`);
   }
   for (const row of refused) {
-    console.log(`Refused ${unit} ${row.line}: ${causeOf(row)}.`);
+    console.log(`Refused ${unit} ${row.line}: ${describeProblem(row)}.`);
   }
-  for (const cell of leftOut) {
-    console.log(`Left out part of ${unit} ${cell.line}: ${causeOf(cell)}.`);
+  for (const cell of omittedCells) {
+    console.log(
+      `Left out part of ${unit} ${cell.line}: ${describeProblem(cell)}.`,
+    );
   }
   console.log(
     `${added} ${dryRun ? 'would be added' : 'added'}, ${usable - added} already there, ${refused.length} refused.`,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { clashFinder } from '@civar/domain/shiftClashes';
+import { createClashDetector } from '@civar/domain/shiftClashes';
 import { assertProperty } from '../support/property.js';
 
 const anyShift = fc
@@ -12,29 +12,29 @@ const anyShift = fc
     ends_at: starts_at + length,
   }));
 
-const overlap = (a, b) =>
+const isOverlapping = (a, b) =>
   a.pharmacy_place_id === b.pharmacy_place_id &&
   a.starts_at < b.ends_at &&
   b.starts_at < a.ends_at;
 
-test('a shift clashes exactly when it overlaps one that was let in', () => {
+test('a shift clashes exactly when it overlaps one that was accepted', () => {
   assertProperty(fc.array(anyShift, { maxLength: 40 }), shifts => {
-    const clashOf = clashFinder([]);
-    const admitted = [];
+    const detectClash = createClashDetector([]);
+    const accepted = [];
     for (const shift of shifts) {
-      const clash = clashOf(shift);
+      const clash = detectClash(shift);
       assert.equal(
         clash !== null,
-        admitted.some(other => overlap(shift, other)),
+        accepted.some(other => isOverlapping(shift, other)),
       );
       if (clash) {
-        assert.ok(overlap(shift, clash.other));
+        assert.ok(isOverlapping(shift, clash.other));
         assert.equal(
           clash.status === 'exists',
           JSON.stringify(shift) === JSON.stringify(clash.other),
         );
       } else {
-        admitted.push(shift);
+        accepted.push(shift);
       }
     }
   });

@@ -49,6 +49,9 @@ test('a name in capitals is recased by Turkish rules', () => {
     ['USTA’NIN YERİ', 'Usta’nın Yeri'],
     ['PTT TAKSİ DURAĞI', 'PTT Taksi Durağı'],
     ['DR. ALİ VE OĞLU', 'Dr. Ali ve Oğlu'],
+    ['MEKAN-I ŞİFA', 'Mekan-ı Şifa'],
+    ['II. MURAT TÜRBESİ', 'II. Murat Türbesi'],
+    ['OVA CAD. NO:4/AB', 'Ova Cad. No:4/AB'],
     ['McKinley CAFE', 'McKinley CAFE'],
   ]) {
     assert.equal(fromCapitals(given), expected);

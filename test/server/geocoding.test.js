@@ -3,13 +3,13 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { distanceBetween } from '@civar/domain/distance';
 import {
-  doorKey,
+  getDoorKey,
   parseAddress,
-  streetKey,
+  getStreetKey,
 } from '../../server/features/geocoding/addressText.js';
 import { runAdmin } from '../support/admin.js';
 import { CENTER, getPointNorth } from '../support/area.js';
-import { workbook } from '../support/files.js';
+import { createWorkbook } from '../support/files.js';
 import { assertProperty } from '../support/property.js';
 import { addPlaces } from '../support/factories/guide.js';
 import { addAdmin } from '../support/factories/members.js';
@@ -24,29 +24,32 @@ const importFile = async (file, ...flags) =>
     .stdout;
 
 // Each node's id is its distance north of the centre.
-const node = (id, tags) => ({
+const createNode = (id, tags) => ({
   type: 'node',
   id,
   lat: getPointNorth(id).lat,
   lon: CENTER.lng,
   tags,
 });
-const way = (name, ...nodes) => [
+const createWay = (name, ...nodes) => [
   { type: 'way', id: 1, nodes, tags: { highway: 'residential', name } },
-  ...nodes.map(id => node(id)),
+  ...nodes.map(id => createNode(id)),
 ];
 const STREETS = JSON.stringify({
   elements: [
-    ...way('Atatürk Bulvarı', 900, 1000, 1100),
-    ...way('Atatürk Caddesi', 1900, 2000, 2100),
-    ...way('Atatürk Caddesi', 8900, 9000, 9100),
-    ...way('Dere Sokak', 100, 200),
-    ...way('Dere Sokak', 2400, 2500),
-    node(9200, { place: 'village', name: 'Dereköy' }),
-    node(1050, { 'addr:street': 'Atatürk Bulvarı', 'addr:housenumber': '40' }),
+    ...createWay('Atatürk Bulvarı', 900, 1000, 1100),
+    ...createWay('Atatürk Caddesi', 1900, 2000, 2100),
+    ...createWay('Atatürk Caddesi', 8900, 9000, 9100),
+    ...createWay('Dere Sokak', 100, 200),
+    ...createWay('Dere Sokak', 2400, 2500),
+    createNode(9200, { place: 'village', name: 'Dereköy' }),
+    createNode(1050, {
+      'addr:street': 'Atatürk Bulvarı',
+      'addr:housenumber': '40',
+    }),
   ],
 });
-const DOORS = await workbook([
+const DOORS = await createWorkbook([
   ['Sıra No', 'Mahalle Adı', 'Cadde/Sokak', 'Kapı No', 'Enlem', 'Boylam'],
   ...[
     ['Cumhuriyet', 'Güllüce Caddesi', 62, 300],
@@ -58,8 +61,8 @@ const DOORS = await workbook([
     ['Atatürk', 'Çam Sokak', 1, 700],
     ['Yeni Mahallesi', 'Çam Sokak', 1, 2700],
     ['Atatürk', 'Çam Sokak', new Date('2026-01-03Z'), 700],
-  ].map((row, at) => [
-    at + 1,
+  ].map((row, index) => [
+    index + 1,
     ...row.slice(0, 3),
     getPointNorth(row[3]).lat,
     CENTER.lng,
@@ -76,14 +79,21 @@ async function expectPins(cases) {
   }
 }
 
-test('streets and doors are imported once', async () => {
-  assert.match(await importFile(STREETS, '--dry-run'), /7 would be added/);
-  assert.match(await importFile(STREETS), /7 added, 0 already there/);
+const dryRunReport = await importFile(STREETS, '--dry-run');
+const streetsReport = await importFile(STREETS);
+const doorsReport = await importFile(DOORS);
+
+test('a dry run saves no address', () => {
+  assert.match(dryRunReport, /7 would be added/);
+  assert.match(streetsReport, /7 added, 0 already there/);
+});
+
+test('a second import adds no address', async () => {
   assert.match(await importFile(STREETS), /0 added, 7 already there/);
-  assert.match(
-    await importFile(DOORS),
-    /line 10: its door number is not valid.\n8 added/,
-  );
+});
+
+test('a door number that a spreadsheet turned into a date is refused', () => {
+  assert.match(doorsReport, /line 10: its door number is not valid.\n8 added/);
 });
 
 test('an address is found however it is written', () =>
@@ -100,10 +110,12 @@ test('an address is found however it is written', () =>
     ['Atatürk Caddesi 38, Dereköy', 'street 9000'],
   ]));
 
-test('a doubtful address gets no pin, and a doubtful door only its street', () =>
-  expectPins([
-    ['Güllüce Cad. No:8', 'street 150'],
-    ...[
+test('a door number with two locations has street precision', () =>
+  expectPins([['Güllüce Cad. No:8', 'street 150']]));
+
+test('an unknown or ambiguous address is not found', () =>
+  expectPins(
+    [
       'Olmayan Sokak 3',
       'Atatürk Mahallesi',
       'Atatürk 38',
@@ -119,7 +131,7 @@ test('a doubtful address gets no pin, and a doubtful door only its street', () =
       '%',
       '',
     ].map(address => [address, 422]),
-  ]));
+  ));
 
 test('the addresses of published places are searched too', async () => {
   await addPlaces(server, 'hotel', [
@@ -155,7 +167,7 @@ test('every spelling of an address gives the keys of its register entry', () => 
       );
       assert.deepEqual(
         { street, street_type, door },
-        { ...streetKey(`${name} ${types[0]}`), door: doorKey(doors[0]) },
+        { ...getStreetKey(`${name} ${types[0]}`), door: getDoorKey(doors[0]) },
       );
     },
   );

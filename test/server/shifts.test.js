@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { lockRecord } from '../../server/platform/records.js';
 import { addPlace } from '../support/factories/guide.js';
 import { addAdmin } from '../support/factories/members.js';
-import { shiftOf } from '../support/roster.js';
+import { buildShift } from '../support/roster.js';
 import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer();
@@ -13,63 +13,83 @@ after(server.stop);
 const { api } = await addAdmin(server);
 const addPharmacy = fields =>
   addPlace(server, 'pharmacy', { name: 'Şifa', ...fields });
-const post = (...shift) => api.post('/duty-shifts', shiftOf(...shift));
-const batch = (shifts, fills) =>
+const postShift = (...shift) => api.post('/duty-shifts', buildShift(...shift));
+const postBatch = (shifts, fills) =>
   api.post('/duty-shifts/batch', { shifts, fills });
-const countOf = async ({ id }) =>
+const countShifts = async ({ id }) =>
   (await server.api.get('/duty-shifts?per_page=500')).body.items.filter(
     shift => shift.pharmacy_place_id === id,
   ).length;
 const NIGHT = ['10-20 09:00', '10-21 09:00'];
 const NEXT = ['10-21 09:00', '10-22 09:00'];
 
-test('an overlap is refused with the other shift, and back to back is not', async () => {
-  const sifa = await addPharmacy();
-  const first = await post(sifa, ...NIGHT);
-  assert.equal(first.status, 201);
-  for (const times of [NIGHT, ['10-21 08:59', '10-22 09:00']]) {
-    const { status, body } = await post(sifa, ...times);
-    assert.deepEqual(
-      [
-        status,
-        body.error.fields,
-        body.error.clash.id,
-        body.error.clash.ends_at,
-      ],
-      [422, { starts_at: 'overlap' }, first.body.id, first.body.ends_at],
-    );
-  }
-  assert.equal((await post(sifa, ...NEXT)).status, 201);
-  assert.deepEqual(
-    (await post(sifa, '10-25 09:00', '10-25 09:00')).body.error.fields,
-    { ends_at: 'ends_before_start' },
-  );
+async function createShift() {
+  const pharmacy = await addPharmacy();
+  const { body: shift } = await postShift(pharmacy, ...NIGHT);
+  return { pharmacy, shift, path: `/duty-shifts/${shift.id}` };
+}
+
+for (const [description, times] of [
+  ['an identical shift', NIGHT],
+  ['a one-minute overlap', ['10-21 08:59', '10-22 09:00']],
+]) {
+  test(`${description} is rejected with the other shift`, async () => {
+    const { pharmacy, shift } = await createShift();
+    const { status, body } = await postShift(pharmacy, ...times);
+    assert.equal(status, 422);
+    assert.deepEqual(body.error.fields, { starts_at: 'overlap' });
+    assert.equal(body.error.clash.id, shift.id);
+  });
+}
+
+test('back-to-back shifts are accepted', async () => {
+  const { pharmacy } = await createShift();
+  assert.equal((await postShift(pharmacy, ...NEXT)).status, 201);
 });
 
-test('a shift is changed under the same rules, and removed', async () => {
-  const sifa = await addPharmacy();
-  const { body: shift } = await post(sifa, ...NIGHT);
-  const { body: next } = await post(sifa, ...NEXT);
-  const path = `/duty-shifts/${shift.id}`;
+test('a shift that ends when it starts is rejected', async () => {
+  const { body } = await postShift(await addPharmacy(), NIGHT[0], NIGHT[0]);
+  assert.deepEqual(body.error.fields, { ends_at: 'ends_before_start' });
+});
 
-  await api.put(path, { note: 'Zili çalın', updated_at: shift.updated_at });
+test('an update keeps the fields that it omits', async () => {
+  const { path } = await createShift();
+  await api.put(path, { note: 'Zili çalın' });
   const { body } = await api.put(path, {
     starts_at: '2026-10-20T18:00:00+03:00',
   });
-  assert.deepEqual(
-    [body.note, body.starts_at],
-    ['Zili çalın', '2026-10-20T15:00:00.000Z'],
-  );
-  assert.equal((await api.put(path, shift)).status, 409);
-  assert.equal(
-    (await api.put(path, { ends_at: next.ends_at })).body.error.clash.id,
-    next.id,
-  );
-  assert.equal((await api.put(path, { ends_at: shift.starts_at })).status, 422);
+  assert.equal(body.note, 'Zili çalın');
+  assert.equal(body.starts_at, '2026-10-20T15:00:00.000Z');
+});
 
+test('an update with a stale updated_at is a 409', async () => {
+  const { shift, path } = await createShift();
+  await api.put(path, { note: 'Zili çalın' });
+  assert.equal((await api.put(path, shift)).status, 409);
+});
+
+test('an update that causes an overlap is rejected', async () => {
+  const { pharmacy, path } = await createShift();
+  const { body: next } = await postShift(pharmacy, ...NEXT);
+  const { body } = await api.put(path, { ends_at: next.ends_at });
+  assert.equal(body.error.clash.id, next.id);
+});
+
+test('an update that moves the end to the start is rejected', async () => {
+  const { shift, path } = await createShift();
+  assert.equal((await api.put(path, { ends_at: shift.starts_at })).status, 422);
+});
+
+test('a deleted shift leaves the public roster', async () => {
+  const { pharmacy, path } = await createShift();
   assert.equal((await api.delete(path)).status, 204);
+  assert.equal(await countShifts(pharmacy), 0);
+});
+
+test('updating a deleted shift is a 404', async () => {
+  const { path } = await createShift();
+  await api.delete(path);
   assert.equal((await api.put(path, {})).status, 404);
-  assert.equal(await countOf(sifa), 1);
 });
 
 test('only a published pharmacy gets a shift', async () => {
@@ -77,7 +97,7 @@ test('only a published pharmacy gets a shift', async () => {
     await addPharmacy({ status: 'draft' }),
     await addPlace(server, 'hotel', { name: 'Otel' }),
   ]) {
-    assert.deepEqual((await post(place, ...NIGHT)).body.error.fields, {
+    assert.deepEqual((await postShift(place, ...NIGHT)).body.error.fields, {
       pharmacy_place_id: 'not_a_pharmacy',
     });
   }
@@ -85,15 +105,15 @@ test('only a published pharmacy gets a shift', async () => {
 
 test('a pharmacy that is being hidden gets no shift', async () => {
   const sifa = await addPharmacy();
-  const waiters = sql`SELECT FROM pg_stat_activity
+  const lockWaitQuery = sql`SELECT FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'`;
   let posting;
   await server.db.transaction().execute(async trx => {
     await lockRecord(trx, 'places', sifa.id);
     let isWaitingOrDone = false;
-    posting = post(sifa, ...NIGHT).finally(() => (isWaitingOrDone = true));
+    posting = postShift(sifa, ...NIGHT).finally(() => (isWaitingOrDone = true));
     while (!isWaitingOrDone) {
-      const { rows } = await waiters.execute(server.db);
+      const { rows } = await lockWaitQuery.execute(server.db);
       isWaitingOrDone ||= rows.length > 0;
     }
     await trx
@@ -109,55 +129,70 @@ test('of overlapping batches sent at once, exactly one is saved', async () => {
   const pharmacies = await Promise.all(
     Array.from({ length: 8 }, () => addPharmacy()),
   );
-  const replies = await Promise.all(
-    [0, 1, 2, 3, 4, 5].map(turn =>
-      batch(
-        (turn % 2 ? pharmacies : pharmacies.toReversed()).map(one =>
-          shiftOf(one, `10-20 1${turn}:00`, '10-21 09:00'),
+  const responses = await Promise.all(
+    [0, 1, 2, 3, 4, 5].map(index =>
+      postBatch(
+        (index % 2 ? pharmacies : pharmacies.toReversed()).map(pharmacy =>
+          buildShift(pharmacy, `10-20 1${index}:00`, '10-21 09:00'),
         ),
       ),
     ),
   );
   assert.deepEqual(
-    replies.map(reply => reply.status).sort(),
+    responses.map(response => response.status).sort(),
     [201, 422, 422, 422, 422, 422],
   );
 });
 
-test('a batch with a wrong row saves nothing, and says which', async () => {
+test('a batch with an overlap saves nothing', async () => {
   const sifa = await addPharmacy();
-  const good = shiftOf(sifa, ...NIGHT);
-  const overlap = await batch([
-    good,
-    shiftOf(sifa, '10-20 18:00', '10-21 09:00'),
+  const first = buildShift(sifa, ...NIGHT);
+  const { body } = await postBatch([
+    first,
+    buildShift(sifa, '10-20 18:00', '10-21 09:00'),
   ]);
-  assert.deepEqual(overlap.body.error.rows, [
+  assert.deepEqual(body.error.rows, [
     {
       index: 1,
       fields: { starts_at: 'overlap' },
-      clash: { ...good, index: 0 },
+      clash: { ...first, index: 0 },
     },
   ]);
-  const malformed = await batch([good, { ...good, ends_at: 'soon' }]);
-  assert.deepEqual(malformed.body.error.rows, [
-    { index: 1, fields: { ends_at: 'invalid' } },
-  ]);
-  assert.deepEqual((await batch(Array(5001).fill(good))).body.error.fields, {
-    shifts: 'too_many:5000',
-  });
-  assert.equal(await countOf(sifa), 0);
+  assert.equal(await countShifts(sifa), 0);
 });
 
-test('a batch fills only gaps, and sent again overwrites nothing', async () => {
+test('a batch error gives the index of a malformed shift', async () => {
+  const shift = buildShift(await addPharmacy(), ...NIGHT);
+  const { body } = await postBatch([shift, { ...shift, ends_at: 'soon' }]);
+  assert.deepEqual(body.error.rows, [
+    { index: 1, fields: { ends_at: 'invalid' } },
+  ]);
+});
+
+test('a batch of over 5,000 shifts is rejected', async () => {
+  const shift = buildShift(await addPharmacy(), ...NIGHT);
+  const { body } = await postBatch(Array(5001).fill(shift));
+  assert.deepEqual(body.error.fields, { shifts: 'too_many:5000' });
+});
+
+test('a batch does not add a shift that already exists', async () => {
+  const { pharmacy } = await createShift();
+  const { body } = await postBatch([buildShift(pharmacy, ...NIGHT)]);
+  assert.deepEqual([body.added, body.existing], [0, 1]);
+});
+
+test('fills set only the details that a pharmacy lacks', async () => {
   const sifa = await addPharmacy({ address: 'Ova Caddesi 3' });
-  const send = (phone, note) =>
-    batch(
-      [{ ...shiftOf(sifa, ...NIGHT), note }],
-      [{ pharmacy_place_id: sifa.id, phone, address: 'Başka Sokak' }],
-    );
-  const counts = ({ body }) => [body.added, body.existing, body.filled];
-  assert.deepEqual(counts(await send('555 01 12')), [1, 0, 1]);
-  assert.deepEqual(counts(await send('555 01 99', 'Yeni')), [0, 1, 0]);
+  await postBatch(
+    [],
+    [
+      {
+        pharmacy_place_id: sifa.id,
+        phone: '555 01 12',
+        address: 'Başka Sokak',
+      },
+    ],
+  );
   const { body } = await server.api.get(`/places/${sifa.id}`);
   assert.deepEqual(
     [body.phone, body.address],

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readPlaces } from '../../server/features/places/import/read.js';
 import { area, createArea } from '../support/area.js';
-import { withSheetXml, workbook } from '../support/files.js';
+import { editSheetXml, createWorkbook } from '../support/files.js';
 
 const LIMITS = { megabytes: 1, rows: 100 };
-const read = (contents, where = area) =>
-  readPlaces(Buffer.from(contents), where, LIMITS);
-const refusal = contents =>
-  read(contents).then(
+const readContents = (contents, testArea = area) =>
+  readPlaces(Buffer.from(contents), testArea, LIMITS);
+const getErrorCode = contents =>
+  readContents(contents).then(
     () => null,
     error => error.fieldCode,
   );
@@ -29,9 +29,9 @@ test('a table gives the same places however it was saved', async () => {
       'NFD',
     ),
     'ad;enlem;boylam\nad;enlem;boylam\nIşık Eczanesi;37.91° K;29.12° D',
-    await workbook([['Eczaneler'], [], ...ROWS]),
+    await createWorkbook([['Eczaneler'], [], ...ROWS]),
   ]) {
-    const { places, refused } = await read(contents);
+    const { places, refused } = await readContents(contents);
     assert.deepEqual(
       places.map(({ name, lat, lng }) => ({ name, lat, lng })),
       [ISIK],
@@ -40,16 +40,19 @@ test('a table gives the same places however it was saved', async () => {
   }
 });
 
-test('only the first sheet is read, and that is said', async () => {
-  const { places, sheet } = await read(
-    await workbook(ROWS, Array(300).fill(ROWS[1])),
+test('only the first sheet is read and named', async () => {
+  const { places, sheet } = await readContents(
+    await createWorkbook(ROWS, Array(300).fill(ROWS[1])),
   );
   assert.deepEqual([places, sheet], [[ISIK], 'Sayfa1']);
-  assert.equal((await read(await workbook(ROWS))).sheet, null);
+});
+
+test('the only sheet of a workbook is not named', async () => {
+  assert.equal((await readContents(await createWorkbook(ROWS))).sheet, null);
 });
 
 test('each refused row has its line and its cause', async () => {
-  const { places, refused } = await read(
+  const { places, refused } = await readContents(
     [
       'ad,enlem,boylam,açıklama',
       'Han,37°54\'36"N,29°06\'00"E,"Two',
@@ -81,8 +84,8 @@ test('each refused row has its line and its cause', async () => {
   );
 });
 
-test('swapped coordinates are noticed where the two are alike', async () => {
-  const { refused } = await read(
+test('swapped coordinates are detected when their values are similar', async () => {
+  const { refused } = await readContents(
     'ad,enlem,boylam\nA,37.38,36.5',
     createArea({ AREA_CENTER: '36.5,37.38' }),
   );
@@ -103,17 +106,17 @@ test('a file that cannot be read is refused with its cause', async () => {
     [header + 'A;37.9;29.1\n'.repeat(101), 'too_many_rows:100'],
     [header + 'A;37.9;29.1\n'.repeat(5000), 'too_many_rows:100'],
     [Buffer.alloc(1024 * 1024 + 1), 'file_too_large:1'],
-    [(await workbook(ROWS)).subarray(0, 900), 'bad_workbook'],
+    [(await createWorkbook(ROWS)).subarray(0, 900), 'bad_workbook'],
     ['{"type": "FeatureCollection", "features": [', 'bad_json:GeoJSON'],
   ]) {
-    assert.equal(await refusal(contents), code);
+    assert.equal(await getErrorCode(contents), code);
   }
 });
 
 test('a workbook is refused before it can fill the memory', async () => {
-  const bytes = await workbook(ROWS);
-  const ending = xml =>
-    withSheetXml(bytes, sheet =>
+  const bytes = await createWorkbook(ROWS);
+  const appendXml = xml =>
+    editSheetXml(bytes, sheet =>
       sheet.replace('</sheetData>', `${xml}</sheetData>`),
     );
   for (const [xml, code] of [
@@ -126,6 +129,6 @@ test('a workbook is refused before it can fill the memory', async () => {
     ['<row r="1e9"><c r="A1e9"><v>1</v></c></row>', 'bad_workbook'],
     ['<row r="1048576"><c r="XFD1048576" s="0"/></row>', null],
   ]) {
-    assert.equal(await refusal(ending(xml)), code);
+    assert.equal(await getErrorCode(appendXml(xml)), code);
   }
 });

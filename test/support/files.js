@@ -1,24 +1,24 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/node';
 
-const asCell = value =>
+const toCell = value =>
   value instanceof Date
     ? { value, type: Date, format: 'dd.mm.yyyy hh:mm' }
     : value;
 
-/** An XLSX file with a sheet for each list of rows: 'Sayfa1', 'Sayfa2'... */
-export const workbook = (...sheets) =>
+/** Creates an XLSX with one sheet per list of rows: 'Sayfa1', 'Sayfa2'... */
+export const createWorkbook = (...sheets) =>
   writeExcelFile(
-    sheets.map((rows, at) => ({
-      sheet: `Sayfa${at + 1}`,
-      data: rows.map(row => row.map(asCell)),
+    sheets.map((rows, index) => ({
+      sheet: `Sayfa${index + 1}`,
+      data: rows.map(row => row.map(toCell)),
     })),
   ).toBuffer();
 
-/** The workbook with its first sheet's XML rewritten by `change`. */
-export function withSheetXml(bytes, change) {
+/** Applies `transform` to the XML of the workbook's first sheet. */
+export function editSheetXml(bytes, transform) {
   const path = 'xl/worksheets/sheet1.xml';
   const parts = unzipSync(bytes);
-  parts[path] = strToU8(change(strFromU8(parts[path])));
+  parts[path] = strToU8(transform(strFromU8(parts[path])));
   return Buffer.from(zipSync(parts, { level: 1 }));
 }

@@ -1,8 +1,8 @@
 import { toMs } from '@civar/domain/areaTime';
-import { lackingDetails } from '@civar/domain/rosterPreview';
+import { getMissingDetails } from '@civar/domain/rosterPreview';
 import { shiftSchema } from '@civar/domain/schemas/shift';
 import { validate } from '@civar/domain/schemas/validate';
-import { clashFinder } from '@civar/domain/shiftClashes';
+import { createClashDetector } from '@civar/domain/shiftClashes';
 import { writeInBatches } from '../../platform/bulk.js';
 import { requireFound, createValidationError } from '../../platform/errors.js';
 import { lockRecord } from '../../platform/records.js';
@@ -15,25 +15,27 @@ import {
   updateShift,
 } from './queries.js';
 
-const pharmacyIdOf = row => row.pharmacy_place_id;
+const getPharmacyId = row => row.pharmacy_place_id;
 
 /**
- * What stands in each shift's way, if anything: `fields`, and for an overlap the
- * `clash` (a saved shift, or one of `shifts` with its `index`) and whether that
- * `isSame`. The shift with the id `replacing` is not in the way.
+ * Returns each shift's violation, if any: `{index, fields}`, and for an overlap
+ * `clash` (a saved shift, or one of `shifts` with its `index`) and `isSame`
+ * (equal times). The saved shift `replacedId` is ignored.
  */
-async function findObstacles(trx, shifts, pharmacies, replacing) {
+async function findViolations(trx, shifts, pharmacies, replacedId) {
   const from = Math.min(...shifts.map(shift => toMs(shift.starts_at)));
   const saved =
     shifts.length > 0
       ? await shiftTimesAfter(trx, from, [...pharmacies.keys()])
       : [];
-  const clashOf = clashFinder(saved.filter(({ id }) => id !== replacing));
+  const detectClash = createClashDetector(
+    saved.filter(({ id }) => id !== replacedId),
+  );
   return shifts.map((shift, index) => {
     if (!pharmacies.has(shift.pharmacy_place_id)) {
       return { index, fields: { pharmacy_place_id: 'not_a_pharmacy' } };
     }
-    const { status, other: clash } = clashOf({ ...shift, index }) ?? {};
+    const { status, other: clash } = detectClash({ ...shift, index }) ?? {};
     return (
       clash && {
         index,
@@ -45,10 +47,15 @@ async function findObstacles(trx, shifts, pharmacies, replacing) {
   });
 }
 
-async function checkShift(trx, shift, pharmacies, replacing) {
-  const [obstacle] = await findObstacles(trx, [shift], pharmacies, replacing);
-  if (obstacle) {
-    throw createValidationError(obstacle.fields, { clash: obstacle.clash });
+async function checkShift(trx, shift, pharmacies, replacedId) {
+  const [violation] = await findViolations(
+    trx,
+    [shift],
+    pharmacies,
+    replacedId,
+  );
+  if (violation) {
+    throw createValidationError(violation.fields, { clash: violation.clash });
   }
 }
 
@@ -61,7 +68,7 @@ export const addShift = ({ db, clock }, shift) =>
 
 export const changeShift = ({ db, clock }, id, changes) =>
   db.transaction().execute(async trx => {
-    // The place is locked before its shift, as it is when a place is deleted.
+    // Locks the place before its shift: the lock order of place deletion.
     const { pharmacy_place_id } = {
       ...requireFound(await findShift(trx, id)),
       ...changes,
@@ -81,8 +88,8 @@ export const changeShift = ({ db, clock }, id, changes) =>
     return updateShift(trx, id, shift, clock.now());
   });
 
-/** Refuses a whole batch for its wrong `rows`, each `{index, fields, clash?}`. */
-export function refuseRows(rows) {
+/** Throws a 422 that lists `rows`, each `{index, fields, clash?}`, if any. */
+export function rejectInvalidRows(rows) {
   if (rows.length > 0) {
     throw createValidationError(
       { shifts: Object.values(rows[0].fields)[0] },
@@ -91,37 +98,42 @@ export function refuseRows(rows) {
   }
 }
 
-/** For each pharmacy that lacks some of what `fills` offer, its id and those. */
-function gapsFilledBy(fills, pharmacies) {
-  const offers = new Map(
+/**
+ * Returns `{id, ...details}` for the `fills` values that a pharmacy has no
+ * value for.
+ */
+function listMissingDetails(fills, pharmacies) {
+  const detailsById = new Map(
     fills.map(({ pharmacy_place_id: id, ...details }) => [id, details]),
   );
-  return [...offers].flatMap(([id, details]) => {
-    const lacking = lackingDetails(pharmacies.get(id), details);
-    return lacking ? [{ id, ...lacking }] : [];
+  return [...detailsById].flatMap(([id, details]) => {
+    const missing = getMissingDetails(pharmacies.get(id), details);
+    return missing ? [{ id, ...missing }] : [];
   });
 }
 
-/** Saves every shift or none. One that is already there is left as it is. */
+/**
+ * Inserts all `shifts` or none. Existing identical shifts are left unchanged.
+ */
 export const addBatch = ({ db, clock }, { shifts, fills }) =>
   db.transaction().execute(async trx => {
     const now = clock.now();
     const pharmacies = await lockPharmacies(
       trx,
-      [...shifts, ...fills].map(pharmacyIdOf),
+      [...shifts, ...fills].map(getPharmacyId),
     );
-    const obstacles = await findObstacles(trx, shifts, pharmacies);
-    refuseRows(
-      obstacles
-        .filter(obstacle => obstacle && !obstacle.isSame)
+    const violations = await findViolations(trx, shifts, pharmacies);
+    rejectInvalidRows(
+      violations
+        .filter(violation => violation && !violation.isSame)
         .map(({ isSame, ...row }) => row),
     );
 
-    const fresh = shifts.filter((_, index) => !obstacles[index]);
-    const items = await writeInBatches(fresh, batch =>
+    const newShifts = shifts.filter((_, index) => !violations[index]);
+    const items = await writeInBatches(newShifts, batch =>
       insertShifts(trx, batch, now),
     );
-    const filled = gapsFilledBy(fills, pharmacies);
+    const filled = listMissingDetails(fills, pharmacies);
     await updateDetails(trx, filled, now);
     return {
       items,

@@ -1,6 +1,6 @@
 import { foldText } from '@civar/domain/text';
 
-// Turns addresses into keys, so that every way of writing one compares equal.
+// Normalises addresses to keys that are equal for all spellings.
 
 const STREET_TYPES = new Map(
   Object.entries({
@@ -22,52 +22,53 @@ const DOOR =
 
 const isDoorPart = word => /^(\d+|[a-z])$/.test(word);
 
-const withoutAsides = text => foldText(text).replace(/\([^()]*\)/g, ' ');
+const removeParentheses = text => foldText(text).replace(/\([^()]*\)/g, ' ');
 
-const wordsOf = folded => [...folded.matchAll(/\p{L}+|\d+|,/gu)];
+const matchWords = folded => [...folded.matchAll(/\p{L}+|\d+|,/gu)];
 
-/** Spaces do not count, except between numbers: 364/1 is not 3641. */
-const keyOf = words =>
+/** Spaces are significant only between numbers: 364/1 is not 3641. */
+const joinKey = words =>
   words
     .filter(word => word !== 'nolu' && word !== ',')
     .join(' ')
     .replace(/(?<=\d) (?=\d)/g, '/')
     .replaceAll(' ', '');
 
-export const localityKey = name =>
-  keyOf(
-    wordsOf(foldText(name))
+export const getLocalityKey = name =>
+  joinKey(
+    matchWords(foldText(name))
       .map(([word]) => word)
       .filter(word => !NEIGHBOURHOOD.test(word)),
   );
 
-/** '9j' for 'No: 9/J', '3/1' for '3 / 1', and '' for what is no door number. */
-export function doorKey(text) {
+/** Returns '9j' for 'No: 9/J', '3/1' for '3 / 1', and '' for other text. */
+export function getDoorKey(text) {
   const [, number = '', letter = ''] =
     DOOR.exec(foldText(text).replace(NUMBER_SIGN, '')) ?? [];
   return number.replaceAll(' ', '') + letter;
 }
 
-/** The neighbourhood and the last street in a text, and where that street `ends`. */
+/** Returns the neighbourhood, the last street and its end index (`ends`). */
 function readNames(folded) {
   const found = { neighbourhood: '' };
-  const words = wordsOf(folded);
+  const words = matchWords(folded);
   let name = [];
-  words.forEach(({ 0: word, index }, at) => {
+  words.forEach(({ 0: word, index }, wordIndex) => {
     // In 'Üçpınar Köyü Yolu' and 'Meydan Sokak', only the last word is a type.
     const isPartOfName =
-      STREET_TYPES.has(words[at + 1]?.[0]) && !/^(mh|mah\w*|,)$/.test(word);
+      STREET_TYPES.has(words[wordIndex + 1]?.[0]) &&
+      !/^(mh|mah\w*|,)$/.test(word);
     if (isPartOfName) {
       name.push(word);
     } else if (STREET_TYPES.has(word) && name.length > 0) {
       Object.assign(found, {
-        street: keyOf(name),
+        street: joinKey(name),
         street_type: STREET_TYPES.get(word),
         ends: index + word.length,
       });
       name = [];
     } else if (NEIGHBOURHOOD.test(word)) {
-      found.neighbourhood ||= keyOf(
+      found.neighbourhood ||= joinKey(
         found.street ? name.slice(name.findLastIndex(isDoorPart) + 1) : name,
       );
       name = [];
@@ -75,42 +76,45 @@ function readNames(folded) {
       name = BREAK.test(word) ? [] : [...name, word];
     }
   });
-  return { street: keyOf(name), street_type: '', ...found };
+  return { street: joinKey(name), street_type: '', ...found };
 }
 
-/** `{street, street_type}` of a street's name, and its `type` if given apart. */
-export function streetKey(name, type) {
-  const { street, street_type } = readNames(withoutAsides(name));
+/** Returns `{street, street_type}`. `type` applies if `name` has none. */
+export function getStreetKey(name, type) {
+  const { street, street_type } = readNames(removeParentheses(name));
   return type && !street_type
-    ? streetKey(`${name} ${type}`)
+    ? getStreetKey(`${name} ${type}`)
     : { street, street_type };
 }
 
 /**
- * `{neighbourhood, street, street_type, door}` as keys, each '' if not given.
- * `after` holds the keys of the words that follow, where a village may be named.
- * `inVillage` tells that it speaks of one. Of 'Ova Cad. Çam Sok. No:5' the street
- * is Çam Sokak.
+ * Returns the keys `{neighbourhood, street, street_type, door}`, each '' if
+ * absent. The last street wins: Çam Sokak in 'Ova Cad. Çam Sok. No:5'. `after`
+ * holds the keys of trailing words, which may name a village. `inVillage` is
+ * true if the address has a village suffix.
  */
 export function parseAddress(address) {
-  const text = withoutAsides(address);
-  const numberAt = text.search(NUMBER_SIGN);
+  const text = removeParentheses(address);
+  const numberIndex = text.search(NUMBER_SIGN);
   let { ends, ...names } = readNames(
-    numberAt < 0 ? text : text.slice(0, numberAt),
+    numberIndex < 0 ? text : text.slice(0, numberIndex),
   );
-  if (numberAt >= 0) {
-    ends = numberAt;
+  if (numberIndex >= 0) {
+    ends = numberIndex;
   } else if (!ends) {
     ends = text.search(/ \d[\d/-]*[a-z]?\s*(,|$)|$/);
     names = readNames(text.slice(0, ends));
   }
   const tail = text.slice(ends);
-  const words = wordsOf(tail).map(([word]) => word);
+  const words = matchWords(tail).map(([word]) => word);
   return {
     ...names,
     neighbourhood: names.neighbourhood || readNames(text).neighbourhood,
-    door: doorKey(tail),
+    door: getDoorKey(tail),
     inVillage: /\b(koyu|beldesi)\b(?! ?(yolu|cad|cd|sok|sk))/.test(text),
-    after: words.flatMap((word, at) => [word + (words[at + 1] ?? ''), word]),
+    after: words.flatMap((word, wordIndex) => [
+      word + (words[wordIndex + 1] ?? ''),
+      word,
+    ]),
   };
 }

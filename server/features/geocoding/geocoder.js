@@ -1,35 +1,50 @@
-import { localityKey, parseAddress } from './addressText.js';
-import { pinOn } from './pin.js';
-import { addressesOn, localities, placesMentioning } from './queries.js';
+import { getLocalityKey, parseAddress } from './addressText.js';
+import { locateOnStreet } from './pin.js';
+import {
+  listStreetAddresses,
+  listLocalities,
+  listPlacesOnStreet,
+} from './queries.js';
 import { chooseStreet } from './streets.js';
 
-async function marksNamed(db, street) {
-  const [listed, places] = await Promise.all([
-    addressesOn(db, street),
-    placesMentioning(db, street),
+async function findStreetPoints(db, street) {
+  const [addresses, places] = await Promise.all([
+    listStreetAddresses(db, street),
+    listPlacesOnStreet(db, street),
   ]);
-  const placed = places.map(({ address, ...point }) => ({
+  const placePoints = places.map(({ address, ...point }) => ({
     ...parseAddress(address),
     ...point,
     isPlace: true,
   }));
-  return [...listed, ...placed.filter(mark => mark.street === street)];
+  return [
+    ...addresses,
+    ...placePoints.filter(streetPoint => streetPoint.street === street),
+  ];
 }
 
-/** A boulevard is not the avenue of that name, and a bare name may be neither. */
-function ofSameType(marks, { street_type, door }) {
-  const same = marks.filter(mark => mark.street_type === street_type);
-  const types = new Set(marks.map(mark => mark.street_type).filter(Boolean));
+/** Keeps the `points` whose street type is compatible with the address. */
+function filterByStreetType(points, { street_type, door }) {
+  const same = points.filter(
+    streetPoint => streetPoint.street_type === street_type,
+  );
+  const types = new Set(
+    points.map(streetPoint => streetPoint.street_type).filter(Boolean),
+  );
   if (street_type) {
-    // Some registers give their streets no type at all.
-    return types.size > 0 ? same : marks.filter(mark => mark.door);
+    // Some address registers omit street types.
+    return types.size > 0
+      ? same
+      : points.filter(streetPoint => streetPoint.door);
   }
-  return door && types.size < 2 ? marks : same.filter(mark => !mark.isPlace);
+  return door && types.size < 2
+    ? points
+    : same.filter(streetPoint => !streetPoint.isPlace);
 }
 
-async function localityOf(db, { neighbourhood, after }, area) {
-  const known = await localities(db);
-  const town = { ...area.center, neighbourhood: localityKey(area.name) };
+async function findLocality(db, { neighbourhood, after }, area) {
+  const known = await listLocalities(db);
+  const town = { ...area.center, neighbourhood: getLocalityKey(area.name) };
   const named = [neighbourhood, ...after]
     .map(key => [town, ...known].filter(place => place.neighbourhood === key))
     .find(places => places.length > 0);
@@ -38,7 +53,7 @@ async function localityOf(db, { neighbourhood, after }, area) {
 
 /**
  * Searches the address table and the addresses of published places. A geocoder
- * is `{locate(address, {db, area})}`, giving `{lat, lng, precision}` or null.
+ * is `{locate(address, {db, area})}`, resolving to `{lat, lng, precision}` or null.
  */
 export const addressGeocoder = {
   async locate(text, { db, area }) {
@@ -46,14 +61,14 @@ export const addressGeocoder = {
     if (!address.street) {
       return null;
     }
-    const [marks, locality] = await Promise.all([
-      marksNamed(db, address.street),
-      localityOf(db, address, area),
+    const [points, locality] = await Promise.all([
+      findStreetPoints(db, address.street),
+      findLocality(db, address, area),
     ]);
-    const street = chooseStreet(ofSameType(marks, address), address, {
+    const street = chooseStreet(filterByStreetType(points, address), address, {
       locality,
       center: area.center,
     });
-    return street && pinOn(street, address.door);
+    return street && locateOnStreet(street, address.door);
   },
 };

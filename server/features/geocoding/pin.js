@@ -1,46 +1,54 @@
 import { distanceBetween } from '@civar/domain/distance';
 
-// Registers list some numbers twice. Further apart than this, it is no one door.
+// Duplicate door numbers farther apart than this are ambiguous.
 const SAME_DOOR_M = 30;
 
-const leastBy = (items, cost) =>
-  items.reduce((best, item) => (cost(item) < cost(best) ? item : best));
+const findMinBy = (items, getCost) =>
+  items.reduce((best, item) => (getCost(item) < getCost(best) ? item : best));
 
-/** The one of some points that lies nearest their middle. */
-export function midmost(points) {
-  const mean = axis =>
+/** Returns the element of `points` nearest to their centroid. */
+export function findCentralPoint(points) {
+  const getMean = axis =>
     points.reduce((sum, point) => sum + point[axis], 0) / points.length;
-  const middle = { lat: mean('lat'), lng: mean('lng') };
-  return leastBy(points, point => distanceBetween(point, middle));
+  const center = { lat: getMean('lat'), lng: getMean('lng') };
+  return findMinBy(points, point => distanceBetween(point, center));
 }
 
-function exactDoor(street, door) {
-  const marks = street.filter(mark => door && mark.door === door);
-  const listed = marks.filter(mark => !mark.isPlace);
-  const doors = listed.length > 0 ? listed : marks;
-  const middle = doors.length > 0 && midmost(doors);
+function findExactDoor(street, door) {
+  const matches = street.filter(
+    streetPoint => door && streetPoint.door === door,
+  );
+  const imported = matches.filter(streetPoint => !streetPoint.isPlace);
+  const doors = imported.length > 0 ? imported : matches;
+  const center = doors.length > 0 && findCentralPoint(doors);
   return (
-    doors.every(mark => distanceBetween(mark, middle) <= SAME_DOOR_M) && middle
+    doors.every(
+      streetPoint => distanceBetween(streetPoint, center) <= SAME_DOOR_M,
+    ) && center
   );
 }
 
-/** The nearest number, which is a better start than the street's middle. */
-function nextDoor(street, door) {
-  const doors = street.filter(mark => door && mark.door);
-  const stepsFrom = mark => {
-    const difference = Math.abs(parseInt(mark.door, 10) - parseInt(door, 10));
-    const isAcross = difference % 2;
-    return mark.door === door ? -1 : difference + 4 * isAcross;
+/** Returns the closest door number, preferring the same side of the street. */
+function findNearestDoor(street, door) {
+  const doors = street.filter(streetPoint => door && streetPoint.door);
+  const getNumberDistance = streetPoint => {
+    const difference = Math.abs(
+      parseInt(streetPoint.door, 10) - parseInt(door, 10),
+    );
+    const isOppositeSide = difference % 2;
+    return streetPoint.door === door ? -1 : difference + 4 * isOppositeSide;
   };
-  return doors.length > 0 && leastBy(doors, stepsFrom);
+  return doors.length > 0 && findMinBy(doors, getNumberDistance);
 }
 
-/** Where on a street's marks the pin drops, and whether that is the door itself. */
-export function pinOn(street, door) {
-  const exact = exactDoor(street, door);
+/** Returns `{lat, lng, precision}` for `door` among the points of `street`. */
+export function locateOnStreet(street, door) {
+  const exact = findExactDoor(street, door);
   const { lat, lng } =
     exact ||
-    nextDoor(street, door) ||
-    midmost(street.flatMap(mark => mark.course ?? mark));
+    findNearestDoor(street, door) ||
+    findCentralPoint(
+      street.flatMap(streetPoint => streetPoint.course ?? streetPoint),
+    );
   return { lat, lng, precision: exact ? 'door' : 'street' };
 }

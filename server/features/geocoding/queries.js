@@ -10,7 +10,7 @@ const KEY_COLUMNS = [
   'lng',
 ];
 
-export const addressesOn = (db, street) =>
+export const listStreetAddresses = (db, street) =>
   db
     .selectFrom('addresses')
     .selectAll()
@@ -19,10 +19,10 @@ export const addressesOn = (db, street) =>
     .orderBy('lng')
     .execute();
 
-export const localities = db => addressesOn(db, '');
+export const listLocalities = db => listStreetAddresses(db, '');
 
-/** Published places whose address holds a street key's letters and digits. */
-export const placesMentioning = (db, street) =>
+/** Lists published places whose address contains the key `street`. */
+export const listPlacesOnStreet = (db, street) =>
   db
     .selectFrom('places')
     .select(['address', 'lat', 'lng'])
@@ -35,20 +35,20 @@ export const placesMentioning = (db, street) =>
     .orderBy('id')
     .execute();
 
-const identity = row => KEY_COLUMNS.map(column => row[column]).join();
+const getRowKey = row => KEY_COLUMNS.map(column => row[column]).join();
 
-/** Saves the addresses that are not there yet, and gives how many those are. */
+/** Inserts the new `addresses` and returns their count. */
 export const saveAddresses = (db, addresses, { dryRun }) =>
   db.transaction().execute(async trx => {
     await acquireAdvisoryLock(trx, 'import addresses');
-    const fresh = new Map(addresses.map(row => [identity(row), row]));
-    const known = await trx
+    const newRows = new Map(addresses.map(row => [getRowKey(row), row]));
+    const existing = await trx
       .selectFrom('addresses')
       .select(KEY_COLUMNS)
       .execute();
-    known.forEach(row => fresh.delete(identity(row)));
+    existing.forEach(row => newRows.delete(getRowKey(row)));
     if (!dryRun) {
-      const rows = [...fresh.values()].map(row => ({
+      const rows = [...newRows.values()].map(row => ({
         ...row,
         course: JSON.stringify(row.course),
       }));
@@ -56,5 +56,5 @@ export const saveAddresses = (db, addresses, { dryRun }) =>
         trx.insertInto('addresses').values(batch).execute(),
       );
     }
-    return fresh.size;
+    return newRows.size;
   });

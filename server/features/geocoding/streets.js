@@ -1,53 +1,57 @@
 import { distanceBetween } from '@civar/domain/distance';
 
-// Every village has its Atatürk Caddesi. These rules tell namesakes apart. A
-// street here is a list of marks: address rows and places that lie on it.
+// Disambiguates streets with the same name. A street is a list of points:
+// address rows and places.
 
 const METRES_PER_DEGREE = 111_195;
-// A mapped street's stretches touch. Doors, places and country roads leave gaps.
+// Segments of a mapped street touch. Doors, places and rural roads have gaps.
 const MAPPED_GAP_M = 200;
 const UNMAPPED_GAP_M = 800;
 const SAME_SETTLEMENT_M = 3000;
 
-function squaresOf(mark, metres) {
+function getGridCells(streetPoint, metres) {
   const side = metres / METRES_PER_DEGREE;
-  return (mark.course ?? [mark]).map(({ lat, lng }) =>
+  return (streetPoint.course ?? [streetPoint]).map(({ lat, lng }) =>
     [lat, lng].map(degrees => Math.floor(degrees / side)).join(),
   );
 }
 
-function squaresAround(square) {
-  const [row, column] = square.split(',').map(Number);
+function getNeighbourCells(cell) {
+  const [row, column] = cell.split(',').map(Number);
   return [-1, 0, 1].flatMap(north =>
     [-1, 0, 1].map(east => [row + north, column + east].join()),
   );
 }
 
-/** Groups the marks that share a name into the separate streets they lie on. */
-function separateStreets(marks) {
+/** Clusters `points` with the same street name into connected streets. */
+function separateStreets(points) {
   const neighbourhoods = new Set(
-    marks.filter(mark => !mark.isPlace).map(mark => mark.neighbourhood),
+    points
+      .filter(streetPoint => !streetPoint.isPlace)
+      .map(streetPoint => streetPoint.neighbourhood),
   );
   const isDense =
     neighbourhoods.size > 1 ||
-    marks.some(mark => mark.course && mark.street_type !== 'yol');
+    points.some(
+      streetPoint => streetPoint.course && streetPoint.street_type !== 'yol',
+    );
   const unvisited = new Map();
-  for (const mark of marks) {
-    for (const square of squaresOf(
-      mark,
+  for (const streetPoint of points) {
+    for (const cell of getGridCells(
+      streetPoint,
       isDense ? MAPPED_GAP_M : UNMAPPED_GAP_M,
     )) {
-      unvisited.set(square, (unvisited.get(square) ?? new Set()).add(mark));
+      unvisited.set(cell, (unvisited.get(cell) ?? new Set()).add(streetPoint));
     }
   }
 
   const streets = [];
   for (const first of unvisited.keys()) {
     const [street, reached] = [new Set(), new Set([first])];
-    for (const square of reached) {
-      unvisited.get(square).forEach(mark => street.add(mark));
-      unvisited.delete(square);
-      squaresAround(square)
+    for (const cell of reached) {
+      unvisited.get(cell).forEach(streetPoint => street.add(streetPoint));
+      unvisited.delete(cell);
+      getNeighbourCells(cell)
         .filter(next => unvisited.has(next))
         .forEach(next => reached.add(next));
     }
@@ -58,43 +62,58 @@ function separateStreets(marks) {
 
 const isNear = (street, point) =>
   street
-    .flatMap(mark => mark.course ?? mark)
-    .some(at => distanceBetween(at, point) <= SAME_SETTLEMENT_M);
+    .flatMap(streetPoint => streetPoint.course ?? streetPoint)
+    .some(
+      coursePoint => distanceBetween(coursePoint, point) <= SAME_SETTLEMENT_M,
+    );
 
-const preferring = (streets, test) =>
-  streets.some(test) ? streets.filter(test) : streets;
+const filterIfAny = (streets, predicate) =>
+  streets.some(predicate) ? streets.filter(predicate) : streets;
 
 /**
- * The one street that an address means, or null if it could be several or none.
- * `locality` is the point of a village or neighbourhood that the address names;
- * an address that names none is taken to be near the `center`.
+ * Returns the street of an address, or null if there are several or none.
+ * `locality` is the point of the village or neighbourhood in the address.
+ * Without one, streets near `center` are preferred.
  */
 export function chooseStreet(
-  marks,
+  points,
   { neighbourhood, door, inVillage },
   { locality, center },
 ) {
-  const isThere = mark => neighbourhood && mark.neighbourhood === neighbourhood;
-  const mayBeThere = mark =>
-    !neighbourhood || !mark.neighbourhood || isThere(mark);
+  const isInNeighbourhood = streetPoint =>
+    neighbourhood && streetPoint.neighbourhood === neighbourhood;
+  const mayBeInNeighbourhood = streetPoint =>
+    !neighbourhood ||
+    !streetPoint.neighbourhood ||
+    isInNeighbourhood(streetPoint);
 
-  let streets = separateStreets(marks.filter(mayBeThere));
-  streets = preferring(streets, street => street.some(isThere));
-  // Within one neighbourhood a name is unique, so its door settles a broken street.
-  const isOneStreet = marks.every(
-    mark => mark.neighbourhood && mark.neighbourhood === marks[0].neighbourhood,
+  let streets = separateStreets(points.filter(mayBeInNeighbourhood));
+  streets = filterIfAny(streets, street => street.some(isInNeighbourhood));
+  // A name is unique within a neighbourhood, so the door selects among its
+  // clusters.
+  const isOneStreet = points.every(
+    streetPoint =>
+      streetPoint.neighbourhood &&
+      streetPoint.neighbourhood === points[0].neighbourhood,
   );
-  streets = preferring(streets, street =>
+  streets = filterIfAny(streets, street =>
     street.some(
-      mark => door && mark.door === door && (isOneStreet || isThere(mark)),
+      streetPoint =>
+        door &&
+        streetPoint.door === door &&
+        (isOneStreet || isInNeighbourhood(streetPoint)),
     ),
   );
-  const isOutThere = street =>
+  const isInLocality = street =>
     locality ? isNear(street, locality) : !isNear(street, center);
   streets =
     locality || inVillage
-      ? streets.filter(street => street.some(isThere) || isOutThere(street))
-      : preferring(streets, street => isNear(street, center));
-  streets = preferring(streets, street => street.some(mark => !mark.isPlace));
+      ? streets.filter(
+          street => street.some(isInNeighbourhood) || isInLocality(street),
+        )
+      : filterIfAny(streets, street => isNear(street, center));
+  streets = filterIfAny(streets, street =>
+    street.some(streetPoint => !streetPoint.isPlace),
+  );
   return streets.length === 1 ? streets[0] : null;
 }

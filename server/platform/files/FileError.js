@@ -12,8 +12,8 @@ const HEADING_EXAMPLES = {
 
 const MESSAGES = {
   file_too_large: megabytes => `The file is over ${megabytes} MB. Split it.`,
-  too_many_rows: most =>
-    `The file has more than ${most.toLocaleString('en')} rows. Split it.`,
+  too_many_rows: maxRows =>
+    `The file has more than ${maxRows.toLocaleString('en')} rows. Split it.`,
   no_rows: () => 'The file has no rows to import.',
   not_utf8: () =>
     'The file is neither UTF-8 text nor an XLSX workbook. Open it in your spreadsheet program and save it again as "CSV UTF-8" or "Excel Workbook (.xlsx)", with no password.',
@@ -30,14 +30,14 @@ const MESSAGES = {
   bad_json: format => `The file is not valid ${format}. Export it again.`,
 };
 
-/** Why a whole file is refused: a `code` with at most one `parameter`. */
+/** Rejects a whole file with an error `code` and an optional `parameter`. */
 export class FileError extends CommandError {
   constructor(code, parameter) {
     super(MESSAGES[code](parameter));
     Object.assign(this, { code, parameter });
   }
 
-  /** As a form field's code, for the app to translate: 'missing_column:date'. */
+  /** The field error code that the app translates: 'missing_column:date'. */
   get fieldCode() {
     return this.parameter ? `${this.code}:${this.parameter}` : this.code;
   }

@@ -19,7 +19,7 @@ export function checkRowCount(count, limits) {
   }
 }
 
-export function textOf(bytes) {
+export function decodeText(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -30,9 +30,9 @@ export function textOf(bytes) {
 export const isJson = bytes =>
   /^\s*(\{|\[\s*[{[\]])/.test(bytes.subarray(0, 1024).toString());
 
-/** `format` names what was expected, for the message. */
-export function jsonOf(bytes, format) {
-  const text = textOf(bytes);
+/** `format` names the expected format in the error message. */
+export function parseJson(bytes, format) {
+  const text = decodeText(bytes);
   try {
     return JSON.parse(text);
   } catch {
@@ -41,9 +41,11 @@ export function jsonOf(bytes, format) {
 }
 
 const INVISIBLE = /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]/gu;
-const STANDS_FOR_NOTHING = /^([-–—]+|null|none|nan|#?n\/a|\\n|yok)$/;
+const EMPTY_PLACEHOLDER = /^([-–—]+|null|none|nan|#?n\/a|\\n|yok)$/;
 
-/** A cell's text without what cannot be seen. A dash or NULL is an empty cell. */
+/**
+ * Removes invisible characters. Placeholders such as '-' and NULL become ''.
+ */
 export function cleanCell(value) {
   const text = String(value ?? '')
     .toWellFormed()
@@ -51,5 +53,5 @@ export function cleanCell(value) {
     .replace(/[^\S\n]+/g, ' ')
     .normalize()
     .trim();
-  return STANDS_FOR_NOTHING.test(text.toLowerCase()) ? '' : text;
+  return EMPTY_PLACEHOLDER.test(text.toLowerCase()) ? '' : text;
 }

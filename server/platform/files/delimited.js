@@ -3,18 +3,18 @@ import { FileError } from './FileError.js';
 
 export const DELIMITERS = ['\t', ';', '|', ','];
 
-/** Text with one kind of line end, and its rows of empty cells emptied. */
-export const tidyLines = text =>
+/** Converts line endings to LF and clears lines that hold only delimiters. */
+export const normalizeLines = text =>
   text.replace(/\r\n?/g, '\n').replace(/^[ \t;|,]+$/gm, '');
 
-/** The first `most` records of delimited text, as `{line, cells}`. */
-export function splitText(text, delimiter, most) {
+/** Returns the first `maxRecords` records of `text`, as `{line, cells}`. */
+export function parseDelimited(text, delimiter, maxRecords) {
   let lastLine = 0;
   try {
     return parse(text, {
       delimiter,
       record_delimiter: '\n',
-      to: most,
+      to: maxRecords,
       ltrim: delimiter !== '\t',
       relax_column_count: true,
       relax_quotes: true,

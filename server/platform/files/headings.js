@@ -1,13 +1,15 @@
 import { foldText } from '@civar/domain/text';
 
-const LONGEST_HEADING = 80;
+const MAX_HEADING_LENGTH = 80;
 
-/** Fits a heading that has one of `words` and none of `unless`. */
-export const heading = (words, unless) =>
-  new RegExp(`^${unless ? `(?!.*\\b(${unless})\\b)` : ''}.*\\b(${words})\\b`);
+/** Matches a heading with one of `words` and none of `excludedWords`. */
+export const createHeadingPattern = (words, excludedWords) =>
+  new RegExp(
+    `^${excludedWords ? `(?!.*\\b(${excludedWords})\\b)` : ''}.*\\b(${words})\\b`,
+  );
 
-/** Words that make a name somebody or something else's: 'İlçe Adı'. */
-export const NOT_ITS_NAME =
+/** Words that mark the name of another entity, as in 'İlçe Adı'. */
+export const OTHER_NAME_WORDS =
   'il|ilcesi|ilce|mahalle\\w*|semt|bolge\\w*|sokak|cadde|eczaci\\w*|sahi[bp]\\w*|yetkili\\w*|soyad\\w*|' +
   'kategori\\w*|turu?|tipi?|kodu?|no|id|gln|sayisi|faks|posta|e?mail|dosya|' +
   'city|district|street|owner|pharmacist|contact|category|type|code|number|file|alt|old';
@@ -18,10 +20,16 @@ const LATITUDE = 'enlem\\w*|lat|latitude';
 const LONGITUDE = 'boylam\\w*|lng|lon|long|longitude';
 
 export const POINT_HEADINGS = {
-  latitude: [heading(LATITUDE, LONGITUDE), heading('y', 'x')],
-  longitude: [heading(LONGITUDE, LATITUDE), heading('x', 'y')],
+  latitude: [
+    createHeadingPattern(LATITUDE, LONGITUDE),
+    createHeadingPattern('y', 'x'),
+  ],
+  longitude: [
+    createHeadingPattern(LONGITUDE, LATITUDE),
+    createHeadingPattern('x', 'y'),
+  ],
   point: [
-    heading(`koordinat\\w*|coordinates?|${LATITUDE}`),
+    createHeadingPattern(`koordinat\\w*|coordinates?|${LATITUDE}`),
     /^(konumu?|lokasyon|location|gps)$/,
   ],
 };
@@ -32,19 +40,22 @@ export const POINT_REQUIRED = [
 ];
 
 export const CONTACT_HEADINGS = {
-  landmark: [heading('(adres|yol)?tarifi?|landmark|directions')],
+  landmark: [createHeadingPattern('(adres|yol)?tarifi?|landmark|directions')],
   phone: [
-    heading('tel|telno|tlf|telefon\\w*|(tele)?phone'),
-    heading('gsm|cep|mobile|iletisim', 'adres\\w*'),
+    createHeadingPattern('tel|telno|tlf|telefon\\w*|(tele)?phone'),
+    createHeadingPattern('gsm|cep|mobile|iletisim', 'adres\\w*'),
   ],
   address: [
-    heading('adresi?|address', 'e?posta|e?mail|kep|web|internet|kodu|no|id'),
+    createHeadingPattern(
+      'adresi?|address',
+      'e?posta|e?mail|kep|web|internet|kodu|no|id',
+    ),
   ],
 };
 
-function wordsOf(text) {
+function normalizeHeading(text) {
   const holdsDateOrTime = /^[^([]*\d[./:-]\d/.test(text);
-  return text.length > LONGEST_HEADING || holdsDateOrTime
+  return text.length > MAX_HEADING_LENGTH || holdsDateOrTime
     ? ''
     : foldText(text.replace(/(\p{Ll}{2})(\p{Lu})/gu, '$1 $2'))
         .replace(/([a-z])(\d)/g, '$1 $2')
@@ -53,21 +64,21 @@ function wordsOf(text) {
 }
 
 /**
- * Maps each field to the positions of its columns. `patterns` lists each
- * field's headings, best first. A heading goes to the first field that it fits,
- * and a field takes only the columns that fit it best.
+ * Maps each field to its column indexes. `patterns` lists each field's heading
+ * patterns in priority order. A heading is assigned to the first matching
+ * field, and a field keeps only the columns of its first matching pattern.
  */
 export function findColumns(headings, patterns) {
-  const unclaimed = headings.map(wordsOf);
+  const unassigned = headings.map(normalizeHeading);
   const columns = {};
-  for (const [field, choices] of Object.entries(patterns)) {
-    for (const pattern of choices) {
-      const fitting = [...unclaimed.keys()].filter(at =>
-        pattern.test(unclaimed[at]),
+  for (const [field, fieldPatterns] of Object.entries(patterns)) {
+    for (const pattern of fieldPatterns) {
+      const indexes = [...unassigned.keys()].filter(index =>
+        pattern.test(unassigned[index]),
       );
-      fitting.forEach(at => (unclaimed[at] = ''));
-      if (fitting.length > 0) {
-        columns[field] ??= fitting;
+      indexes.forEach(index => (unassigned[index] = ''));
+      if (indexes.length > 0) {
+        columns[field] ??= indexes;
       }
     }
   }
@@ -75,19 +86,20 @@ export function findColumns(headings, patterns) {
 }
 
 /**
- * Makes a reader of a row's text by field. Of several columns it takes the
- * filled one with the plainest heading: 'name' before 'name:en'.
+ * Returns a function from a row's cells to its fields. For a field with several
+ * columns, it reads the non-empty cell with the shortest heading: 'name' before
+ * 'name:en'.
  */
-export function fieldReader(headings, columns) {
-  const ordered = Object.entries(columns).map(([field, positions]) => [
+export function createFieldReader(headings, columns) {
+  const ordered = Object.entries(columns).map(([field, indexes]) => [
     field,
-    positions.toSorted((a, b) => headings[a].length - headings[b].length),
+    indexes.toSorted((a, b) => headings[a].length - headings[b].length),
   ]);
   return cells =>
     Object.fromEntries(
-      ordered.map(([field, positions]) => [
+      ordered.map(([field, indexes]) => [
         field,
-        cells[positions.find(at => cells[at])] ?? '',
+        cells[indexes.find(index => cells[index])] ?? '',
       ]),
     );
 }

@@ -1,14 +1,14 @@
 import { distanceBetween } from '@civar/domain/distance';
 
-export const AREA_REACH_KM = 200;
-const TOWN_KM = 10;
+export const MAX_CENTER_DISTANCE_KM = 200;
+const TOWN_RADIUS_KM = 10;
 
 const DECIMAL = /^([-+]?\d{1,3}(?:\.\d+)?) ?°? ?([NSEWKGDB])?$/;
 const SEXAGESIMAL =
   /^(\d{1,3}) ?° ?([0-5]?\d(?:\.\d+)?) ?['′’] ?(?:([0-5]?\d(?:\.\d+)?) ?(?:["″”]|''))? ?([NSEWKGDB])?$/;
 
 /** Reads 38.6674, 38,6674 and 38°40'02.6"N, with Turkish compass letters too. */
-function degreesOf(cell) {
+function parseDegrees(cell) {
   const text = cell.replace(/^'/, '').replace(',', '.').replace('−', '-');
   const parts = DECIMAL.exec(text) ?? SEXAGESIMAL.exec(text);
   if (!parts) {
@@ -19,13 +19,13 @@ function degreesOf(cell) {
   return sign * (Number(degrees) + minutes / 60 + seconds / 3600);
 }
 
-/** The two halves of '38.67, 29.40', '38,67 29,40' or '38.67,29.40'. */
-const halvesOf = text =>
+/** Splits '38.67, 29.40', '38,67 29,40' or '38.67,29.40' into two parts. */
+const splitCoordinates = text =>
   [/ ?[;/] ?| ?, /, ' ', ',']
     .map(separator => text.split(separator))
-    .find(halves => halves.length === 2) ?? [text, text];
+    .find(parts => parts.length === 2) ?? [text, text];
 
-/** Gives `{point}`, `{problem}`, or both for a real point outside the area. */
+/** Returns `{point}`, `{problem}`, or both for a valid point outside `area`. */
 export function checkPoint({ lat, lng }, area) {
   if (
     ![lat, lng].every(Number.isFinite) ||
@@ -39,21 +39,27 @@ export function checkPoint({ lat, lng }, area) {
   }
   const point = { lat, lng };
   const [km, swappedKm] = [point, { lat: lng, lng: lat }].map(
-    reading => distanceBetween(area.center, reading) / 1000,
+    candidate => distanceBetween(area.center, candidate) / 1000,
   );
-  // Where latitude and longitude are alike, a swapped point is within reach too.
-  const belongsInTown = swappedKm < TOWN_KM && km > 4 * TOWN_KM;
-  if (belongsInTown || (km > AREA_REACH_KM && swappedKm <= AREA_REACH_KM)) {
+  // If latitude and longitude are similar, a swapped point is also in range.
+  const isInTownIfSwapped =
+    swappedKm < TOWN_RADIUS_KM && km > 4 * TOWN_RADIUS_KM;
+  if (
+    isInTownIfSwapped ||
+    (km > MAX_CENTER_DISTANCE_KM && swappedKm <= MAX_CENTER_DISTANCE_KM)
+  ) {
     return { problem: 'swapped_coordinates' };
   }
-  return km > AREA_REACH_KM ? { problem: 'outside_area', point } : { point };
+  return km > MAX_CENTER_DISTANCE_KM
+    ? { problem: 'outside_area', point }
+    : { point };
 }
 
-/** As `checkPoint`, for a row's fields under `POINT_HEADINGS`. */
+/** Parses a row's `POINT_HEADINGS` fields and calls `checkPoint`. */
 export function readPoint({ latitude, longitude, point }, area) {
   const [lat, lng] =
-    point && !latitude ? halvesOf(point) : [latitude, longitude];
+    point && !latitude ? splitCoordinates(point) : [latitude, longitude];
   return lat && lng
-    ? checkPoint({ lat: degreesOf(lat), lng: degreesOf(lng) }, area)
+    ? checkPoint({ lat: parseDegrees(lat), lng: parseDegrees(lng) }, area)
     : { problem: 'no_coordinates' };
 }

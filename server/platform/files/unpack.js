@@ -2,16 +2,16 @@ import { Unzip, UnzipInflate } from 'fflate';
 import { FileError } from './FileError.js';
 import { MEGABYTE } from './contents.js';
 
-// Deflate expands at most a thousandfold, so one step adds at most 4 MB.
-const STEP_BYTES = 4096;
+// Deflate expands at most 1,000 times, so one chunk adds at most 4 MB.
+const CHUNK_BYTES = 4096;
 
 /**
- * A workbook's XML parts by path. The sizes that an archive declares may be
- * false, so it is unpacked in small steps and what comes out is counted.
+ * Returns a workbook's XML parts by path. Declared sizes are untrusted, so the
+ * output of each chunk is counted against `megabytes`.
  */
 export function unpackParts(bytes, megabytes) {
   const parts = new Map();
-  let room = megabytes * MEGABYTE;
+  let remainingBytes = megabytes * MEGABYTE;
 
   const archive = new Unzip(file => {
     const chunks = [];
@@ -19,8 +19,8 @@ export function unpackParts(bytes, megabytes) {
       if (error) {
         throw error;
       }
-      room -= chunk.length;
-      if (room < 0) {
+      remainingBytes -= chunk.length;
+      if (remainingBytes < 0) {
         throw new FileError('workbook_too_large', megabytes);
       }
       chunks.push(chunk);
@@ -34,9 +34,9 @@ export function unpackParts(bytes, megabytes) {
   });
   archive.register(UnzipInflate);
 
-  for (let at = 0; at < bytes.length; at += STEP_BYTES) {
-    const end = at + STEP_BYTES;
-    archive.push(bytes.subarray(at, end), end >= bytes.length);
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    const end = offset + CHUNK_BYTES;
+    archive.push(bytes.subarray(offset, end), end >= bytes.length);
   }
   return parts;
 }

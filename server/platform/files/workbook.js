@@ -5,8 +5,8 @@ import { FileError } from './FileError.js';
 import { unpackParts } from './unpack.js';
 
 export const MAX_COLUMNS = 200;
-const UNPACKED_TIMES = 8;
-const MOST_UNPACKED_MEGABYTES = 80;
+const MAX_EXPANSION_FACTOR = 8;
+const MAX_UNPACKED_MEGABYTES = 80;
 
 const EMPTY_CELL = /<c\s[^<>]*(\/>|><\/c>)/g;
 const EMPTY_ROW = /<row\s[^<>]*(\/>|><\/row>)/g;
@@ -17,42 +17,42 @@ const MERGED = /mergeCell ref="([A-Z]+)(\d+):[A-Z]+(\d+)"/g;
 
 export const isWorkbook = bytes => bytes.toString('hex', 0, 4) === '504b0304';
 
-const tagsOf = (xml, name) =>
+const findTags = (xml, name) =>
   xml.match(new RegExp(`<(\\w+:)?${name}\\s[^<]*`, 'g'));
 
-const attribute = (tag, name) =>
+const getAttribute = (tag, name) =>
   new RegExp(`[\\s:]${name}=["']([^"']*)`).exec(tag)?.[1];
 
-const columnNumber = letters =>
+const parseColumnNumber = letters =>
   [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
 
-function firstVisibleSheet(parts) {
-  const sheets = tagsOf(parts.get('xl/workbook.xml'), 'sheet');
+function findFirstVisibleSheet(parts) {
+  const sheets = findTags(parts.get('xl/workbook.xml'), 'sheet');
   const visible = sheets.filter(
-    tag => !/hidden/i.test(attribute(tag, 'state')),
+    tag => !/hidden/i.test(getAttribute(tag, 'state')),
   );
-  const link = tagsOf(
+  const link = findTags(
     parts.get('xl/_rels/workbook.xml.rels'),
     'Relationship',
-  ).find(tag => attribute(tag, 'Id') === attribute(visible[0], 'id'));
+  ).find(tag => getAttribute(tag, 'Id') === getAttribute(visible[0], 'id'));
   return {
     number: sheets.indexOf(visible[0]) + 1,
-    path: attribute(link, 'Target').replace(/^(\/?xl\/)?/, 'xl/'),
+    path: getAttribute(link, 'Target').replace(/^(\/?xl\/)?/, 'xl/'),
     hasOthers: visible.length > 1,
   };
 }
 
-/** The reader makes room for every cell up to the farthest that is named. */
-function checkReach(xml, lastRow) {
+/** read-excel-file allocates every cell up to the highest cell reference. */
+function checkCellBounds(xml, lastRow) {
   for (const [, position] of xml.matchAll(POSITION)) {
     const [, letters, row] = /^([A-Z]*)(\d+)$/.exec(position);
-    if (Number(row) > lastRow || columnNumber(letters) > MAX_COLUMNS) {
+    if (Number(row) > lastRow || parseColumnNumber(letters) > MAX_COLUMNS) {
       throw new FileError('far_cell', (letters || 'A') + row);
     }
   }
 }
 
-/** A workbook of the checked sheet alone, so that nothing unchecked is read. */
+/** Zips a workbook with only the validated sheet `xml` at `path`. */
 function repack(parts, path, xml) {
   const shared = [...parts].filter(([, part]) => !/[<:]sheetData/.test(part));
   const files = [...shared, [path, xml]].map(([name, part]) => [
@@ -62,43 +62,45 @@ function repack(parts, path, xml) {
   return zipSync(Object.fromEntries(files), { level: 0 });
 }
 
-/** A cell merged over several rows counts in each of them. */
+/** Copies the value of each vertically merged cell to all of its rows. */
 function fillMerged(grid, xml) {
-  let room = grid.length * MAX_COLUMNS;
+  let remainingCells = grid.length * MAX_COLUMNS;
   for (const [, letters, top, bottom] of xml.matchAll(MERGED)) {
-    const column = columnNumber(letters) - 1;
-    const [first, ...below] = grid.slice(top - 1, Number(bottom));
-    room -= below.length;
-    if (room < 0) {
+    const column = parseColumnNumber(letters) - 1;
+    const [first, ...otherRows] = grid.slice(top - 1, Number(bottom));
+    remainingCells -= otherRows.length;
+    if (remainingCells < 0) {
       throw new FileError('bad_workbook');
     }
     if (column < first?.length) {
-      below.forEach(row => (row[column] = first[column]));
+      otherRows.forEach(row => (row[column] = first[column]));
     }
   }
 }
 
-const toMinute = date => new Date(Math.round(date / MINUTE) * MINUTE);
+const roundToMinute = date => new Date(Math.round(date / MINUTE) * MINUTE);
 
-// Excel keeps a bare time as a moment on its first day, in 1899 or 1904.
+// Excel stores a time without a date on its epoch day, in 1899 or 1904.
 const isBareTime = date => date.getUTCFullYear() < 1905;
 
 const hasDayAndTime = cell =>
-  cell instanceof Date && !isBareTime(cell) && toMinute(cell) % DAY !== 0;
+  cell instanceof Date && !isBareTime(cell) && roundToMinute(cell) % DAY !== 0;
 
 /** Midnight is a time only in a column whose other dates have times. */
-function datesToText(grid) {
-  const timed = grid[0]?.map((_, at) =>
-    grid.some(row => hasDayAndTime(row[at])),
+function formatDateCells(grid) {
+  const hasTimeByColumn = grid[0]?.map((_, index) =>
+    grid.some(row => hasDayAndTime(row[index])),
   );
-  const write = (date, at) => {
-    const text = toMinute(date).toISOString().replace('T', ' ');
+  const formatDate = (date, index) => {
+    const text = roundToMinute(date).toISOString().replace('T', ' ');
     return isBareTime(date)
       ? text.slice(11, 16)
-      : text.slice(0, timed[at] ? 16 : 10);
+      : text.slice(0, hasTimeByColumn[index] ? 16 : 10);
   };
   return grid.map(row =>
-    row.map((cell, at) => (cell instanceof Date ? write(cell, at) : cell)),
+    row.map((cell, index) =>
+      cell instanceof Date ? formatDate(cell, index) : cell,
+    ),
   );
 }
 
@@ -110,18 +112,21 @@ export async function readWorkbook(bytes, limits) {
   try {
     const parts = unpackParts(
       bytes,
-      Math.min(limits.megabytes * UNPACKED_TIMES, MOST_UNPACKED_MEGABYTES),
+      Math.min(limits.megabytes * MAX_EXPANSION_FACTOR, MAX_UNPACKED_MEGABYTES),
     );
-    const { number, path, hasOthers } = firstVisibleSheet(parts);
+    const { number, path, hasOthers } = findFirstVisibleSheet(parts);
     // Formatting a whole column leaves empty cells down to the last row.
     const xml = parts.get(path).replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
-    checkReach(xml, limits.rows * 2);
+    checkCellBounds(xml, limits.rows * 2);
     const [{ sheet, data }] = await readExcelFile(repack(parts, path, xml), {
       sheets: [number],
     });
     fillMerged(data, xml);
     return {
-      records: datesToText(data).map((cells, at) => ({ line: at + 1, cells })),
+      records: formatDateCells(data).map((cells, index) => ({
+        line: index + 1,
+        cells,
+      })),
       sheet: hasOthers ? sheet : null,
     };
   } catch (error) {

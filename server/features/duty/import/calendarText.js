@@ -1,7 +1,7 @@
 import { getAreaDay, getAreaTime } from '@civar/domain/areaTime';
 import { foldText } from '@civar/domain/text';
 
-// Finds the dates, times and weekdays in what a roster says, in Turkish or English.
+// Parses dates, times and weekdays in Turkish or English text.
 
 const MONTHS = [
   'ocak|oca|january|jan',
@@ -27,107 +27,134 @@ const WEEKDAYS = [
   'cumartesi|c\\.?tesi|cmt|cts|saturday|sat',
 ];
 
-function positionIn(names) {
+function createIndexLookup(names) {
   const patterns = names.map(name => new RegExp(`^(${name})$`));
   return word => patterns.findIndex(pattern => pattern.test(word));
 }
-const [monthIndex, weekdayIndex] = [MONTHS, WEEKDAYS].map(positionIn);
+const [getMonthIndex, getWeekdayIndex] = [MONTHS, WEEKDAYS].map(
+  createIndexLookup,
+);
 
-// '19 Mayıs Eczanesi' and 'Pazar Caddesi' name no day.
-const NOT_A_NAME = '(?![a-z]| ?(?:ecz|mah|mh|cad|cd|sok|sk|bul|blv))';
-const MONTH = `(${MONTHS.join('|')})${NOT_A_NAME}`;
+// Excludes proper names such as '19 Mayıs Eczanesi' and 'Pazar Caddesi'.
+const NOT_IN_PROPER_NAME = '(?![a-z]| ?(?:ecz|mah|mh|cad|cd|sok|sk|bul|blv))';
+export const MONTH_PATTERN = `(${MONTHS.join('|')})${NOT_IN_PROPER_NAME}`;
 const YEAR = '(?:[ ,./-]*(20\\d\\d)|[ ./-](\\d\\d)(?![\\d:.]))?';
 
-const pad = number => String(number).padStart(2, '0');
+const padTwoDigits = number => String(number).padStart(2, '0');
 
-const date = (day, month, year) => ({
+const createDateParts = (day, month, year) => ({
   day: Number(day),
-  month: /\d/.test(month) ? Number(month) : monthIndex(month) + 1,
+  month: /\d/.test(month) ? Number(month) : getMonthIndex(month) + 1,
   year: year && Number(year.padStart(4, '20')),
 });
 
-function time(hour, minute, half) {
-  const hours = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
-  return `${pad(hours)}:${minute}`;
+function formatTime(hour, minute, meridiem) {
+  const hours = meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : hour;
+  return `${padTwoDigits(hours)}:${minute}`;
 }
 
-function zoned(text, area) {
+function parseTimestamp(text, area) {
   const instant = Date.parse(text.toUpperCase());
   return Number.isNaN(instant)
     ? null
     : {
-        dates: [date(...getAreaDay(instant, area).split('-').reverse())],
+        dates: [
+          createDateParts(...getAreaDay(instant, area).split('-').reverse()),
+        ],
         times: [getAreaTime(instant, area)],
       };
 }
 
-/** Tried in this order; what one form takes is hidden from the rest. */
-const FORMS = [
+/** `[pattern, parse]` pairs in priority order. Matches never overlap. */
+const FORMATS = [
   [
     '(\\d{4}-\\d\\d-\\d\\d(?:t[\\d:.]{8,15}-\\d\\d:\\d\\d|[t ][\\d:.]{5,15}(?:z|\\+\\d\\d(?::?\\d\\d)?)))',
-    ([text], area) => zoned(text, area),
+    ([text], area) => parseTimestamp(text, area),
   ],
   [
     '(\\d{4})([./-])(\\d\\d?)\\2(\\d\\d?)(?:t(?=\\d)|(?!\\d))',
-    ([year, , month, day]) => ({ dates: [date(day, month, year)] }),
+    ([year, , month, day]) => ({ dates: [createDateParts(day, month, year)] }),
   ],
   [
     '(\\d\\d?)([./-])(\\d\\d?)\\2(\\d{4}|[2-9]\\d)(?!\\d)',
     ([day, separator, month, year]) => ({
-      dates: [{ ...date(day, month, year), separator }],
+      dates: [{ ...createDateParts(day, month, year), separator }],
     }),
   ],
   [
-    `(?<!\\d[:.])(?:(\\d\\d?) ?[-–] ?)?(\\d\\d?)[ ./-]*${MONTH}${YEAR}`,
+    `(?<!\\d[:.])(?:(\\d\\d?) ?[-–] ?)?(\\d\\d?)[ ./-]*${MONTH_PATTERN}${YEAR}`,
     ([first, last, month, year]) => ({
-      dates: [first, last].filter(Boolean).map(day => date(day, month, year)),
+      dates: [first, last]
+        .filter(Boolean)
+        .map(day => createDateParts(day, month, year)),
     }),
   ],
   [
-    `\\b${MONTH}\\.? (\\d\\d?)(?:st|nd|rd|th)?(?![\\d:.])${YEAR}`,
-    ([month, day, year]) => ({ dates: [date(day, month, year)] }),
+    `\\b${MONTH_PATTERN}\\.? (\\d\\d?)(?:st|nd|rd|th)?(?![\\d:.])${YEAR}`,
+    ([month, day, year]) => ({ dates: [createDateParts(day, month, year)] }),
   ],
   [
     '(\\d\\d?)[:.](\\d\\d)(?:[:.]\\d\\d(?:\\.\\d+)?)?(?!\\.?\\d)(?: ?([ap])m\\b)?',
-    parts => ({ times: [time(...parts.slice(0, 3))] }),
+    parts => ({ times: [formatTime(...parts.slice(0, 3))] }),
   ],
   [
-    `\\b(${WEEKDAYS.join('|')})${NOT_A_NAME}`,
-    ([name]) => ({ weekdays: [weekdayIndex(name)] }),
+    `\\b(${WEEKDAYS.join('|')})${NOT_IN_PROPER_NAME}`,
+    ([name]) => ({ weekdays: [getWeekdayIndex(name)] }),
   ],
   ['24 ?(?:saat|hours)(?: acik)?', () => ({})],
-].map(([source, read]) => [new RegExp(`(?<!\\d)${source}`, 'g'), read]);
+].map(([source, parse]) => [new RegExp(`(?<!\\d)${source}`, 'g'), parse]);
 
-/** Folds letter by letter, so that positions stay those of the text. */
-const foldInPlace = text =>
+/** Like `foldText`, but every index in the result is valid in `text`. */
+export const foldPreservingIndexes = text =>
   text.replace(/[\u00c0-\u017f]/g, letter => foldText(letter)[0]).toLowerCase();
 
 /**
- * The `dates` (`{day, month, year?}`), `times` and `weekdays` in a text, in the
- * order written and not yet checked. `rest` is the text around them.
+ * Returns the unvalidated `dates` (`{day, month, year?}`), `times` and
+ * `weekdays` in `text`, in source order. `tokens` are the matched substrings
+ * and `rest` the substrings around them.
  */
 export function scanCalendar(text, area) {
-  const finds = [];
-  let unread = foldInPlace(text);
-  for (const [pattern, read] of text ? FORMS : []) {
-    unread = unread.replace(pattern, (whole, ...groups) => {
-      const value = read(groups, area);
+  const matches = [];
+  let remaining = foldPreservingIndexes(text);
+  for (const [pattern, parse] of text ? FORMATS : []) {
+    remaining = remaining.replace(pattern, (matchedText, ...groups) => {
+      const value = parse(groups, area);
       if (value) {
-        finds.push({ ...value, from: groups.at(-2), length: whole.length });
+        matches.push({
+          ...value,
+          from: groups.at(-2),
+          length: matchedText.length,
+        });
       }
-      return '\0'.repeat(whole.length);
+      return '\0'.repeat(matchedText.length);
     });
   }
-  finds.sort((a, b) => a.from - b.from);
-  const all = kind => finds.flatMap(find => find[kind] ?? []);
-  const gaps = [0, ...finds.map(({ from, length }) => from + length)];
+  matches.sort((a, b) => a.from - b.from);
+  const collect = kind => matches.flatMap(match => match[kind] ?? []);
+  const gapStarts = [0, ...matches.map(({ from, length }) => from + length)];
   return {
-    dates: all('dates'),
-    times: all('times'),
-    weekdays: all('weekdays'),
-    taken: finds.map(({ from, length }) => text.slice(from, from + length)),
-    rest: gaps.map((start, at) => text.slice(start, finds[at]?.from)),
+    dates: collect('dates'),
+    times: collect('times'),
+    weekdays: collect('weekdays'),
+    tokens: matches.map(({ from, length }) => text.slice(from, from + length)),
+    rest: gapStarts.map((start, index) =>
+      text.slice(start, matches[index]?.from),
+    ),
   };
+}
+
+export const hasDate = (text, area) =>
+  scanCalendar(text, area).dates.length > 0;
+
+const MONTH_NAME = new RegExp(`\\b${MONTH_PATTERN}`, 'g');
+
+/** Returns `{text, hasYear}` if `title` names exactly one month, or else null. */
+export function findMonth(title) {
+  const names = foldText(title).match(MONTH_NAME);
+  const [year = ''] = /\b20\d\d\b/.exec(title) ?? [];
+  return names?.length === 1
+    ? { text: `${names[0]} ${year}`.trim(), hasYear: Boolean(year) }
+    : null;
 }
 
 const CLOCK =
@@ -139,13 +166,13 @@ const UNTIL = [
   /(?:until|till) ([01]?\d|2[0-4])[:.]([0-5]\d)(?: ?([ap])m)?/,
 ];
 
-export const namesTime = text =>
-  [CLOCK, SPOKEN_TIME].some(form => form.test(foldText(text)));
+export const mentionsTime = text =>
+  [CLOCK, SPOKEN_TIME].some(pattern => pattern.test(foldText(text)));
 
-/** The end that a note gives, as in "23:00'e kadar", if it gives one. */
-export function untilTime(note) {
+/** Returns the end time in a `note` such as "23:00'e kadar", if any. */
+export function parseUntilTime(note) {
   const text = foldText(note).replace(/gece ?yarisina|midnight/, '24:00');
-  const [, hour, minute = '00', half] =
+  const [, hour, minute = '00', meridiem] =
     UNTIL[0].exec(text) ?? UNTIL[1].exec(text) ?? [];
-  return hour && time(hour, minute, half);
+  return hour && formatTime(hour, minute, meridiem);
 }

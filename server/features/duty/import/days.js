@@ -1,10 +1,10 @@
 import { toCalendarDate, countDaysBetween } from '@civar/domain/areaTime';
 
-// Next year's date falls one weekday on, and so does the commonest slip. So a
-// weekday may choose the year only well within a year of today.
-const WEEKDAY_DECIDES_WITHIN_DAYS = 270;
+// A mistyped weekday often matches the same date in an adjacent year, so the
+// weekday selects the year only within this many days of today.
+const MAX_WEEKDAY_INFERENCE_DAYS = 270;
 
-function realDay({ year, month, day }) {
+function toValidDay({ year, month, day }) {
   const date = new Date(Date.UTC(year, month - 1, day));
   const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
   return exists && year >= 2000 && year < 2100
@@ -12,27 +12,32 @@ function realDay({ year, month, day }) {
     : null;
 }
 
-export const fallsOn = (day, weekday) =>
+export const isOnWeekday = (day, weekday) =>
   toCalendarDate(day).getDay() === weekday;
 
-/** The day that a written date means, or null. With no year, the nearest. */
+/**
+ * Returns `date` as a day, or null if it is invalid. Without a year, returns
+ * the occurrence nearest to `today`.
+ */
 export function resolveDay(date, weekday, today) {
   if (date.year) {
-    return realDay(date);
+    return toValidDay(date);
   }
-  const away = day => Math.abs(countDaysBetween(today, day));
+  const countDaysFromToday = day => Math.abs(countDaysBetween(today, day));
   const days = [1, 0, -1]
-    .map(ahead => realDay({ ...date, year: parseInt(today, 10) + ahead }))
+    .map(ahead => toValidDay({ ...date, year: parseInt(today, 10) + ahead }))
     .filter(Boolean)
-    .sort((a, b) => away(a) - away(b));
+    .sort((a, b) => countDaysFromToday(a) - countDaysFromToday(b));
   const onWeekday = days.find(
-    day => fallsOn(day, weekday) && away(day) < WEEKDAY_DECIDES_WITHIN_DAYS,
+    day =>
+      isOnWeekday(day, weekday) &&
+      countDaysFromToday(day) < MAX_WEEKDAY_INFERENCE_DAYS,
   );
   return onWeekday ?? days[0] ?? null;
 }
 
-/** Whether a file has dates such as 11/25/2026, and none such as 25/11/2026. */
-export function seemsMonthFirst(dates) {
+/** True if `dates` has values like 11/25/2026 and none like 25/11/2026. */
+export function isMonthFirst(dates) {
   const numeric = dates.filter(date => date.separator);
   return (
     numeric.some(({ month, separator }) => month > 12 && separator !== '.') &&

@@ -1,35 +1,40 @@
 import { foldText } from '@civar/domain/text';
-import { namesTime, scanCalendar } from './calendarText.js';
-import { saysPharmacy } from './names.js';
+import { mentionsTime, scanCalendar } from './calendarText.js';
+import { removeBoilerplate } from './messageText.js';
+import { hasPharmacyWord } from './names.js';
 
-// Reads what no heading explains: a cell of several names, or a pasted line.
+// Parses text that no header describes: a cell with several names, or a pasted
+// line.
 
-const BETWEEN_NAMES =
-  /[\n\t,;|/+&]| [-–—] | ve | VE |(?<=eczanes[iİı]|ecz\.)[ -](?!\()/iu;
+const NAME_SEPARATOR =
+  /[\n\t,;|/+&]| [-–—] | ve | VE |(?<=eczanes[iİı]|\S ecz\.)[ -](?!\()/iu;
 const BRACKETED = /\(([^()]*)\)/g;
 const PHONE =
   /(?<![\d.:/-])(?:\+90 ?|0 ?)?(?:\(?0?[2-5]\d\d\)?[ -]?)?[2-9]\d\d[ -]?\d\d[ -]?\d\d(?![\d:]|\.\d)/;
 const COORDINATE = /(?<![\d.,])\d\d[.,]\d{4,}(?![\d.])/g;
 const DAY_AND_MONTH = /^\d\d?\.(0[1-9]|1[0-2])\b/;
+// Anchored, because '3/11' elsewhere in a cell may be a door number.
+const SLASHED_DAY_AND_MONTH = /^(\d\d?)\/(0[1-9]|1[0-2])(?![\d/])/;
 const UNTIL_PHRASE = /(?:saat )?\d\d?(?:[:.]\d\d)? ?['’]?y?[ae] kadar.*/i;
 const ADDRESS =
   /\b(mah|mh|mahallesi|cad|cd|caddesi|sok|sk|sokak|sokagi|bulv|blv|bulvari|no)\b(?!\W*ecz)/;
 const LANDMARK = /\b(karsisi|yani|arkasi|alti|ustu|civari|girisi|onu)\W*$/;
 
-const trimmed = text =>
+const trimPunctuation = text =>
   text.replace(/^[\s,;:.)–—-]+|(?<![\s,;:(–—-])[\s,;:(–—-]+$/g, '');
 
 /**
- * The pharmacies that some texts name, as `{name, isKnown, unsureName, asides}`.
- * Beside other text a bare name is unsure: 'Merkez' may be the district.
+ * Returns the pharmacy names in `texts`, each as `{name, isPharmacyName,
+ * isKnown, unsureName, asides}`. A name with no pharmacy word is ambiguous next
+ * to other text: 'Merkez' may be the district.
  */
-export function namesIn(texts, directory) {
-  const isKnown = text => directory.named(text).length > 0;
+export function extractNames(texts, directory) {
+  const isKnown = text => directory.findByName(text).length > 0;
   const parts = texts
-    .flatMap(text => (isKnown(text) ? text : text.split(BETWEEN_NAMES)))
-    .map(trimmed)
+    .flatMap(text => (isKnown(text) ? text : text.split(NAME_SEPARATOR)))
+    .map(trimPunctuation)
     .filter(part => /\p{L}/u.test(part));
-  const isName = part => isKnown(part) || saysPharmacy(part);
+  const isName = part => isKnown(part) || hasPharmacyWord(part);
   const names = parts.filter(isName);
   if (names.length === 0) {
     return [{ name: parts.join(' '), asides: [] }];
@@ -38,45 +43,65 @@ export function namesIn(texts, directory) {
   return names.map(name => ({
     name,
     asides,
+    isPharmacyName: true,
     isKnown: isKnown(name),
-    unsureName: parts.length > 1 && !saysPharmacy(name),
+    unsureName: parts.length > 1 && !hasPharmacyWord(name),
   }));
 }
 
-/** Parts a text from the remarks on hours in it: "Şifa (23:00'e kadar)". */
-export function liftRemarks(text, isRemark = namesTime) {
+/** Splits "Şifa (23:00'e kadar)" into `rest` and its `remarks` on hours. */
+export function extractRemarks(text, isRemark = mentionsTime) {
   const remarks = [];
-  const lift = (whole, remark) =>
-    isRemark(remark) ? remarks.push(remark) && ' ' : whole;
+  function extractRemark(matchedText, remark) {
+    if (!isRemark(remark)) {
+      return matchedText;
+    }
+    remarks.push(remark);
+    return ' ';
+  }
   const rest = text
-    .replace(BRACKETED, lift)
-    .replace(UNTIL_PHRASE, whole => lift(whole, whole));
+    .replace(BRACKETED, extractRemark)
+    .replace(UNTIL_PHRASE, matchedText =>
+      extractRemark(matchedText, matchedText),
+    );
   return { rest: rest.trim(), remarks };
 }
 
-/** A mistyped date must not pass for a blank one, which takes the date above. */
-function garbledDate([first, ...others], texts) {
-  const standsInItsPlace =
-    /\p{L}/u.test(first) && !saysPharmacy(first) && others.some(saysPharmacy);
-  return standsInItsPlace
+/**
+ * Detects a malformed date, so that its row does not inherit the previous date.
+ */
+function findMalformedDate([first, ...others], texts, directory) {
+  const isInDateColumn =
+    /\p{L}/u.test(first) &&
+    !hasPharmacyWord(first) &&
+    others.some(hasPharmacyWord);
+  return isInDateColumn
     ? first
-    : texts.find(text => /\d[./-]\d|^\d+ \p{L}/u.test(text));
+    : texts.find(
+        text =>
+          /\d[./-]\d|^\d+ \p{L}/u.test(text) &&
+          directory.findByName(text).length === 0,
+      );
 }
 
-/** A pasted row's fields, told apart by their looks; `texts` hold its names. */
-export function readLooseRow(cells, area) {
+/** Classifies a row's `cells` by their content. `texts` holds the names. */
+export function readHeaderlessRow(cells, directory, area) {
   const fields = { remarks: [], texts: [] };
   const calendar = [];
   const degrees = [];
   const hasWords = text =>
     /\p{L}/u.test(scanCalendar(text, area).rest.join(''));
 
-  for (const cell of cells.filter(Boolean)) {
+  for (const rawCell of cells.filter(Boolean)) {
+    const cell = removeBoilerplate(rawCell).replace(
+      SLASHED_DAY_AND_MONTH,
+      '$1.$2',
+    );
     fields.phone ||= PHONE.exec(cell.replace(COORDINATE, ''))?.[0];
     degrees.push(...(cell.match(COORDINATE) ?? []).slice(0, 2));
-    const { rest: text, remarks } = liftRemarks(
+    const { rest: text, remarks } = extractRemarks(
       cell.replace(COORDINATE, '').replace(PHONE, ''),
-      remark => namesTime(remark) && hasWords(remark),
+      remark => mentionsTime(remark) && hasWords(remark),
     );
     const found = scanCalendar(text, area);
     fields.remarks.push(...remarks);
@@ -85,19 +110,22 @@ export function readLooseRow(cells, area) {
     } else if (found.dates.length === 0 && LANDMARK.test(foldText(text))) {
       fields.landmark ??= text;
     } else {
-      calendar.push(...found.taken);
+      calendar.push(...found.tokens);
       fields.texts.push(...found.rest);
     }
   }
-  const when = calendar.join(' ');
-  const { dates, weekdays } = scanCalendar(when, area);
+  const calendarText = calendar.join(' ');
+  const { dates, weekdays } = scanCalendar(calendarText, area);
   const isDated =
-    dates.length + weekdays.length > 0 || DAY_AND_MONTH.test(when);
+    dates.length + weekdays.length > 0 || DAY_AND_MONTH.test(calendarText);
   return {
     ...fields,
     ...(isDated
-      ? { date: when }
-      : { date: garbledDate(cells, fields.texts), hours: when }),
+      ? { date: calendarText }
+      : {
+          date: findMalformedDate(cells, fields.texts, directory),
+          hours: calendarText,
+        }),
     latitude: degrees[0],
     longitude: degrees[1],
   };

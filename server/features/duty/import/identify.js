@@ -1,70 +1,72 @@
 import { foldText } from '@civar/domain/text';
 import { readPoint } from '../../../platform/files/points.js';
 import { computeDigest } from '../../../platform/cachedHandler.js';
-import { placeTextReader } from '../../places/import/read.js';
+import { createPlaceTextReader } from '../../places/import/read.js';
 import { matchPharmacy } from './match.js';
-import { nameKey } from './names.js';
+import { getNameKey } from './names.js';
 
-const plain = text => foldText(text ?? '').replace(/[^a-z\d]/g, '');
+const toAlphanumeric = text => foldText(text ?? '').replace(/[^a-z\d]/g, '');
 
-/** What a row says about which pharmacy it means. */
-function cluesOf(entry, area, readTexts) {
+/** Returns the fields of `entry` that identify its pharmacy. */
+function buildCriteria(entry, area, readTexts) {
   const { name, phone, address, landmark } = entry;
   const { texts: details } = readTexts({ phone, address, landmark });
   const { point, problem } = readPoint(entry, area);
-  const marks = {
-    phone: details.phone ?? plain(phone),
-    address: plain(address),
-    district: plain(entry.district),
+  const identifiers = {
+    phone: details.phone ?? toAlphanumeric(phone),
+    address: toAlphanumeric(address),
+    district: toAlphanumeric(entry.district),
   };
-  const refusal = point || problem === 'no_coordinates' ? null : problem;
-  const key = nameKey(name);
+  const pointProblem = point || problem === 'no_coordinates' ? null : problem;
+  const key = getNameKey(name);
   return {
     name,
     key,
     phone: details.phone,
     point,
-    refusal,
-    marks,
+    pointProblem,
+    identifiers,
     details,
-    doubt: entry.unsureName ? 'unsure_name' : null,
+    ambiguity: entry.unsureName ? 'unsure_name' : null,
     choice_key: computeDigest(
-      JSON.stringify([key || entry, marks, point, refusal]),
+      JSON.stringify([key || entry, identifiers, point, pointProblem]),
     ),
   };
 }
 
-/** The names that the file gives to what seem to be different pharmacies. */
-function namesakesAmong(allClues) {
+/** Returns the name keys whose rows differ in phone, address or district. */
+function findAmbiguousKeys(criteriaList) {
   const firstSeen = new Map();
-  const namesakes = new Set();
-  for (const { key, marks } of allClues) {
+  const ambiguousKeys = new Set();
+  for (const { key, identifiers } of criteriaList) {
     const seen = firstSeen.get(key) ?? {};
-    const hasSamePhone = marks.phone && marks.phone === seen.phone;
-    for (const [kind, mark] of Object.entries(marks)) {
-      seen[kind] ||= mark;
-      if (mark && mark !== seen[kind] && !hasSamePhone) {
-        namesakes.add(key);
+    const hasSamePhone = identifiers.phone && identifiers.phone === seen.phone;
+    for (const [kind, identifier] of Object.entries(identifiers)) {
+      seen[kind] ||= identifier;
+      if (identifier && identifier !== seen[kind] && !hasSamePhone) {
+        ambiguousKeys.add(key);
       }
     }
     firstSeen.set(key, seen);
   }
-  return namesakes;
+  return ambiguousKeys;
 }
 
-/** For each entry, `matchPharmacy`'s answer with its `details` and `choice_key`. */
+/** Returns each entry's `matchPharmacy` result, `details` and `choice_key`. */
 export function identifyPharmacies(entries, directory, area) {
-  const readTexts = placeTextReader(area);
-  const allClues = entries.map(entry => cluesOf(entry, area, readTexts));
-  const namesakes = namesakesAmong(allClues);
-  return allClues.map(clues => ({
+  const readTexts = createPlaceTextReader(area);
+  const criteriaList = entries.map(entry =>
+    buildCriteria(entry, area, readTexts),
+  );
+  const ambiguousKeys = findAmbiguousKeys(criteriaList);
+  return criteriaList.map(criteria => ({
     ...matchPharmacy(
-      namesakes.has(clues.key)
-        ? { ...clues, doubt: 'namesakes_in_file' }
-        : clues,
+      ambiguousKeys.has(criteria.key)
+        ? { ...criteria, ambiguity: 'namesakes_in_file' }
+        : criteria,
       directory,
     ),
-    details: clues.details,
-    choice_key: clues.choice_key,
+    details: criteria.details,
+    choice_key: criteria.choice_key,
   }));
 }

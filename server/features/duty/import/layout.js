@@ -2,20 +2,22 @@ import { ROSTER_LIMITS } from '@civar/domain/rosterPreview';
 import {
   CONTACT_HEADINGS,
   NAME_WORDS,
-  NOT_ITS_NAME,
+  OTHER_NAME_WORDS,
   POINT_HEADINGS,
-  heading,
+  createHeadingPattern,
 } from '../../../platform/files/headings.js';
-import { scanCalendar } from './calendarText.js';
+import { findMonth, hasDate } from './calendarText.js';
+import { normalizeMessageText } from './messageText.js';
 
-// Far longer than any name, note or address that could be saved.
-export const LONGEST_CELL = 1000;
-const MOST_UNHEADED_CELLS = 20;
+// Exceeds the maximum length of every stored name, note and address.
+export const MAX_CELL_LENGTH = 1000;
+const MAX_HEADERLESS_CELLS = 20;
+const DAY_AND_MONTH = /\b\d\d?[./](0[1-9]|1[0-2])\b/;
 
 const START = 'baslangic\\w*|baslama|baslayis|bas|acilis|starts?|begins?|from';
 const END = 'bitis\\w*|bitim|bit|kapanis|ends?|until|to';
 const CLOCK = 'saat\\w*|zaman\\w*|times?|hours?';
-const BOOKKEEPING = 'kayit|guncelleme|olusturma|created|updated|modified';
+const AUDIT_WORDS = 'kayit|guncelleme|olusturma|created|updated|modified';
 
 const headings = {
   ...CONTACT_HEADINGS,
@@ -26,37 +28,55 @@ const headings = {
   endClock: [
     new RegExp(`^(?!.*\\b(${START})\\b)(?=.*\\b(${END})\\b).*\\b(${CLOCK})\\b`),
   ],
-  start: [heading(START, END)],
-  end: [heading(END, START)],
-  date: [heading('(nobet)?tarih\\w*|dates?', BOOKKEEPING)],
-  hours: [heading(`${CLOCK}|${START}`, BOOKKEEPING)],
-  weekday: [heading('gun|gunu|gunler|day|weekday', 'eczanesi')],
-  note: [heading('not|notu|notlar|aciklama\\w*|notes?|remarks?|comments?')],
+  start: [createHeadingPattern(START, END)],
+  end: [createHeadingPattern(END, START)],
+  date: [createHeadingPattern('(nobet)?tarih\\w*|dates?', AUDIT_WORDS)],
+  hours: [createHeadingPattern(`${CLOCK}|${START}`, AUDIT_WORDS)],
+  weekday: [createHeadingPattern('gun|gunu|gunler|day|weekday', 'eczanesi')],
+  note: [
+    createHeadingPattern(
+      'not|notu|notlar|aciklama\\w*|notes?|remarks?|comments?',
+    ),
+  ],
   pharmacy: [
-    heading('eczane(ler|adi)?|pharmac(y|ies)', NOT_ITS_NAME),
-    heading(`${NAME_WORDS}|nobetci`, NOT_ITS_NAME),
+    createHeadingPattern('eczane(ler|adi)?|pharmac(y|ies)', OTHER_NAME_WORDS),
+    createHeadingPattern(`${NAME_WORDS}|nobetci`, OTHER_NAME_WORDS),
     /^\d bolge/,
   ],
-  district: [heading('ilce|ilcesi|district')],
+  district: [createHeadingPattern('ilce|ilcesi|district')],
 };
 
-const cellCount = ({ cells }) => cells.filter(Boolean).length;
+export const getRowText = ({ cells }) =>
+  cells.filter(Boolean).join(', ').slice(0, MAX_CELL_LENGTH);
 
-/** How `readTable` reads a roster. Dated rows need no header, but half of one is an error. */
-export function rosterLayout(area) {
-  const isDated = ({ cells }) =>
-    scanCalendar(cells.join('\t').slice(0, LONGEST_CELL), area).dates.length >
-    0;
+const countCells = ({ cells }) => cells.filter(Boolean).length;
+
+/**
+ * Returns the `readTable` layout of a roster. Dated rows need no header, but an
+ * incomplete header is an error.
+ */
+export function createRosterLayout(area) {
+  function isDated(record) {
+    const text = getRowText(record);
+    return (
+      hasDate(text, area) ||
+      DAY_AND_MONTH.test(text) ||
+      findMonth(text) !== null
+    );
+  }
   return {
     limits: ROSTER_LIMITS,
     headings,
+    normalizeText: normalizeMessageText,
     required: [
       ['date', 'start', 'startClock', 'hours', 'weekday'],
       ['pharmacy'],
     ],
-    needsNoHeader: (records, nearest) =>
+    needsNoHeader: (records, candidate) =>
       records.some(isDated) &&
-      records.every(record => cellCount(record) <= MOST_UNHEADED_CELLS) &&
-      (isDated(nearest) || cellCount(nearest) < 2 || !nearest.columns.date),
+      records.every(record => countCells(record) <= MAX_HEADERLESS_CELLS) &&
+      (isDated(candidate) ||
+        countCells(candidate) < 2 ||
+        !candidate.columns.date),
   };
 }

@@ -1,99 +1,119 @@
 import { distanceBetween } from '@civar/domain/distance';
-import { isSpelledOut } from './names.js';
+import { isFullName } from './names.js';
 
-const TOO_FAR_M = 2000;
+const MAX_MATCH_DISTANCE_M = 2000;
 // Chambers' coordinates are often a few streets off.
-const AT_THE_DOOR_M = 500;
-const AT_THE_DOOR_DEGREES = 0.005;
-const MOST_CANDIDATES = 6;
+const NEARBY_M = 500;
+const NEARBY_DEGREES = 0.005;
+const MAX_CANDIDATES = 6;
 
-const metresTo = (pharmacy, point) =>
+const getDistance = (pharmacy, point) =>
   point ? distanceBetween(pharmacy, point) : null;
 
-const nearestFirst = (pharmacies, point) =>
+const sortByDistance = (pharmacies, point) =>
   pharmacies
-    .map(pharmacy => ({ pharmacy, metres: metresTo(pharmacy, point) }))
+    .map(pharmacy => ({ pharmacy, metres: getDistance(pharmacy, point) }))
     .sort((a, b) => a.metres - b.metres)
     .map(({ pharmacy }) => pharmacy);
 
-const isAt = (pharmacy, point) =>
+const isNearby = (pharmacy, point) =>
   Boolean(point) &&
-  Math.abs(pharmacy.lat - point.lat) < AT_THE_DOOR_DEGREES &&
-  metresTo(pharmacy, point) <= AT_THE_DOOR_M;
+  Math.abs(pharmacy.lat - point.lat) < NEARBY_DEGREES &&
+  getDistance(pharmacy, point) <= NEARBY_M;
 
-/** The one of several pharmacies that a row's phone or coordinates single out. */
-function singleOut(rivals, { phone, point }) {
-  const called = rivals.filter(pharmacy => phone && pharmacy.phone === phone);
-  const [first, second] = nearestFirst(
-    called.length > 0 ? called : rivals,
+/**
+ * Returns the only one of `pharmacies` that `phone` or `point` selects, or
+ * null.
+ */
+function disambiguate(pharmacies, { phone, point }) {
+  const phoneMatches = pharmacies.filter(
+    pharmacy => phone && pharmacy.phone === phone,
+  );
+  const [first, second] = sortByDistance(
+    phoneMatches.length > 0 ? phoneMatches : pharmacies,
     point,
   );
-  const standsApart = () =>
-    metresTo(second, point) - metresTo(first, point) > AT_THE_DOOR_M;
-  return !second || (isAt(first, point) && standsApart()) ? first : null;
+  const isClearlyNearest = () =>
+    getDistance(second, point) - getDistance(first, point) > NEARBY_M;
+  return !second || (isNearby(first, point) && isClearlyNearest())
+    ? first
+    : null;
 }
 
-function decide(clues, directory) {
-  const { name, phone, point } = clues;
-  const named = directory.named(name);
+function resolveMatch(criteria, directory) {
+  const { name, phone, point } = criteria;
+  const named = directory.findByName(name);
   if (named.length === 0) {
     return { problem: name ? 'unknown_name' : 'no_name' };
   }
-  // 'Pınar Ecz.' may be short for Yeni Pınar; 'Pınar Eczanesi' only if it is there.
-  const isWhole = named.some(pharmacy => isSpelledOut(name, pharmacy));
+  // 'Pınar Ecz.' may abbreviate Yeni Pınar Eczanesi. The full name 'Pınar
+  // Eczanesi' is ambiguous only if `point` is near Yeni Pınar.
+  const isExactName = named.some(pharmacy => isFullName(name, pharmacy));
   const longer = directory
-    .longerThan(name)
-    .filter(pharmacy => !isWhole || isAt(pharmacy, point));
-  const pharmacy = singleOut([...named, ...longer], clues);
-  const fitting = named.includes(pharmacy) ? [pharmacy] : named;
-  if (fitting.every(one => metresTo(one, point) > TOO_FAR_M)) {
+    .findByPartialName(name)
+    .filter(pharmacy => !isExactName || isNearby(pharmacy, point));
+  const pharmacy = disambiguate([...named, ...longer], criteria);
+  const matching = named.includes(pharmacy) ? [pharmacy] : named;
+  if (
+    matching.every(
+      candidate => getDistance(candidate, point) > MAX_MATCH_DISTANCE_M,
+    )
+  ) {
     return { problem: 'too_far' };
   }
   if (!named.includes(pharmacy)) {
     return { problem: 'several_fit' };
   }
-  if (pharmacy.phone !== phone && directory.withPhone(phone).length > 0) {
+  if (pharmacy.phone !== phone && directory.findByPhone(phone).length > 0) {
     return { problem: 'phone_of_another' };
   }
-  const isProven = (phone && pharmacy.phone === phone) || isAt(pharmacy, point);
-  return clues.doubt && !isProven ? { problem: clues.doubt } : { pharmacy };
+  const isConfirmed =
+    (phone && pharmacy.phone === phone) || isNearby(pharmacy, point);
+  return criteria.ambiguity && !isConfirmed
+    ? { problem: criteria.ambiguity }
+    : { pharmacy };
 }
 
-function candidatesFor({ name, phone, point }, directory) {
-  const named = directory.named(name);
-  const nearby = directory.all.filter(pharmacy => isAt(pharmacy, point));
+function rankCandidates({ name, phone, point }, directory) {
+  const named = directory.findByName(name);
+  const nearby = directory.all.filter(pharmacy => isNearby(pharmacy, point));
   const similar = [
-    ...directory.longerThan(name),
-    ...(named.length > 0 ? [] : directory.resembling(name)),
+    ...directory.findByPartialName(name),
+    ...(named.length > 0 ? [] : directory.findSimilar(name)),
   ];
   const ranked = new Set([
-    ...directory.withPhone(phone),
-    ...nearestFirst(named, point),
-    ...similar.filter(pharmacy => isAt(pharmacy, point)),
-    ...similar.filter(pharmacy => metresTo(pharmacy, point) <= TOO_FAR_M),
-    ...nearestFirst(nearby, point).slice(0, 2),
+    ...directory.findByPhone(phone),
+    ...sortByDistance(named, point),
+    ...similar.filter(pharmacy => isNearby(pharmacy, point)),
+    ...similar.filter(
+      pharmacy => getDistance(pharmacy, point) <= MAX_MATCH_DISTANCE_M,
+    ),
+    ...sortByDistance(nearby, point).slice(0, 2),
   ]);
   return [...ranked].slice(
     0,
-    MOST_CANDIDATES + Math.min(named.length, MOST_CANDIDATES),
+    MAX_CANDIDATES + Math.min(named.length, MAX_CANDIDATES),
   );
 }
 
 /**
- * The pharmacy that a row's `{name, phone, point}` mean, or the `problem`. A
- * `doubt` stands unless the phone or the point removes it; a `refusal` always.
+ * Resolves `criteria` (`{name, phone, point}`) to a pharmacy id or a `problem`.
+ * A matching phone or point overrides `criteria.ambiguity`; nothing overrides
+ * `criteria.pointProblem`.
  */
-export function matchPharmacy(clues, directory) {
-  const { pharmacy, problem = null } = clues.refusal
-    ? { problem: clues.refusal }
-    : decide(clues, directory);
-  const candidates = pharmacy ? [pharmacy] : candidatesFor(clues, directory);
+export function matchPharmacy(criteria, directory) {
+  const { pharmacy, problem = null } = criteria.pointProblem
+    ? { problem: criteria.pointProblem }
+    : resolveMatch(criteria, directory);
+  const candidates = pharmacy
+    ? [pharmacy]
+    : rankCandidates(criteria, directory);
   return {
     problem,
     pharmacy_place_id: pharmacy?.id ?? null,
     candidates: candidates.map(candidate => {
       const { id, name, address, landmark, phone } = candidate;
-      const metres = metresTo(candidate, clues.point);
+      const metres = getDistance(candidate, criteria.point);
       return {
         id,
         name,

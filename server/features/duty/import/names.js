@@ -2,40 +2,42 @@ import { foldText } from '@civar/domain/text';
 
 // 'Eczanesi', 'Ecz.' and their common misspellings, but not 'Eczacıbaşı'.
 const PHARMACY_WORD = /^(ecz|e(cz|zc)[aehn]{2,5}(si)?|pharmacy)$/;
-const ALIKE_FROM = 0.45;
+const MIN_SIMILARITY = 0.45;
 
-const wordsOf = name => foldText(name).match(/[\p{L}\d]+/gu) ?? [];
+const splitWords = name => foldText(name).match(/[\p{L}\d]+/gu) ?? [];
 
-const ownWords = name =>
-  wordsOf(name).filter(word => !PHARMACY_WORD.test(word));
+const getDistinctiveWords = name =>
+  splitWords(name).filter(word => !PHARMACY_WORD.test(word));
 
-export const saysPharmacy = name =>
-  wordsOf(name).some(word => PHARMACY_WORD.test(word));
+export const hasPharmacyWord = name =>
+  splitWords(name).some(word => PHARMACY_WORD.test(word));
 
-/** The same for 'ŞİFA', 'SIFA ECZANESİ', 'Eczane Şifa' and 'Şifa Ecz.'. */
-export const nameKey = name => ownWords(name).join('');
+/**
+ * Returns one key for 'ŞİFA', 'SIFA ECZANESİ', 'Eczane Şifa' and 'Şifa Ecz.'.
+ */
+export const getNameKey = name => getDistinctiveWords(name).join('');
 
-export const isSpelledOut = (name, pharmacy) =>
-  wordsOf(name).join('') === wordsOf(pharmacy.name).join('');
+export const isFullName = (name, pharmacy) =>
+  splitWords(name).join('') === splitWords(pharmacy.name).join('');
 
-const triplesOf = key =>
-  new Set(Array.from(key, (_, at) => ` ${key} `.slice(at, at + 3)));
+const getTrigrams = key =>
+  new Set(Array.from(key, (_, index) => ` ${key} `.slice(index, index + 3)));
 
-/** Every unbroken run of some, but not all, of a name's words. */
-function partsOf(name) {
-  const words = ownWords(name);
+/** Returns a key for each contiguous proper subsequence of a name's words. */
+function getPartialKeys(name) {
+  const words = getDistinctiveWords(name);
   const runs = words.flatMap((_, from) =>
     words
       .slice(from)
-      .map((__, more) => words.slice(from, from + more + 1).join('')),
+      .map((__, offset) => words.slice(from, from + offset + 1).join('')),
   );
   return new Set(runs.filter(run => run !== words.join('')));
 }
 
-function indexBy(pharmacies, keysOf) {
+function createIndex(pharmacies, getKeys) {
   const index = new Map();
   for (const pharmacy of pharmacies) {
-    for (const key of keysOf(pharmacy)) {
+    for (const key of getKeys(pharmacy)) {
       if (!index.has(key)) {
         index.set(key, []);
       }
@@ -45,34 +47,44 @@ function indexBy(pharmacies, keysOf) {
   return key => (key && index.get(key)) || [];
 }
 
-/** The town's pharmacies, to be looked up by phone or by a name as written. */
-export function directoryOf(pharmacies) {
-  const byKey = indexBy(pharmacies, ({ name }) => [nameKey(name)]);
-  const byPart = indexBy(pharmacies, ({ name }) => partsOf(name));
-  const triples = new Map(
-    pharmacies.map(pharmacy => [pharmacy, triplesOf(nameKey(pharmacy.name))]),
+/** Indexes `pharmacies` by phone, name, partial name and trigram. */
+export function createDirectory(pharmacies) {
+  const findByKey = createIndex(pharmacies, ({ name }) => [getNameKey(name)]);
+  const findByPartialKey = createIndex(pharmacies, ({ name }) =>
+    getPartialKeys(name),
   );
-  const byTriple = indexBy(pharmacies, pharmacy => triples.get(pharmacy));
+  const trigramsByPharmacy = new Map(
+    pharmacies.map(pharmacy => [
+      pharmacy,
+      getTrigrams(getNameKey(pharmacy.name)),
+    ]),
+  );
+  const findByTrigram = createIndex(pharmacies, pharmacy =>
+    trigramsByPharmacy.get(pharmacy),
+  );
 
-  function alike(name) {
-    const wanted = triplesOf(nameKey(name));
-    const likeness = new Map();
-    for (const pharmacy of [...wanted].flatMap(byTriple)) {
-      const share = 2 / (wanted.size + triples.get(pharmacy).size);
-      likeness.set(pharmacy, (likeness.get(pharmacy) ?? 0) + share);
+  function findByTrigramSimilarity(name) {
+    const trigrams = getTrigrams(getNameKey(name));
+    const similarity = new Map();
+    for (const pharmacy of [...trigrams].flatMap(findByTrigram)) {
+      const share = 2 / (trigrams.size + trigramsByPharmacy.get(pharmacy).size);
+      similarity.set(pharmacy, (similarity.get(pharmacy) ?? 0) + share);
     }
-    return [...likeness.keys()]
-      .filter(pharmacy => likeness.get(pharmacy) >= ALIKE_FROM)
-      .sort((a, b) => likeness.get(b) - likeness.get(a));
+    return [...similarity.keys()]
+      .filter(pharmacy => similarity.get(pharmacy) >= MIN_SIMILARITY)
+      .sort((a, b) => similarity.get(b) - similarity.get(a));
   }
 
   return {
     all: pharmacies,
-    withPhone: indexBy(pharmacies, ({ phone }) => [phone]),
-    named: name => byKey(nameKey(name)),
-    /** 'Yeni Pınar' for 'Pınar'. */
-    longerThan: name => byPart(nameKey(name)),
-    /** 'Pınar' for 'Yeni Pınar', then those spelled nearly the same. */
-    resembling: name => [...ownWords(name).flatMap(byKey), ...alike(name)],
+    findByPhone: createIndex(pharmacies, ({ phone }) => [phone]),
+    findByName: name => findByKey(getNameKey(name)),
+    /** Finds 'Yeni Pınar' for 'Pınar'. */
+    findByPartialName: name => findByPartialKey(getNameKey(name)),
+    /** Finds 'Pınar' for 'Yeni Pınar', then similar spellings. */
+    findSimilar: name => [
+      ...getDistinctiveWords(name).flatMap(findByKey),
+      ...findByTrigramSimilarity(name),
+    ],
   };
 }

@@ -8,35 +8,37 @@ import { requireAdmin } from '../../../platform/access.js';
 import { ApiError, createValidationError } from '../../../platform/errors.js';
 import { FileError } from '../../../platform/files/FileError.js';
 import { MEGABYTE } from '../../../platform/files/contents.js';
-import { addBatch, refuseRows } from '../shifts.js';
+import { addBatch, rejectInvalidRows } from '../shifts.js';
 import { previewRoster } from './preview.js';
 
 const MAX_BYTES = ROSTER_LIMITS.megabytes * MEGABYTE;
-// JSON spends two bytes on each tab, quote and line end.
+// JSON escapes each tab, quote and newline as two bytes.
 const bodyLimit = 2 * MAX_BYTES;
 
-const listOf = schema =>
+const createRowListSchema = schema =>
   v.pipe(
     v.array(v.unknown()),
     v.maxLength(ROSTER_LIMITS.rows),
     v.array(schema),
   );
 
-function batchSchema(area) {
+function createBatchSchema(area) {
   const { phone, address, landmark } = v.partial(
     v.object(placeTexts(area.phone_code)),
   ).entries;
   const fill = v.object({ pharmacy_place_id: id, phone, address, landmark });
   return v.object({
-    shifts: listOf(shiftSchema),
-    fills: v.optional(listOf(fill), []),
+    shifts: createRowListSchema(shiftSchema),
+    fills: v.optional(createRowListSchema(fill), []),
   });
 }
 
-/** The schema alone would blame `shifts`, without saying which. */
-async function nameMalformedShifts({ body }) {
+/**
+ * Reports the index of each malformed shift, which the body schema does not.
+ */
+async function rejectMalformedShifts({ body }) {
   if (Array.isArray(body?.shifts) && body.shifts.length <= ROSTER_LIMITS.rows) {
-    refuseRows(
+    rejectInvalidRows(
       body.shifts
         .map((shift, index) => ({ index, ...validate(shiftSchema, shift) }))
         .filter(row => row.fields),
@@ -44,9 +46,9 @@ async function nameMalformedShifts({ body }) {
   }
 }
 
-async function uploadedBytes(request) {
+async function readUpload(request) {
   try {
-    // One byte past the limit is enough for the reader to refuse it.
+    // `readTable` rejects a file truncated to one byte over the limit.
     const file = await request.file({
       limits: { fileSize: MAX_BYTES + 1, parts: 10 },
       throwFileSizeLimit: false,
@@ -57,7 +59,7 @@ async function uploadedBytes(request) {
   }
 }
 
-const refuseFile = field => error => {
+const createFileErrorHandler = field => error => {
   if (!(error instanceof FileError)) {
     throw error;
   }
@@ -72,14 +74,16 @@ export function registerRosterImportRoutes(app, services) {
   app.post(
     '/duty-shifts/preview',
     requireAdmin(
-      'Reads a roster from pasted `text` or a multipart `file` (CSV or XLSX) and saves nothing. Gives `rows` in file order, each `matched`, `needs_choice`, `overlap`, `exists` or `invalid`; the `saved_shifts` they were held against; and `sheet`, if other sheets were not read.',
+      'Reads a roster from pasted `text` or a multipart `file` (CSV or XLSX) and saves nothing. Gives `rows` in file order, each `matched`, `needs_choice`, `overlap`, `exists` or `invalid`; the `saved_shifts` they were checked against; `sheet`, if other sheets were not read; and `hours_caption`, if a title or footnote mentions a time.',
       { body: v.nullish(v.object({ text: v.string() })), bodyLimit },
     ),
     async request => {
       const [field, bytes] = request.isMultipart()
-        ? ['file', await uploadedBytes(request)]
+        ? ['file', await readUpload(request)]
         : ['text', Buffer.from(request.body?.text ?? '')];
-      return previewRoster(services, bytes).catch(refuseFile(field));
+      return previewRoster(services, bytes).catch(
+        createFileErrorHandler(field),
+      );
     },
   );
 
@@ -88,9 +92,9 @@ export function registerRosterImportRoutes(app, services) {
     requireAdmin(
       'Adds all of `shifts` or none, passing over those already there. `fills` give pharmacies a phone, address or landmark that they lack. Gives `{items, added, existing, filled}`; a 422 lists the wrong shifts in `error.rows` as `{index, fields, clash}`.',
       {
-        body: batchSchema(services.area),
+        body: createBatchSchema(services.area),
         bodyLimit,
-        preValidation: nameMalformedShifts,
+        preValidation: rejectMalformedShifts,
       },
     ),
     async ({ body }, reply) => {

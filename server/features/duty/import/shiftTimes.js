@@ -1,6 +1,5 @@
 import {
   DAY,
-  HOUR,
   addCalendarDays,
   getAreaDay,
   countDaysBetween,
@@ -8,14 +7,20 @@ import {
   getNextTimeOfDay,
 } from '@civar/domain/areaTime';
 import { SHIFT_NOTE_LENGTH } from '@civar/domain/schemas/shift';
-import { namesTime, scanCalendar, untilTime } from './calendarText.js';
-import { fallsOn, resolveDay, seemsMonthFirst } from './days.js';
+import { MIN_USUAL_DURATION } from '@civar/domain/shiftTimes';
+import { mentionsTime, scanCalendar, parseUntilTime } from './calendarText.js';
+import { isOnWeekday, resolveDay, isMonthFirst } from './days.js';
 
-// Small towns hand over once a week. '08:30–09:00' most likely ends next day.
-const LONGEST_USUAL = 8 * DAY;
-const SHORTEST_USUAL = HOUR;
+// Some small towns have weekly shifts.
+const MAX_USUAL_DURATION = 8 * DAY;
 
-function spanOf({ startTime, endTime }, [firstDay, lastDay], area) {
+function parseHours(text, area) {
+  const { times } = scanCalendar(text, area);
+  const [start, end] = times.length === 2 && mentionsTime(text) ? times : [];
+  return { start, end: parseUntilTime(text) ?? end };
+}
+
+function computeSpan({ startTime, endTime }, [firstDay, lastDay], area) {
   const handover = area.duty_handover;
   const start = toInstant(firstDay, startTime ?? handover, area);
   if (endTime) {
@@ -34,76 +39,99 @@ function spanOf({ startTime, endTime }, [firstDay, lastDay], area) {
   };
 }
 
-/** What a note seems to say of the hours, for the editor to confirm. */
-function proposedHours({ when, note }, area) {
-  const { times } = scanCalendar(note, area);
-  const [from, to] = times.length === 2 && namesTime(note) ? times : [];
-  return { startTime: when.startTime ?? from, endTime: untilTime(note) ?? to };
+/**
+ * Infers hours from the entry's `note`, or else from `hoursCaption`, for the
+ * editor to confirm.
+ */
+function proposeHours({ schedule, note }, { area, hoursCaption }) {
+  const [noteHours, captionHours] = [note, hoursCaption].map(text =>
+    parseHours(text, area),
+  );
+  return {
+    startTime: schedule.startTime ?? noteHours.start ?? captionHours.start,
+    endTime: noteHours.end ?? captionHours.end,
+  };
 }
 
-/** The first reason to ask the editor about a shift that could be read. */
-function doubtAbout({ entry, when, days, span, monthFirst }, area) {
-  const { startTime, endTime, weekday } = when;
-  const until = untilTime(entry.note);
-  const length = span.end - span.start;
-  // A last day with no time may be the day of the handover, or the one before.
-  const endIsOpen =
-    days[1] && !endTime && (startTime || countDaysBetween(...days) > 1);
-  const doubts = {
+/** Returns the first reason that a valid shift needs confirmation, or null. */
+function findAmbiguity(
+  { entry, days, span },
+  { area, monthFirst, hoursCaption },
+) {
+  const { schedule } = entry;
+  const { startTime, endTime, weekday } = schedule;
+  const until = parseUntilTime(entry.note);
+  const duration = span.end - span.start;
+  // An end date with no time may be inclusive or exclusive.
+  const isEndAmbiguous =
+    days[1] &&
+    !endTime &&
+    (startTime || !schedule.hasEndColumn || countDaysBetween(...days) > 1);
+  const ambiguities = {
     long_note: entry.note.length > SHIFT_NOTE_LENGTH,
-    month_first: monthFirst && when.dates.some(date => date.separator),
-    wrong_weekday: weekday !== undefined && !fallsOn(days[0], weekday),
-    unsure_date: when.guess === 'day',
+    month_first: monthFirst && schedule.dates.some(date => date.separator),
+    wrong_weekday: weekday !== undefined && !isOnWeekday(days[0], weekday),
+    unsure_date: schedule.inferred === 'day',
     time_in_note: endTime
       ? until && getNextTimeOfDay(until, span.start, area) !== span.end
-      : namesTime(entry.note),
+      : mentionsTime(entry.note),
+    time_in_caption: !endTime && hoursCaption,
     unsure_hours:
-      when.guess === 'hours' ||
-      endIsOpen ||
-      (!endTime && (when.hasWords || entry.mayDiffer)),
+      schedule.inferred === 'hours' ||
+      isEndAmbiguous ||
+      (!endTime && (schedule.hasWords || entry.mayDiffer)),
     unusual_length:
-      length > LONGEST_USUAL || (length <= SHORTEST_USUAL && !days[1]),
+      duration > MAX_USUAL_DURATION ||
+      (duration <= MIN_USUAL_DURATION && !days[1]),
   };
-  return Object.keys(doubts).find(reason => doubts[reason]) ?? null;
+  return Object.keys(ambiguities).find(reason => ambiguities[reason]) ?? null;
 }
 
-const unreadable = problem => ({ starts_at: null, ends_at: null, problem });
+const createInvalidShift = problem => ({
+  starts_at: null,
+  ends_at: null,
+  problem,
+});
 
-function readShift(entry, { area, today, monthFirst }) {
-  const { when } = entry;
-  const days = when.dates.map((date, at) =>
-    resolveDay(date, at === 0 ? when.weekday : undefined, today),
+function readShift(entry, context) {
+  const { area, today } = context;
+  const { schedule } = entry;
+  const days = schedule.dates.map((date, index) =>
+    resolveDay(date, index === 0 ? schedule.weekday : undefined, today),
   );
   if (days.length === 0) {
-    return unreadable(when.problem ? 'bad_date' : 'no_date');
+    return createInvalidShift(schedule.problem ? 'bad_date' : 'no_date');
   }
-  if (days.includes(null) || when.problem) {
-    return unreadable(days.includes(null) ? 'bad_date' : when.problem);
+  if (days.includes(null) || schedule.problem) {
+    return createInvalidShift(
+      days.includes(null) ? 'bad_date' : schedule.problem,
+    );
   }
-  const span = spanOf(
-    when.endTime ? when : proposedHours(entry, area),
+  const span = computeSpan(
+    schedule.endTime ? schedule : proposeHours(entry, context),
     days,
     area,
   );
   if (span.end <= span.start) {
     return {
-      ...unreadable('ends_before_start'),
+      ...createInvalidShift('ends_before_start'),
       starts_at: new Date(span.start).toISOString(),
     };
   }
   return {
     starts_at: new Date(span.start).toISOString(),
     ends_at: new Date(span.end).toISOString(),
-    problem: doubtAbout({ entry, when, days, span, monthFirst }, area),
+    problem: findAmbiguity({ entry, days, span }, context),
   };
 }
 
-/** Each dated entry's `{starts_at, ends_at, problem}`. */
-export function readShifts(entries, area, now) {
+/** Returns `{starts_at, ends_at, problem}` for each of `entries`. */
+export function readShifts(entries, { area, now, hoursCaption }) {
   const context = {
     area,
+    hoursCaption,
     today: getAreaDay(now, area),
-    monthFirst: seemsMonthFirst(entries.flatMap(({ when }) => when.dates)),
+    monthFirst: isMonthFirst(entries.flatMap(({ schedule }) => schedule.dates)),
   };
   return entries.map(entry => readShift(entry, context));
 }

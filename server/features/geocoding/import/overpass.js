@@ -3,23 +3,23 @@ import { FileError } from '../../../platform/files/FileError.js';
 import {
   checkRowCount,
   cleanCell,
-  jsonOf,
+  parseJson,
 } from '../../../platform/files/contents.js';
 import { checkPoint } from '../../../platform/files/points.js';
-import { midmost } from '../pin.js';
+import { findCentralPoint } from '../pin.js';
 
 const STEP_M = 100;
-const MOST_STEPS = 50;
+const MAX_STEPS = 50;
 const SETTLEMENT = /^(town|village|hamlet|suburb|quarter|neighbourhood)$/;
 
-const listOf = value => (Array.isArray(value) ? value : []);
+const toArray = value => (Array.isArray(value) ? value : []);
 
-/** An element's points, whether it was asked for with nodes, `geom` or `center`. */
-function pointsOf(element, nodes) {
+/** Returns an element's points from its geometry, center or nodes. */
+function getPoints(element, nodes) {
   const sources = [
-    listOf(element.geometry),
+    toArray(element.geometry),
     [element.center ?? element],
-    listOf(element.nodes).map(id => nodes.get(id)),
+    toArray(element.nodes).map(id => nodes.get(id)),
   ].map(points => points.filter(point => point?.lat !== undefined));
   const points = sources.find(source => source.length > 0) ?? [];
   return points.map(({ lat, lon }) => ({
@@ -28,24 +28,26 @@ function pointsOf(element, nodes) {
   }));
 }
 
-/** A straight street is mapped by its ends alone, so points are put between. */
-const courseAlong = points =>
-  points.flatMap((to, at) => {
-    const from = points[at - 1] ?? to;
+/**
+ * Interpolates points every STEP_M, since a straight way has only two nodes.
+ */
+const interpolateCourse = points =>
+  points.flatMap((to, index) => {
+    const from = points[index - 1] ?? to;
     const steps = Math.min(
-      MOST_STEPS,
+      MAX_STEPS,
       Math.ceil(distanceBetween(from, to) / STEP_M) || 1,
     );
-    const along = (axis, step) =>
+    const interpolateAxis = (axis, step) =>
       to[axis] + ((from[axis] - to[axis]) * step) / steps;
     return Array.from({ length: steps }, (_, step) => ({
-      lat: along('lat', step),
-      lng: along('lng', step),
+      lat: interpolateAxis('lat', step),
+      lng: interpolateAxis('lng', step),
     }));
   });
 
-/** The streets, doors and settlements that an element's tags name. */
-function namedBy({ type, tags }) {
+/** Returns the streets, doors and settlements in an element's tags. */
+function readNamedFeatures({ type, tags }) {
   const tag = name => cleanCell(tags[name]);
   const each = (...names) =>
     names.flatMap(name => tag(name).split(';')).filter(Boolean);
@@ -68,9 +70,11 @@ function namedBy({ type, tags }) {
   ];
 }
 
-/** An Overpass reply as rows of `{line, fields, point, problem, course}`. */
+/**
+ * Parses Overpass JSON into rows of `{line, fields, point, problem, course}`.
+ */
 export function readOverpass(bytes, area, limits) {
-  const { elements } = jsonOf(bytes, 'Overpass JSON');
+  const { elements } = parseJson(bytes, 'Overpass JSON');
   if (!Array.isArray(elements)) {
     throw new FileError('bad_json', 'Overpass JSON');
   }
@@ -82,17 +86,17 @@ export function readOverpass(bytes, area, limits) {
   const rows = elements
     .filter(element => element?.tags)
     .flatMap(element =>
-      namedBy(element).map(fields => {
-        const points = pointsOf(element, nodes);
+      readNamedFeatures(element).map(fields => {
+        const points = getPoints(element, nodes);
         const course =
           fields.street && !fields.door && points.length > 1
-            ? courseAlong(points)
+            ? interpolateCourse(points)
             : undefined;
-        const place =
+        const location =
           points.length > 0
-            ? checkPoint(midmost(points), area)
+            ? checkPoint(findCentralPoint(points), area)
             : { problem: 'no_coordinates' };
-        return { line: element.id, fields, course, ...place };
+        return { line: element.id, fields, course, ...location };
       }),
     );
   checkRowCount(rows.length, limits);

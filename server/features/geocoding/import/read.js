@@ -2,38 +2,44 @@ import { isJson } from '../../../platform/files/contents.js';
 import {
   POINT_HEADINGS,
   POINT_REQUIRED,
-  heading,
+  createHeadingPattern,
 } from '../../../platform/files/headings.js';
 import { readPoint } from '../../../platform/files/points.js';
 import { readTable } from '../../../platform/files/table.js';
 import {
-  doorKey,
-  localityKey,
+  getDoorKey,
+  getLocalityKey,
   parseAddress,
-  streetKey,
+  getStreetKey,
 } from '../addressText.js';
 import { readOverpass } from './overpass.js';
 
-const LONGEST_TEXT = 300;
+const MAX_TEXT_LENGTH = 300;
 const NOT_A_NAME = 'kodu?|id|no|code|number|turu?|tipi?|type';
 const STREET = 'soka[kg]i?|cadde\\w*|csbm|yol|street|road';
 
 const HEADINGS = {
   ...POINT_HEADINGS,
   type: [new RegExp(`^((${STREET}) )+(turu?|tipi?|type)$`)],
-  street: [heading(STREET, NOT_A_NAME)],
+  street: [createHeadingPattern(STREET, NOT_A_NAME)],
   neighbourhood: [
-    heading('mahalle\\w*|mah|koy|neighbou?rhood|quarter', NOT_A_NAME),
+    createHeadingPattern(
+      'mahalle\\w*|mah|koy|neighbou?rhood|quarter',
+      NOT_A_NAME,
+    ),
   ],
   door: [
-    heading('kapi\\w*|door|house ?(number|no)', 'ic|kodu?|id|turu?|tipi?'),
+    createHeadingPattern(
+      'kapi\\w*|door|house ?(number|no)',
+      'ic|kodu?|id|turu?|tipi?',
+    ),
     /^((bina|street|building) )?(no|numara\w*|number)$/,
-    heading(
+    createHeadingPattern(
       'no|numara\\w*|number',
       's|sira|ic|daire|kimlik|tel\\w*|ada|parsel|row|phone',
     ),
   ],
-  address: [heading('adresi?|address', NOT_A_NAME)],
+  address: [createHeadingPattern('adresi?|address', NOT_A_NAME)],
 };
 
 async function readDoors(bytes, area, limits) {
@@ -55,25 +61,28 @@ async function readDoors(bytes, area, limits) {
   return { rows: located, sheet };
 }
 
-function keysOf({ street, type, neighbourhood, door, address = '' }) {
+function getAddressKeys({ street, type, neighbourhood, door, address = '' }) {
   const { after, inVillage, ...parsed } = parseAddress(address);
   return {
     ...parsed,
-    ...(street && streetKey(street, type)),
-    ...(neighbourhood && { neighbourhood: localityKey(neighbourhood) }),
-    ...(door && { door: doorKey(door) }),
+    ...(street && getStreetKey(street, type)),
+    ...(neighbourhood && { neighbourhood: getLocalityKey(neighbourhood) }),
+    ...(door && { door: getDoorKey(door) }),
   };
 }
 
-/** Gives `{address}`, or `{problem, field}`. Only a settlement has no street. */
+/** Returns `{address}`, or `{problem, field}`. Only a settlement has no street. */
 function readAddress({ fields, point, problem, course }) {
   const tooLong = Object.keys(fields).find(
-    field => fields[field].length > LONGEST_TEXT,
+    field => fields[field].length > MAX_TEXT_LENGTH,
   );
   if (problem || tooLong) {
-    return { field: tooLong, problem: problem ?? `too_long:${LONGEST_TEXT}` };
+    return {
+      field: tooLong,
+      problem: problem ?? `too_long:${MAX_TEXT_LENGTH}`,
+    };
   }
-  const keys = keysOf(fields);
+  const keys = getAddressKeys(fields);
   if ('street' in fields && !keys.street) {
     return { field: 'street', problem: 'required' };
   }
@@ -85,16 +94,14 @@ function readAddress({ fields, point, problem, course }) {
   return { address: { ...keys, ...point, course } };
 }
 
-/** The `addresses` in a file, and the rows `refused` as `{line, problem, field?}`. */
+/** Returns `addresses`, and the `refused` rows as `{line, problem, field?}`. */
 export async function readAddresses(bytes, area, limits) {
-  const { rows, ...about } = await (isJson(bytes) ? readOverpass : readDoors)(
-    bytes,
-    area,
-    limits,
-  );
+  const { rows, ...metadata } = await (
+    isJson(bytes) ? readOverpass : readDoors
+  )(bytes, area, limits);
   const results = rows.map(row => ({ line: row.line, ...readAddress(row) }));
   return {
-    ...about,
+    ...metadata,
     addresses: results.flatMap(result => result.address ?? []),
     refused: results.filter(result => result.problem),
   };

@@ -6,10 +6,10 @@ import { isJson } from '../../../platform/files/contents.js';
 import {
   CONTACT_HEADINGS,
   NAME_WORDS,
-  NOT_ITS_NAME,
+  OTHER_NAME_WORDS,
   POINT_HEADINGS,
   POINT_REQUIRED,
-  heading,
+  createHeadingPattern,
 } from '../../../platform/files/headings.js';
 import { readPoint } from '../../../platform/files/points.js';
 import { readTable } from '../../../platform/files/table.js';
@@ -20,40 +20,42 @@ const KINDS =
   'pharmacy|hotel|restaurant|company|business|place|title';
 
 const HEADINGS = {
-  website: [heading('web\\w*|internet|homepage'), /^(url|site)$/],
+  website: [createHeadingPattern('web\\w*|internet|homepage'), /^(url|site)$/],
   ...CONTACT_HEADINGS,
-  description: [heading('aciklama\\w*|tanitim\\w*|hakkinda|description|about')],
+  description: [
+    createHeadingPattern('aciklama\\w*|tanitim\\w*|hakkinda|description|about'),
+  ],
   ...POINT_HEADINGS,
   name: [
     new RegExp(`^((${KINDS}) ?)?(${NAME_WORDS})$`),
     new RegExp(`^(${KINDS})$`),
-    heading(NAME_WORDS, NOT_ITS_NAME),
-    heading(KINDS, NOT_ITS_NAME),
+    createHeadingPattern(NAME_WORDS, OTHER_NAME_WORDS),
+    createHeadingPattern(KINDS, OTHER_NAME_WORDS),
   ],
 };
 
 const RECASED = ['name', 'address', 'landmark'];
 
 /**
- * Makes a reader of a place's texts as files have them. It gives the `texts`
- * that a place can hold, and under `unusable` an error code for each other.
+ * Returns a function that validates a row's text fields. It returns the valid
+ * `texts`, and `errors` with a code for each invalid field.
  */
-export function placeTextReader(area) {
+export function createPlaceTextReader(area) {
   const schema = v.partial(v.object(placeTexts(area.phone_code)));
   return fields => {
-    const given = { ...fields };
-    for (const field of RECASED.filter(name => given[name])) {
-      given[field] = fromCapitals(given[field]);
+    const input = { ...fields };
+    for (const field of RECASED.filter(name => input[name])) {
+      input[field] = fromCapitals(input[field]);
     }
-    const { value, fields: unusable = {} } = validate(schema, given);
-    Object.keys(unusable).forEach(field => delete given[field]);
-    return { texts: value ?? validate(schema, given).value, unusable };
+    const { value, fields: errors = {} } = validate(schema, input);
+    Object.keys(errors).forEach(field => delete input[field]);
+    return { texts: value ?? validate(schema, input).value, errors };
   };
 }
 
 /**
- * The `places` in a file. `refused` lists the rows that give none, and `leftOut`
- * the cells that a place goes without, each as `{line, problem, field?}`.
+ * Returns the `places` in `bytes`, the `refused` rows and the invalid
+ * `omittedCells` of accepted rows. Errors are `{line, problem, field?}`.
  */
 export async function readPlaces(bytes, area, limits) {
   const layout = {
@@ -65,22 +67,22 @@ export async function readPlaces(bytes, area, limits) {
     bytes,
     layout,
   );
-  const readTexts = placeTextReader(area);
-  const [places, refused, leftOut] = [[], [], []];
+  const readTexts = createPlaceTextReader(area);
+  const [places, refused, omittedCells] = [[], [], []];
 
   for (const { line, fields, overflows } of rows) {
     const { point, problem } = readPoint(fields, area);
-    const { texts, unusable } = readTexts({ name: '', ...fields });
+    const { texts, errors } = readTexts({ name: '', ...fields });
     if (overflows || problem) {
       refused.push({ line, problem: overflows ? 'extra_cells' : problem });
-    } else if (unusable.name) {
-      refused.push({ line, field: 'name', problem: unusable.name });
+    } else if (errors.name) {
+      refused.push({ line, field: 'name', problem: errors.name });
     } else {
       places.push({ ...texts, ...point });
-      for (const [field, code] of Object.entries(unusable)) {
-        leftOut.push({ line, field, problem: code });
+      for (const [field, code] of Object.entries(errors)) {
+        omittedCells.push({ line, field, problem: code });
       }
     }
   }
-  return { places, refused, leftOut, sheet, unit };
+  return { places, refused, omittedCells, sheet, unit };
 }

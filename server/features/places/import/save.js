@@ -4,57 +4,60 @@ import { writeInBatches, acquireAdvisoryLock } from '../../../platform/bulk.js';
 import { insertPlaces } from '../queries.js';
 
 const SAME_PLACE_M = 50;
-// A square this many degrees wide is over 50 m across wherever people live.
-const SQUARE_DEGREES = 0.002;
-const AROUND = [-1, 0, 1].flatMap(north =>
+// A grid cell is wider than SAME_PLACE_M at every inhabited latitude.
+const CELL_DEGREES = 0.002;
+const NEIGHBOUR_OFFSETS = [-1, 0, 1].flatMap(north =>
   [-1, 0, 1].map(east => [north, east]),
 );
 
-/** Drops each place whose name is already within 50 m, in `known` or above it. */
-export function withoutDoubles(places, known) {
-  const squares = new Map();
-  const nameOf = place => foldText(place.name).replace(/[\s.,-]/g, '');
-  const keyOf = (name, { lat, lng }, [north, east] = [0, 0]) =>
-    `${Math.floor(lat / SQUARE_DEGREES) + north} ${Math.floor(lng / SQUARE_DEGREES) + east} ${name}`;
+/**
+ * Removes `places` within 50 m of an `existing` or earlier one with the same
+ * name.
+ */
+export function removeDuplicates(places, existing) {
+  const placesByCell = new Map();
+  const getNameKey = place => foldText(place.name).replace(/[\s.,-]/g, '');
+  const getCellKey = (name, { lat, lng }, [north, east] = [0, 0]) =>
+    `${Math.floor(lat / CELL_DEGREES) + north} ${Math.floor(lng / CELL_DEGREES) + east} ${name}`;
 
-  function remember(place) {
-    const key = keyOf(nameOf(place), place);
-    squares.set(key, [...(squares.get(key) ?? []), place]);
+  function indexPlace(place) {
+    const key = getCellKey(getNameKey(place), place);
+    placesByCell.set(key, [...(placesByCell.get(key) ?? []), place]);
   }
 
-  known.forEach(remember);
+  existing.forEach(indexPlace);
   return places.filter(place => {
-    const name = nameOf(place);
-    const isDouble = AROUND.some(step =>
-      squares
-        .get(keyOf(name, place, step))
+    const name = getNameKey(place);
+    const isDuplicate = NEIGHBOUR_OFFSETS.some(offset =>
+      placesByCell
+        .get(getCellKey(name, place, offset))
         ?.some(other => distanceBetween(place, other) <= SAME_PLACE_M),
     );
-    if (!isDouble) {
-      remember(place);
+    if (!isDuplicate) {
+      indexPlace(place);
     }
-    return !isDouble;
+    return !isDuplicate;
   });
 }
 
 /**
- * Publishes the places that the guide lacks, and gives how many those are. A
- * place that was hidden or moved to another category is still there.
+ * Publishes the new `places` and returns their count. Hidden places and those
+ * in other categories count as existing.
  */
 export const savePlaces = (db, places, { categoryId, dryRun, now }) =>
   db.transaction().execute(async trx => {
     await acquireAdvisoryLock(trx, 'import places');
-    const known = await trx
+    const existing = await trx
       .selectFrom('places')
       .select(['name', 'lat', 'lng'])
       .execute();
-    const fresh = withoutDoubles(places, known).map(place => ({
+    const newPlaces = removeDuplicates(places, existing).map(place => ({
       ...place,
       category_id: categoryId,
       status: 'published',
     }));
     if (!dryRun) {
-      await writeInBatches(fresh, batch => insertPlaces(trx, batch, now));
+      await writeInBatches(newPlaces, batch => insertPlaces(trx, batch, now));
     }
-    return fresh.length;
+    return newPlaces.length;
   });
