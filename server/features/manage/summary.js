@@ -1,4 +1,5 @@
 import { countCategories } from '../categories/queries.js';
+import { loadRosterSummary } from '../duty/summary.js';
 import { countManagedEvents } from '../events/manage/queries.js';
 import { loadBroadcastSummary } from '../notifications/broadcasts/queries.js';
 import { countPendingEdits } from '../pendingEdits/queries.js';
@@ -24,6 +25,7 @@ const LOADERS_BY_ROLE = {
     countCategories,
     loadBroadcastSummary,
     countReportedReviews,
+    loadRosterSummary,
   ],
 };
 

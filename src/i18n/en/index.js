@@ -8,6 +8,7 @@ import managePlaces from './managePlaces.json';
 import news from './news.json';
 import notifications from './notifications.json';
 import reviews from './reviews.json';
+import roster from './roster.json';
 import search from './search.json';
 
 export default [
@@ -22,4 +23,5 @@ export default [
   search,
   managePlaces,
   reviews,
+  roster,
 ];

@@ -9,6 +9,7 @@ import { ScreenScroll } from '../../../components/layout/scrollViews';
 import Section from '../../../components/layout/Section';
 import QueryView from '../../../components/states/QueryView';
 import { useProfile } from '../../../hooks/useProfile';
+import CoverageCard from '../roster/CoverageCard';
 import { CONTENT_ENTRIES, WAITING_ENTRIES } from './entries';
 import { ContentTile, WaitingTile } from './tiles';
 
@@ -57,6 +58,7 @@ export default function HubScreen() {
       <QueryView query={query}>
         {summary => (
           <ScreenScroll onRefresh={refetch} contentStyle={styles.content}>
+            {summary.roster && <CoverageCard roster={summary.roster} />}
             <TileSection
               title={t('manage.hub.waiting')}
               entries={WAITING_ENTRIES}

@@ -1,3 +1,5 @@
+import { ROSTER_ENTRY } from '../roster/hubEntry';
+
 /**
  * The hub's tiles. `title` is a translation key, `route` holds the `navigate`
  * arguments, and `roles` lists who sees the tile. `summary` is the response of
@@ -70,6 +72,7 @@ export const CONTENT_ENTRIES = [
     getHint: (summary, t) =>
       t('managedEvents.upcomingCount', { count: summary.upcoming_event_count }),
   },
+  ROSTER_ENTRY,
   {
     title: 'broadcast.title',
     icon: 'bullhorn-outline',

@@ -1,0 +1,192 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { filterAndSortPlaces } from '@civar/domain/places';
+import { createRow } from '@civar/domain/rosterPreview';
+import { usePlannedShiftsQuery } from '../../../api/shifts';
+import Badge from '../../../components/Badge';
+import Button from '../../../components/Button';
+import { CardListItem } from '../../../components/Card';
+import SearchField from '../../../components/form/SearchField';
+import Footer from '../../../components/layout/Footer';
+import Screen, { Toolbar } from '../../../components/layout/Screen';
+import { ScreenList } from '../../../components/layout/scrollViews';
+import ListRow from '../../../components/ListRow';
+import QueryView from '../../../components/states/QueryView';
+import TextLink from '../../../components/TextLink';
+import ThemedText from '../../../components/ThemedText';
+import { useDates } from '../../../hooks/useDates';
+import { useCardsQuery } from '../../../hooks/useGuide';
+import { joinWithDot } from '../../../utils/text';
+import { DayStepper, HoursInputs } from './DayByDayControls';
+import { formatRosterDay } from './formatting';
+import { DRAFT_KEY, useDayByDayEntry } from './useDayByDayEntry';
+import { isPharmacyCategory } from './usePharmacyPredicate';
+
+function EntryFooter({ entries, savedShifts, onUndo }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const navigation = useNavigation();
+  const lastEntry = entries.at(-1);
+
+  function openPreview() {
+    const rows = entries.map(({ pharmacy, times }, index) =>
+      createRow(index + 1, pharmacy, times),
+    );
+    navigation.navigate('RosterPreview', {
+      preview: { rows, saved_shifts: savedShifts },
+      draftKey: DRAFT_KEY,
+    });
+  }
+
+  return (
+    <Footer style={styles.footer}>
+      <View style={styles.lastEntry}>
+        <ThemedText
+          variant="meta"
+          color="muted"
+          lines={2}
+          aria-live="polite"
+          style={styles.grow}
+        >
+          {lastEntry
+            ? joinWithDot(
+                formatRosterDay(lastEntry.day, dates),
+                lastEntry.pharmacy.name,
+              )
+            : t('roster.dayByDay.prompt')}
+        </ThemedText>
+        <TextLink
+          icon="undo"
+          label={t('roster.dayByDay.undo')}
+          disabled={!lastEntry}
+          onPress={onUndo}
+        />
+      </View>
+      <Button
+        label={t('roster.dayByDay.review', { count: entries.length })}
+        disabled={!lastEntry}
+        onPress={openPreview}
+      />
+    </Footer>
+  );
+}
+
+function EntryForm({ pharmacies, savedShifts, initialDay }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const {
+    entries,
+    day,
+    startTime,
+    endTime,
+    setDay,
+    setHours,
+    addEntry,
+    undoEntry,
+  } = useDayByDayEntry(savedShifts, initialDay);
+  const { items } = filterAndSortPlaces(pharmacies, { query });
+
+  function renderPharmacy({ item: pharmacy, index }) {
+    const count = entries.filter(
+      entry => entry.pharmacy.id === pharmacy.id,
+    ).length;
+    return (
+      <CardListItem index={index} count={items.length}>
+        <ListRow
+          icon="plus-circle-outline"
+          title={pharmacy.name}
+          hint={pharmacy.address || pharmacy.landmark}
+          trailing={
+            count > 0 && (
+              <Badge tone="ok" label={t('roster.dayByDay.count', { count })} />
+            )
+          }
+          chevron={false}
+          onPress={() => {
+            addEntry(pharmacy);
+            setQuery('');
+          }}
+          style={styles.pharmacy}
+        />
+      </CardListItem>
+    );
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <DayStepper day={day} onChange={setDay} />
+      </Toolbar>
+      <ScreenList
+        data={items}
+        renderItem={renderPharmacy}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <HoursInputs
+              startTime={startTime}
+              endTime={endTime}
+              onChange={setHours}
+            />
+            <SearchField
+              label={t('roster.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <ThemedText color="muted" center>
+            {t('manage.list.noMatch')}
+          </ThemedText>
+        }
+      />
+      <EntryFooter
+        entries={entries}
+        savedShifts={savedShifts}
+        onUndo={undoEntry}
+      />
+    </>
+  );
+}
+
+/** Builds a roster with one tap per day, starting at the route's `day`. */
+export default function DayByDayScreen({ route }) {
+  const { t } = useTranslation();
+  const shiftsQuery = usePlannedShiftsQuery();
+  const pharmaciesQuery = useCardsQuery(isPharmacyCategory);
+  return (
+    <Screen white title={t('roster.dayByDay.title')}>
+      <QueryView query={shiftsQuery}>
+        {({ items: savedShifts }) => (
+          <QueryView
+            query={pharmaciesQuery}
+            staleBar={false}
+            isEmpty={pharmacies => pharmacies.length === 0}
+            empty={{
+              title: t('roster.dayByDay.empty'),
+              hint: t('roster.dayByDay.emptyHint'),
+            }}
+          >
+            {pharmacies => (
+              <EntryForm
+                pharmacies={pharmacies}
+                savedShifts={savedShifts}
+                initialDay={route.params?.day}
+              />
+            )}
+          </QueryView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingBottom: 8 },
+  pharmacy: { paddingHorizontal: 4, paddingVertical: 8 },
+  footer: { gap: 0, paddingTop: 0 },
+  lastEntry: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  grow: { flex: 1 },
+});
