@@ -51,10 +51,13 @@ export const getPublicationState = ({ status, published_at }, now) =>
     ? 'scheduled'
     : status;
 
+const isPublic = (article, now) =>
+  getPublicationState(article, now) === 'published';
+
 function resolvePublishedAt(stored, changes, now) {
   const { status, published_at = null } = { ...stored, ...changes };
   if (status === 'published') {
-    return published_at ?? now;
+    return published_at ?? (isPublic(stored, now) ? stored.published_at : now);
   }
   // Unpublishing clears the date, so that publishing again defaults to now.
   return stored.status === 'published'
@@ -69,7 +72,7 @@ function resolvePublishedAt(stored, changes, now) {
 export function resolvePublicationDates(stored, changes, now) {
   const published_at = resolvePublishedAt(stored, changes, now);
   const isRevision =
-    getPublicationState(stored, now) === 'published' &&
+    isPublic(stored, now) &&
     CONTENT_FIELDS.some(
       field => changes[field] !== undefined && changes[field] !== stored[field],
     );

@@ -7,6 +7,7 @@ const ALLOWED_LINK = new RegExp(
   'i',
 );
 const ATTRIBUTION_PREFIX = /^(—|–|--)\s*/;
+const WORD_PROCESSOR_BREAKS = /[\v\u2028\u2029]/g;
 const LINE_BREAK = { text: '\n' };
 
 export const isAllowedLink = url => ALLOWED_LINK.test(url);
@@ -116,16 +117,33 @@ function buildQuote(blocks) {
   return { type: 'quote', blocks: quoted, attribution };
 }
 
-function buildList(nodes, start) {
-  const items = nodes.map(node => buildBlocks(node.children));
-  const [first, ...rest] = items[0];
-  // A single numbered item is a Turkish ordinal, as in '19. yüzyılda'.
-  if (start !== null && items.length === 1 && first?.type === 'paragraph') {
-    const { info, markup } = nodes[0].token;
-    const ordinal = { text: `${info}${markup} ` };
-    return [{ ...first, spans: [ordinal, ...first.spans] }, ...rest];
-  }
-  return { type: 'list', start, items };
+const buildList = (items, start) => ({
+  type: 'list',
+  start,
+  items: items.map(item => buildBlocks(item.children)),
+});
+
+function buildOrdinalParagraph({ token, children }) {
+  const blocks = buildBlocks(children);
+  const spans = blocks[0]?.type === 'paragraph' ? blocks.shift().spans : [];
+  const ordinal = { text: `${token.info}${token.markup} ` };
+  return [...createParagraph([ordinal, ...spans]), ...blocks];
+}
+
+/**
+ * Turkish writes ordinals like list markers ('19. yüzyılda'), so `items` form a
+ * list only if there are several, numbered consecutively or all as 1.
+ */
+function buildNumberedItems(items) {
+  const numbers = items.map(item => Number(item.token.info));
+  const [start] = numbers;
+  const isList =
+    numbers.length > 1 &&
+    (numbers.every((number, index) => number === start + index) ||
+      numbers.every(number => number === 1));
+  return isList
+    ? buildList(items, start)
+    : items.flatMap(buildOrdinalParagraph);
 }
 
 const buildBlocks = nodes =>
@@ -142,7 +160,7 @@ const buildBlocks = nodes =>
       case 'bullet_list_open':
         return buildList(children, null);
       case 'ordered_list_open':
-        return buildList(children, Number(token.attrGet('start') ?? 1));
+        return buildNumberedItems(children);
       case 'hr':
         return { type: 'rule' };
       default:
@@ -165,4 +183,6 @@ const buildBlocks = nodes =>
  * an uploaded image.
  */
 export const parseMarkdown = source =>
-  buildBlocks(buildTree(parser.parse(source, {})));
+  buildBlocks(
+    buildTree(parser.parse(source.replace(WORD_PROCESSOR_BREAKS, '\n'), {})),
+  );

@@ -10,6 +10,7 @@ import {
 } from '../../platform/requests.js';
 import {
   buildAuthorsPage,
+  createAuthor,
   deleteAuthor,
   findManagedAuthor,
   listManagedAuthors,
@@ -17,10 +18,9 @@ import {
   loadPublicAuthors,
   updateAuthor,
 } from './authors.js';
-import { insertAuthors } from './queries.js';
 
 export function registerAuthorRoutes(app, services) {
-  const { db, clock, createCachedHandler } = services;
+  const { db, createCachedHandler } = services;
 
   app.get(
     '/authors',
@@ -62,7 +62,7 @@ export function registerAuthorRoutes(app, services) {
     '/authors',
     requireAdmin('Creates an author.', { body: authorSchema }),
     async ({ body }, reply) => {
-      const [author] = await insertAuthors(db, [body], clock.now());
+      const author = await createAuthor(services, body);
       return reply.code(201).send(author);
     },
   );

@@ -3,7 +3,9 @@ import { compareNames, matchesQuery } from '@civar/domain/text';
 import { mapConstraintErrors, requireFound } from '../../platform/errors.js';
 import { getNextUpdatedAt, lockRecord } from '../../platform/records.js';
 import { slicePage } from '../../platform/requests.js';
+import { requireStoredImages } from '../images/references.js';
 import {
+  insertAuthors,
   isPublicAt,
   orderNewestFirst,
   selectArticleCards,
@@ -91,9 +93,16 @@ export const buildAuthorsPage = (authors, query) =>
     query,
   );
 
+export async function createAuthor({ db, clock }, fields) {
+  await requireStoredImages(db, 'photo_url', [fields.photo_url]);
+  const [author] = await insertAuthors(db, [fields], clock.now());
+  return author;
+}
+
 export const updateAuthor = ({ db, clock }, id, changes) =>
   db.transaction().execute(async trx => {
     await lockRecord(trx, 'authors', id, changes.updated_at);
+    await requireStoredImages(trx, 'photo_url', [changes.photo_url]);
     return trx
       .updateTable('authors')
       .set({ ...changes, updated_at: getNextUpdatedAt(clock.now()) })

@@ -5,6 +5,7 @@ import {
   mapConstraintErrors,
 } from '../../platform/errors.js';
 import { getNextUpdatedAt, lockRecord } from '../../platform/records.js';
+import { requireStoredImages } from '../images/references.js';
 import { notifyEveryone } from '../notifications/create.js';
 import { findManagedArticle } from './managedArticles.js';
 import {
@@ -44,6 +45,7 @@ export const createArticle = ({ db, clock }, fields) =>
     .transaction()
     .execute(async trx => {
       const now = clock.now();
+      await requireStoredImages(trx, 'cover_url', [fields.cover_url]);
       const dates = resolvePublicationDates({}, fields, now);
       const [{ id }] = await insertArticles(
         trx,
@@ -69,6 +71,7 @@ export const updateArticle = ({ db, clock }, id, { place_ids, ...changes }) =>
       if (!hasRequiredBody({ ...stored, ...changes })) {
         throw createValidationError({ body: 'required' });
       }
+      await requireStoredImages(trx, 'cover_url', [changes.cover_url]);
       await trx
         .updateTable('articles')
         .set({
