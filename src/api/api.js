@@ -57,8 +57,6 @@ export const api = createApi({
   // Cached entries render immediately and are refetched on every mount.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
   extractRehydrationInfo: action =>
     entriesRestored.match(action)
       ? {

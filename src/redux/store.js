@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api, selectOnline } from '../api/api';
 import { createHttp } from '../api/http';
+import { refetchSubscribedQueries } from '../api/refetch';
 import { startNotificationListeners } from '../notifications/listeners';
 import { startCachePersistence } from './persistence/persistCache';
 import { transientSlices, persistedSlices } from './slices';
@@ -50,6 +51,7 @@ const subscribeToDevice = ({ dispatch, getState }, device) =>
       const appState = AppState.addEventListener('change', state => {
         if (state === 'active') {
           dispatch(onFocus());
+          dispatch(refetchSubscribedQueries());
           dispatch(updatePosition({ ask: false }));
         } else {
           dispatch(onFocusLost());
@@ -58,6 +60,7 @@ const subscribeToDevice = ({ dispatch, getState }, device) =>
       const unsubscribe = device.connectivity.subscribe(online => {
         if (online !== selectOnline(getState())) {
           dispatch(online ? onOnline() : onOffline());
+          dispatch(refetchSubscribedQueries());
         }
       });
       return () => {
