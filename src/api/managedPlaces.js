@@ -2,7 +2,7 @@ import { api } from './api';
 import { defineDeleteMutation, defineSaveMutation } from './manage';
 import { definePaginatedQuery } from './pagination';
 
-const LIST_TAGS = ['ManagedPlaces', 'Home', 'Place'];
+const getPlaceTags = id => ['ManagedPlaces', 'Home', { type: 'Place', id }];
 
 const managedPlacesApi = api
   .enhanceEndpoints({ addTagTypes: ['ManagedPlaces', 'ManagedPlace'] })
@@ -17,9 +17,14 @@ const managedPlacesApi = api
         providesTags: ['ManagedPlace'],
       }),
       savePlace: build.mutation(
-        defineSaveMutation('/places', [...LIST_TAGS, 'ManagedPlace']),
+        defineSaveMutation('/places', ({ id }) => [
+          ...getPlaceTags(id),
+          'ManagedPlace',
+        ]),
       ),
-      deletePlace: build.mutation(defineDeleteMutation('/places', LIST_TAGS)),
+      deletePlace: build.mutation(
+        defineDeleteMutation('/places', getPlaceTags),
+      ),
       replaceOwners: build.mutation({
         query: ({ id, ...body }) => ({
           url: `/places/${id}/owners`,

@@ -23,11 +23,11 @@ const pendingEditsApi = api
         defineSaveMutation('/pending-edits', LIST_TAGS),
       ),
       decideEdit: build.mutation(
-        defineSaveMutation('/pending-edits', [
+        defineSaveMutation('/pending-edits', edit => [
           ...LIST_TAGS,
           'PendingEdit',
           'Home',
-          'Place',
+          { type: 'Place', id: edit.place_id },
         ]),
       ),
       withdrawEdit: build.mutation(

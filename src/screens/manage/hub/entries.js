@@ -74,6 +74,15 @@ export const CONTENT_ENTRIES = [
   },
   ROSTER_ENTRY,
   {
+    title: 'manageCategories.title',
+    icon: 'shape-outline',
+    tone: 'warn',
+    roles: ['admin'],
+    route: ['ManagedCategories'],
+    getHint: (summary, t) =>
+      t('manageCategories.count', { count: summary.category_count }),
+  },
+  {
     title: 'broadcast.title',
     icon: 'bullhorn-outline',
     tone: 'link',
