@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,10 +10,11 @@ import TownBackground from '../TownBackground';
 export default function AuthHeader({ height, closable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { height, paddingTop: top + 8 }]}>
-      <StatusBar barStyle="dark-content" />
+      {isFocused && <StatusBar barStyle="dark-content" />}
       <TownBackground showIllustration={Boolean(height)} />
       <IconButton
         kind="round"
