@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { isUnresolved, listFills } from '@civar/domain/rosterPreview';
 import Banner from '../../../../components/Banner';
 import Screen from '../../../../components/layout/Screen';
-import ConfirmSheet from '../../../../components/modals/ConfirmSheet';
+import DiscardGuard from '../../../../components/modals/DiscardGuard';
 import { showToast } from '../../../../components/ToastHost';
 import { draftRemoved } from '../../../../redux/slices/drafts';
 import FillOffer from './FillOffer';
@@ -14,30 +13,6 @@ import RowList from './RowList';
 import SaveFooter from './SaveFooter';
 import Summary from './Summary';
 import { usePreviewRows } from './usePreviewRows';
-
-/** While `isEnabled`, asks for confirmation before the screen is removed. */
-function LeaveGuard({ isEnabled }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
-
-  function leaveScreen() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
-  return (
-    <ConfirmSheet
-      visible={blockedAction !== null}
-      title={t('roster.preview.leaveTitle')}
-      message={t('roster.preview.leaveMessage')}
-      confirmLabel={t('roster.preview.leave')}
-      onConfirm={blockedAction && leaveScreen}
-      onClose={() => setBlockedAction(null)}
-    />
-  );
-}
 
 /**
  * Reviews and saves the route's `preview`. `sourceName` labels its source, and
@@ -64,7 +39,7 @@ export default function PreviewScreen({ navigation, route }) {
     navigation.pop(2);
     navigation.navigate('Roster');
   });
-  // An effect, because LeaveGuard must be disabled before navigation.
+  // An effect, because DiscardGuard must be disabled before navigation.
   useEffect(() => {
     if (result) {
       finishImport(result);
@@ -104,7 +79,7 @@ export default function PreviewScreen({ navigation, route }) {
         onChange={setRows}
         onSave={() => saveRows({ includeFills })}
       />
-      <LeaveGuard isEnabled={hasEdits && !result} />
+      <DiscardGuard enabled={hasEdits && !result} />
     </Screen>
   );
 }
