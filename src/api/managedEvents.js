@@ -25,8 +25,11 @@ const managedEventsApi = eventsApi
           method: 'PUT',
           body: { status, note, updated_at },
         }),
-        // Also on an error, so that a 409 loads what was changed meanwhile.
-        invalidatesTags: ['ManagedEvent', ...LIST_TAGS],
+        // After a 409, the event is reloaded to show what changed.
+        invalidatesTags: (_event, error) => [
+          'ManagedEvent',
+          ...(error ? [] : LIST_TAGS),
+        ],
       }),
       deleteEvent: build.mutation(defineDeleteMutation('/events', LIST_TAGS)),
     }),

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { ATTENDANCE_STATES, isEventOpen } from '@civar/domain/events';
 import Button from '../../../components/Button';
 import GoingCount from '../../../components/events/GoingCount';
@@ -7,8 +7,13 @@ import Footer from '../../../components/layout/Footer';
 import ThemedText from '../../../components/ThemedText';
 import { useNow } from '../../../hooks/useNow';
 
+// Below this window width at font scale 1, the icon would split its label.
+const MIN_WIDTH_FOR_ICON = 350;
+
 export default function AttendanceBar({ event, attendance, onChange }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   const isOpen = isEventOpen(event, useNow());
   const closedKey =
     event.status === 'cancelled' ? 'events.answersClosed' : 'events.ended';
@@ -34,7 +39,7 @@ export default function AttendanceBar({ event, attendance, onChange }) {
               role="radio"
               aria-checked={isSelected}
               kind={isSelected ? 'primary' : 'secondary'}
-              icon={isSelected && 'check-circle'}
+              icon={isSelected && showsIcon && 'check-circle'}
               label={t(`events.states.${state}`)}
               disabled={!isOpen}
               onPress={() => onChange({ state })}

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { hasEventEnded, isEventOpen } from '@civar/domain/events';
+import {
+  hasEventEnded,
+  isEventInProgress,
+  isEventOpen,
+} from '@civar/domain/events';
 import { selectHome } from '../../../api/home';
 import Card from '../../../components/Card';
 import SwitchRow from '../../../components/form/SwitchRow';
@@ -19,6 +23,7 @@ export default function ReminderCard({ event, attendance, onChange }) {
   const publicUrl = useSelector(state => selectHome(state).public_url);
   const popStyle = usePopStyle(attendance.following);
   const isOpen = isEventOpen(event, now);
+  const hasReminders = isOpen && !isEventInProgress(event, now);
   const canUnfollow = attendance.following && !hasEventEnded(event, now);
   if (!isOpen && !canUnfollow) {
     return null;
@@ -33,7 +38,9 @@ export default function ReminderCard({ event, attendance, onChange }) {
           </Animated.View>
         }
         title={t('events.follow')}
-        hint={t(isOpen ? 'events.followHint' : 'events.followCancelledHint')}
+        hint={t(
+          hasReminders ? 'events.followHint' : 'events.followChangesHint',
+        )}
         value={attendance.following}
         onChange={following => onChange({ following })}
         style={styles.row}
