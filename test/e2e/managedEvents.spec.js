@@ -118,3 +118,13 @@ test('an owner can cancel a published event but not edit it', async ({
   await app.getButton('Yes, call it off').click();
   await expect(app.getButton(/Saz night.*Cancelled/)).toBeVisible();
 });
+
+test('an admin deletes an event after confirming', async ({ server, app }) => {
+  await addEvent(server);
+  await openHub(app, await addAdmin(server));
+  await app.getButton(/^Events:/).click();
+  await app.getButton(/Saz night/).click();
+  await app.getButton('Delete event').click();
+  await app.getButton('Delete').click();
+  await expect(app.getHeading('No events yet')).toBeVisible();
+});

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useManagedEventQuery } from '../../../api/managedEvents';
+import {
+  useDeleteEventMutation,
+  useManagedEventQuery,
+} from '../../../api/managedEvents';
 import { useHasRole } from '../../../components/RoleGate';
 import EventLayout from '../../events/detail/EventLayout';
-import DeleteEventButton from './DeleteEventButton';
+import DeleteButton from '../kit/DeleteButton';
 import { DecisionActions, EventActions } from './EventActions';
 import StatusBanner from './StatusBanner';
 
@@ -11,6 +14,7 @@ export default function ManagedEventScreen({ route, navigation }) {
   const { t } = useTranslation();
   const isAdmin = useHasRole('admin');
   const query = useManagedEventQuery(route.params.id);
+  const [deleteEvent] = useDeleteEventMutation();
   const event = query.currentData;
   const editAction = {
     icon: 'pencil-outline',
@@ -33,7 +37,15 @@ export default function ManagedEventScreen({ route, navigation }) {
         )
       }
     >
-      {isAdmin && <DeleteEventButton event={event} />}
+      {isAdmin && (
+        <DeleteButton
+          compact
+          label={t('managedEvents.delete.label')}
+          title={t('managedEvents.delete.title')}
+          message={t('managedEvents.delete.message')}
+          onDelete={() => deleteEvent(event.id)}
+        />
+      )}
     </EventLayout>
   );
 }

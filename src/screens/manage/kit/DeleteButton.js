@@ -4,7 +4,7 @@ import { useCloseWithToast } from './useCloseWithToast';
 
 /**
  * A `ConfirmButton` that runs the mutation `onDelete`, then discards the draft
- * of `form` and leaves the screen.
+ * of `form`, if given, and leaves the screen.
  */
 export default function DeleteButton({ form, onDelete, ...props }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export default function DeleteButton({ form, onDelete, ...props }) {
   async function deleteRecord() {
     const { error } = await onDelete();
     if (!error) {
-      form.discardDraft();
+      form?.discardDraft();
       closeWithToast(t('manage.form.deleted'));
     }
   }
