@@ -21,7 +21,7 @@ test('reading the demo news', async ({
   await app.open();
   await app.getButton(/^New taxi rank/).scrollIntoViewIfNeeded();
   await takeScreenshot('news-home');
-  await app.getTab(t('tabs.news')).click();
+  await app.getButton(`${t('common.seeAll')}: ${t('news.latestNews')}`).click();
   await takeScreenshot('news-list');
   await app.getRadio(t('news.segments.authors')).click();
   await takeScreenshot('news-authors');
