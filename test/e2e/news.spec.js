@@ -135,6 +135,23 @@ test('a long story reopens where it was left', async ({ server, app }) => {
   await expect(app.getHeading('Part 25')).toBeInViewport();
 });
 
+test('a long story is marked read only after its end is reached', async ({
+  server,
+  app,
+}) => {
+  await addArticle(server, { body: LONG_BODY });
+  await app.open();
+  for (const [heading, status] of [
+    ['Part 5', /Started$/],
+    ['Part 40', /Read$/],
+  ]) {
+    await app.getButton(/^Article 1/).click();
+    await scrollToCenter(app.getHeading(heading));
+    await app.getButton('Back').click();
+    await expect(app.getButton(/^Article 1/)).toHaveAccessibleName(status);
+  }
+});
+
 test('a larger text size keeps the reader on the same passage', async ({
   server,
   app,

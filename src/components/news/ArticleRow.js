@@ -8,14 +8,16 @@ import ThemedText from '../ThemedText';
 import ArticleCover from './ArticleCover';
 import { useArticleLabels } from './useArticleLabels';
 import { useOpenArticle } from './useOpenArticle';
+import { useReadingStatus } from './useReadingStatus';
 
 /** A row that opens `article`. `details` are keys of `useArticleLabels`. */
 function ArticleRow({ article, details = ['author', 'date'], style }) {
   const labels = useArticleLabels(article);
+  const status = useReadingStatus(article);
   return (
     <ListRow
       title={article.title}
-      color={labels.read ? 'muted' : 'ink'}
+      color={status.titleColor}
       chevron={false}
       trailing={
         <ArticleCover article={article} size="small" style={styles.thumbnail} />
@@ -27,7 +29,9 @@ function ArticleRow({ article, details = ['author', 'date'], style }) {
         <ThemedText variant="meta" color="muted" lines={2}>
           {joinWithDot(...details.map(key => labels[key]))}
         </ThemedText>
-        {labels.read && <IconLabel icon="check">{labels.read}</IconLabel>}
+        {status.label && (
+          <IconLabel icon={status.icon}>{status.label}</IconLabel>
+        )}
       </View>
     </ListRow>
   );

@@ -9,15 +9,17 @@ import Touchable from '../Touchable';
 import ArticleCover from './ArticleCover';
 import { useArticleLabels } from './useArticleLabels';
 import { useOpenArticle } from './useOpenArticle';
+import { useReadingStatus } from './useReadingStatus';
 
 /** The first item of a news list. `compact` omits the excerpt and the avatar. */
 export default function LeadArticle({ article, compact }) {
   const { t } = useTranslation();
   const labels = useArticleLabels(article);
+  const status = useReadingStatus(article);
   const { title, excerpt, author, cover_url } = article;
   return (
     <Touchable
-      label={joinWithDot(title, labels.author, labels.date, labels.read)}
+      label={joinWithDot(title, labels.author, labels.date, status.label)}
       onPress={useOpenArticle(article)}
     >
       {cover_url && (
@@ -38,7 +40,7 @@ export default function LeadArticle({ article, compact }) {
       <View style={styles.text}>
         <ThemedText
           variant={compact ? 'section' : 'headline'}
-          color={labels.read ? 'muted' : 'ink'}
+          color={status.titleColor}
           lines={4}
         >
           {title}
@@ -60,7 +62,9 @@ export default function LeadArticle({ article, compact }) {
           >
             {joinWithDot(labels.author, labels.date, labels.readingTime)}
           </ThemedText>
-          {labels.read && <IconLabel icon="check">{labels.read}</IconLabel>}
+          {status.label && (
+            <IconLabel icon={status.icon}>{status.label}</IconLabel>
+          )}
         </View>
       </View>
     </Touchable>

@@ -24,8 +24,8 @@ export const readingSlice = createSlice({
     textSize: 'medium',
     // Article cards, last saved first.
     savedArticles: [],
-    // `{id, position}`, last opened first. `position` is the scroll offset as a
-    // fraction of the article's height.
+    // `{id, status, position}`, last opened first. `status` is 'started' or
+    // 'finished'; `position` is the scroll offset over the article's height.
     history: [],
   },
   reducers: {
@@ -39,7 +39,7 @@ export const readingSlice = createSlice({
     },
     articleOpened(state, { payload: id }) {
       state.history = [
-        findById(state.history, id) ?? { id, position: 0 },
+        findById(state.history, id) ?? { id, status: 'started', position: 0 },
         ...omitById(state.history, id),
       ].slice(0, MAX_HISTORY_LENGTH);
     },
@@ -47,6 +47,13 @@ export const readingSlice = createSlice({
       const entry = findById(state.history, id);
       if (entry) {
         entry.position = position;
+      }
+    },
+    articleFinished(state, { payload: id }) {
+      const entry = findById(state.history, id);
+      if (entry) {
+        entry.status = 'finished';
+        entry.position = 0;
       }
     },
   },
@@ -70,7 +77,8 @@ export const readingSlice = createSlice({
     selectReadingHistory: state => state.history,
     selectIsArticleSaved: (state, id) =>
       Boolean(findById(state.savedArticles, id)),
-    selectIsArticleRead: (state, id) => Boolean(findById(state.history, id)),
+    selectReadingStatus: (state, id) =>
+      findById(state.history, id)?.status ?? null,
     selectReadingPosition: (state, id) =>
       findById(state.history, id)?.position ?? 0,
   },
@@ -81,6 +89,7 @@ export const {
   articleSaveToggled,
   articleOpened,
   readingPositionChanged,
+  articleFinished,
 } = readingSlice.actions;
 
 export const {
@@ -88,6 +97,6 @@ export const {
   selectSavedArticles,
   selectReadingHistory,
   selectIsArticleSaved,
-  selectIsArticleRead,
+  selectReadingStatus,
   selectReadingPosition,
 } = readingSlice.selectors;

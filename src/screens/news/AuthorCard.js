@@ -5,23 +5,23 @@ import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import ArticleCover from '../../components/news/ArticleCover';
-import { useArticleLabels } from '../../components/news/useArticleLabels';
 import { useOpenArticle } from '../../components/news/useOpenArticle';
+import { useReadingStatus } from '../../components/news/useReadingStatus';
 import ThemedText from '../../components/ThemedText';
 import Touchable from '../../components/Touchable';
 import { RADIUS } from '../../styles/metrics';
 import { joinWithDot } from '../../utils/text';
 
 function ArticleTile({ article }) {
-  const { read } = useArticleLabels(article);
+  const status = useReadingStatus(article);
   return (
     <Touchable
-      label={joinWithDot(article.title, read)}
+      label={joinWithDot(article.title, status.label)}
       onPress={useOpenArticle(article)}
       style={styles.tile}
     >
       <ArticleCover article={article} size="small" style={styles.cover} />
-      <ThemedText variant="badge" color={read ? 'muted' : 'ink'} lines={3}>
+      <ThemedText variant="badge" color={status.titleColor} lines={3}>
         {article.title}
       </ThemedText>
     </Touchable>

@@ -9,6 +9,7 @@ import ArticleCover, {
 } from '../../components/news/ArticleCover';
 import { useArticleLabels } from '../../components/news/useArticleLabels';
 import { useOpenArticle } from '../../components/news/useOpenArticle';
+import { useReadingStatus } from '../../components/news/useReadingStatus';
 import ThemedText from '../../components/ThemedText';
 import { toTransparent } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
@@ -21,12 +22,18 @@ const TITLE_OVERLAP = 24;
 function StoryCard({ article, index, style }) {
   const { deep } = useTheme().colors;
   const labels = useArticleLabels(article);
+  const status = useReadingStatus(article);
   const { title, author, cover_url } = article;
   const backgroundColor = deep[index % deep.length];
 
   return (
     <Card
-      label={joinWithDot(title, labels.author, labels.readingTime, labels.read)}
+      label={joinWithDot(
+        title,
+        labels.author,
+        labels.readingTime,
+        status.label,
+      )}
       onPress={useOpenArticle(article)}
       style={[style, { backgroundColor }]}
     >
@@ -45,8 +52,8 @@ function StoryCard({ article, index, style }) {
           icon={ARTICLE_ICONS.story.icon}
           label={labels.readingTime}
         />
-        {labels.read && (
-          <Badge tone="onCover" icon="check" label={labels.read} />
+        {status.label && (
+          <Badge tone="onCover" icon={status.icon} label={status.label} />
         )}
       </View>
       <View style={styles.text}>

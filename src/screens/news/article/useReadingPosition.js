@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'react-redux';
 import { useAnimatedValue } from '../../../hooks/useAnimation';
 import {
+  articleFinished,
   readingPositionChanged,
   selectReadingPosition,
 } from '../../../redux/slices/reading';
@@ -20,6 +22,14 @@ export function useReadingPosition(id) {
   const position = useRef(selectReadingPosition(getState(), id));
   const progress = useAnimatedValue(0);
   const [articleHeight, setArticleHeight] = useState(0);
+  const windowHeight = useWindowDimensions().height;
+  const fitsWindow = articleHeight > 0 && articleHeight <= windowHeight;
+
+  useEffect(() => {
+    if (fitsWindow) {
+      dispatch(articleFinished(id));
+    }
+  }, [dispatch, id, fitsWindow]);
 
   useEffect(() => {
     const y = position.current * articleHeight;
@@ -45,10 +55,9 @@ export function useReadingPosition(id) {
     position.current = contentOffset.y / articleHeight;
 
     // The timer outlives the screen, so the last position is always saved.
-    const action = readingPositionChanged({
-      id,
-      position: isFinished ? 0 : position.current,
-    });
+    const action = isFinished
+      ? articleFinished(id)
+      : readingPositionChanged({ id, position: position.current });
     clearTimeout(saveTimer.current);
     saveTimer.current = setTimeout(() => dispatch(action), SAVE_DEBOUNCE_MS);
   }
