@@ -7,6 +7,10 @@ import { storeImage } from '../../server/features/images/store.js';
 export const getDemoId = name =>
   hash('md5', name).replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-');
 
+// sharp shares libuv's thread pool with DNS lookups. With a long queue of
+// images, new database connections time out.
+const MAX_CONCURRENT_IMAGES = 3;
+
 const imagesByDatabase = new WeakMap();
 
 async function storeIllustration({ db, clock }, name) {
@@ -20,7 +24,13 @@ export function storeDemoImage(services, name) {
   const stored = imagesByDatabase.get(services.db) ?? new Map();
   imagesByDatabase.set(services.db, stored);
   if (!stored.has(name)) {
-    stored.set(name, storeIllustration(services, name));
+    const predecessor = [...stored.values()].at(-MAX_CONCURRENT_IMAGES);
+    stored.set(
+      name,
+      Promise.resolve(predecessor).then(() =>
+        storeIllustration(services, name),
+      ),
+    );
   }
   return stored.get(name);
 }
