@@ -1,7 +1,9 @@
-import { getDemoId } from '../../dev/town/fixtures.js';
-import { seedDemoTown } from '../../dev/town/index.js';
-import { DEMO_ACCOUNTS } from '../../dev/town/members.js';
-import { addPlace } from '../support/factories/guide.js';
+import { sql } from 'kysely';
+import { getDemoId, storeDemoImage } from '../../dev/town/fixtures.js';
+import { DEMO_ACCOUNTS, seedMembers } from '../../dev/town/members.js';
+import { REVIEWS_BY_PLACE, seedReviews } from '../../dev/town/reviews/index.js';
+import { CREATE_STEPS_TABLE } from '../../dev/town/steps.js';
+import { addPlace, addPlaces } from '../support/factories/guide.js';
 import { signIn } from '../support/factories/members.js';
 import { addReview } from '../support/factories/reviews.js';
 import { test } from './fixtures.js';
@@ -10,18 +12,30 @@ const HOTEL_LINK = `places/${getDemoId('Kaplıca Otel')}`;
 const LONGEST_NAME =
   'Hacımustafaoğlu Büyük Termal Konağı, Kür Merkezi ve Geleneksel Türk Hamamı Oteli';
 
-async function signInToDemoTown(server, role) {
-  await seedDemoTown(server.services);
+async function seedAndSignIn(server, role) {
+  const photos = [await storeDemoImage(server, 'hotel-day')];
+  await addPlaces(
+    server,
+    'hotel',
+    Object.keys(REVIEWS_BY_PLACE).map(name => ({
+      id: getDemoId(name),
+      name,
+      photos,
+    })),
+  );
+  await sql.raw(CREATE_STEPS_TABLE).execute(server.db);
+  await seedMembers(server);
+  await seedReviews(server);
   return signIn(server, { id: getDemoId(DEMO_ACCOUNTS[role]) });
 }
 
 test('reviews as a member', async ({ server, app, takeScreenshot, t }) => {
-  const member = await signInToDemoTown(server, 'member');
+  const member = await seedAndSignIn(server, 'member');
   const place = await addPlace(server, 'hotel', { name: LONGEST_NAME });
   await addReview(server, place, { member, hidden: true, body: 'Too hot.' });
   await app.open({ as: member, link: HOTEL_LINK });
   await app.getButton(t('reviews.write')).waitFor();
-  await takeScreenshot('reviews-place', { height: 2600 });
+  await takeScreenshot('reviews-place', { height: 1700 });
   await app.getButton(t('reviews.write')).click();
   await app.getRadio(t('reviews.stars', { count: 4 })).click();
   await app.getField(t('reviews.own')).fill('Warm pools and quiet rooms.');
@@ -49,7 +63,7 @@ test('reviews as a member', async ({ server, app, takeScreenshot, t }) => {
 });
 
 test('reviews as an owner', async ({ server, app, takeScreenshot, t }) => {
-  await app.open({ as: await signInToDemoTown(server, 'owner') });
+  await app.open({ as: await seedAndSignIn(server, 'owner') });
   await app.getTab(t('tabs.profile')).click();
   await app.getButton(RegExp(`^${t('manage.title')}`)).click();
   await app.getButton(RegExp(`^${t('reviews.reply.waiting')}`)).click();
@@ -59,7 +73,7 @@ test('reviews as an owner', async ({ server, app, takeScreenshot, t }) => {
 });
 
 test('reviews as an admin', async ({ server, app, takeScreenshot, t }) => {
-  await app.open({ as: await signInToDemoTown(server, 'admin') });
+  await app.open({ as: await seedAndSignIn(server, 'admin') });
   await app.getTab(t('tabs.profile')).click();
   await app.getButton(RegExp(`^${t('manage.title')}`)).click();
   await app.getButton(RegExp(`^${t('moderation.title')}`)).click();

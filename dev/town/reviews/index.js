@@ -8,7 +8,7 @@ import { lodgingReviews } from './lodging.js';
 import { restaurantReviews } from './restaurants.js';
 import { sightReviews } from './sights.js';
 
-const REVIEWS_BY_PLACE = {
+export const REVIEWS_BY_PLACE = {
   ...lodgingReviews,
   ...restaurantReviews,
   ...sightReviews,

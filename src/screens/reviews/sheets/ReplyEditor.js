@@ -1,16 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  MAX_REVIEW_LENGTH,
-  replyFormSchema,
-} from '@civar/domain/schemas/review';
+import { replyFormSchema } from '@civar/domain/schemas/review';
 import { useSaveReplyMutation } from '../../../api/reviews';
-import FormField from '../../../components/form/FormField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import ThemedText from '../../../components/ThemedText';
 import { getAuthorName } from '../authorName';
 import StarRating from '../StarRating';
 import EditorSheet from './EditorSheet';
+import ReviewTextField from './ReviewTextField';
 
 export default function ReplyEditor({ review, ...sheetProps }) {
   const { t } = useTranslation();
@@ -36,13 +33,11 @@ export default function ReplyEditor({ review, ...sheetProps }) {
           {review.body}
         </ThemedText>
       )}
-      <FormField
-        multiline
+      <ReviewTextField
         form={form}
         name="owner_reply"
         label={t('reviews.reply.label')}
         hint={t('reviews.reply.hint')}
-        limit={MAX_REVIEW_LENGTH}
       />
     </EditorSheet>
   );

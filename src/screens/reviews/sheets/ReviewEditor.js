@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_REVIEW_LENGTH, reviewSchema } from '@civar/domain/schemas/review';
+import { reviewSchema } from '@civar/domain/schemas/review';
 import {
   useDeleteReviewMutation,
   useSaveReviewMutation,
 } from '../../../api/reviews';
-import FormField from '../../../components/form/FormField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { showToast } from '../../../components/ToastHost';
 import EditorSheet from './EditorSheet';
+import ReviewTextField from './ReviewTextField';
 import StarField from './StarField';
 
 /** Edits the member's `review` of `place`, or creates it if it is null. */
@@ -46,13 +46,11 @@ export default function ReviewEditor({ place, review, ...sheetProps }) {
       onDelete={isNew ? undefined : () => deleteReview({ place_id: place.id })}
     >
       <StarField form={form} name="stars" />
-      <FormField
-        multiline
+      <ReviewTextField
         form={form}
         name="body"
         label={t('reviews.own')}
         placeholder={t('reviews.editor.placeholder')}
-        limit={MAX_REVIEW_LENGTH}
       />
     </EditorSheet>
   );
