@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { LANGUAGES } from './account.js';
 import { id, line, text } from './fields.js';
 
 /** The topics that a member can turn off. 'system' is always on. */
@@ -10,7 +11,7 @@ export const BROADCAST_LIMITS = { title: 120, body: 1000 };
 /** The target types that need a `target_id`. */
 const RECORD_TARGET_TYPES = ['place', 'event', 'article', 'author'];
 
-export const languageSchema = v.picklist(['en', 'tr']);
+export const languageSchema = v.picklist(LANGUAGES);
 
 export const deviceTokenSchema = v.pipe(v.string(), v.regex(/^[\w-]{32,200}$/));
 

@@ -1,28 +1,27 @@
 import { DAY, getAreaDay } from '@civar/domain/areaTime';
+import {
+  getLastCoveredDay,
+  listCoverageDays,
+} from '@civar/domain/rosterCoverage';
 import { shiftsTouching } from '../../duty/queries.js';
 import { isNotYetNotified, notifyMembers } from '../create.js';
 
 const WARNING_LEAD_MS = 3 * DAY;
+// Includes the whole day after any end that is within the lead.
+const LOOKAHEAD_MS = WARNING_LEAD_MS + 2 * DAY;
 
-/**
- * Returns the end of the last shift before the first gap of a day or more.
- * `shifts` is ordered by start. Night-only rosters have shorter gaps every day.
- */
-function getCoverageEnd(shifts, now) {
-  let endMs = +now;
-  for (const shift of shifts) {
-    if (shift.starts_at - endMs >= DAY) {
-      break;
-    }
-    endMs = Math.max(endMs, shift.ends_at);
-  }
-  return new Date(endMs);
+/** Returns the end of the last shift before the first uncovered day. */
+function getCoverageEnd(shifts, now, area) {
+  const days = listCoverageDays(shifts, now, area);
+  const lastDay = getLastCoveredDay(days);
+  const lastShifts = days.find(({ day }) => day === lastDay)?.shifts ?? [];
+  return new Date(Math.max(now, ...lastShifts.map(shift => shift.ends_at)));
 }
 
 /** Warns each admin once, three days before the roster runs out. */
 export async function sendRosterWarning({ db, area }, now) {
-  const shifts = await shiftsTouching(db, now, +now + WARNING_LEAD_MS + DAY);
-  const endsAt = getCoverageEnd(shifts, now);
+  const shifts = await shiftsTouching(db, now, +now + LOOKAHEAD_MS);
+  const endsAt = getCoverageEnd(shifts, now, area);
   if (endsAt <= now || endsAt - now > WARNING_LEAD_MS) {
     return;
   }
