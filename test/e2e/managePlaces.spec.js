@@ -1,4 +1,6 @@
+import { distanceBetween } from '@civar/domain/distance';
 import { fixedGeocoder } from '../../dev/standIns/geocoder.js';
+import { offsetPoint } from '../../dev/town/offset.js';
 import {
   addPlace,
   addShift,
@@ -96,6 +98,28 @@ test('an owner has no Edit button on another place', async ({
   await expect(app.getButton('Edit')).toBeHidden();
 });
 
+test('a pin taken from the position can be moved on the map', async ({
+  server,
+  app,
+  page,
+}) => {
+  const { hotel } = await addOwnedHotel(server);
+  await openEditor(app, hotel, await addAdmin(server));
+  await app.setControls({ spot: [0, 1000] });
+  await app.getButton('I’m here now').click();
+  await expect(app.getText('Pinned where you are')).toBeVisible();
+  const map = page.getByRole('img', { name: /^Map\. Tap/ });
+  const { width, height } = await map.boundingBox();
+  // The drawn map has its pin at (50%, 60%) and 1.5 m per pixel.
+  await map.click({ position: { x: width / 2 + 40, y: height * 0.6 } });
+  await saveForm(app);
+
+  const expectedPin = offsetPoint(server.area.center, [60, 1000]);
+  expect(
+    distanceBetween(await getPublicPlace(server, hotel), expectedPin),
+  ).toBeLessThan(3);
+});
+
 test('split overnight hours are copied to another day', async ({
   server,
   app,
@@ -106,7 +130,7 @@ test('split overnight hours are copied to another day', async ({
   await openEditor(app, hotel, await addAdmin(server));
   await app.getButton(/^Friday/).click();
   await app.getButton('Add hours after a break').click();
-  await app.getButton('Closes: 22:00').click();
+  await app.getButton('Closes: 18:00').click();
   await app.getField('Pick a time').fill('02:00');
   await page
     .getByRole('dialog', { name: 'Pick a time' })
@@ -117,7 +141,7 @@ test('split overnight hours are copied to another day', async ({
   await app.getButton('Done').click();
   await saveForm(app);
 
-  const periods = [lunch, { open: '19:00', close: '02:00' }];
+  const periods = [lunch, { open: '15:00', close: '02:00' }];
   const { hours } = await getPublicPlace(server, hotel);
   expect(hours).toEqual({ fri: periods, sat: periods });
 });

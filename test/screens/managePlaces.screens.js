@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
-import { getDemoId } from '../../dev/town/fixtures.js';
+import { getDemoId, storeDemoImage } from '../../dev/town/fixtures.js';
 import { DEMO_ACCOUNTS, seedMembers } from '../../dev/town/members.js';
 import { seedPendingEdits } from '../../dev/town/pendingEdits.js';
-import { seedPlaces } from '../../dev/town/places/index.js';
-import { seedRoster } from '../../dev/town/roster.js';
+import { hotels } from '../../dev/town/places/hotels.js';
 import { CREATE_STEPS_TABLE } from '../../dev/town/steps.js';
 import { addPlace } from '../support/factories/guide.js';
 import { signIn } from '../support/factories/members.js';
@@ -13,14 +12,16 @@ const startingWith = text => RegExp(`^${text}`);
 
 async function seedAndSignIn(server, role) {
   await sql.raw(CREATE_STEPS_TABLE).execute(server.db);
-  for (const runSeeder of [
-    seedPlaces,
-    seedMembers,
-    seedRoster,
-    seedPendingEdits,
-  ]) {
-    await server.awaitWrite(runSeeder(server.services));
-  }
+  const { at, art, ...hotel } = hotels[0];
+  await addPlace(server, 'hotel', {
+    ...hotel,
+    id: getDemoId(hotel.name),
+    photos: await Promise.all(
+      art.slice(0, 2).map(name => storeDemoImage(server.services, name)),
+    ),
+  });
+  await seedMembers(server.services);
+  await seedPendingEdits(server.services);
   return signIn(server, { id: getDemoId(DEMO_ACCOUNTS[role]) });
 }
 

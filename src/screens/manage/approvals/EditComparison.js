@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { distanceBetween, formatDistance } from '@civar/domain/distance';
@@ -33,6 +34,7 @@ function ComparisonSide({ edit, field, isNew }) {
 export default function EditComparison({ edit }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const describePinMove = () =>
     t('approvals.moved', {
       distance: formatDistance(
@@ -44,7 +46,12 @@ export default function EditComparison({ edit }) {
   return (
     <>
       <Card>
-        <EditRow edit={edit} />
+        <EditRow
+          edit={edit}
+          onPress={() =>
+            navigation.navigate('PlaceEditor', { id: edit.place_id })
+          }
+        />
       </Card>
       {Boolean(edit.note) && (
         <FormSection title={t('approvals.editorNote')}>

@@ -6,7 +6,17 @@ import HelperText from '../../../components/form/HelperText';
 import IconButton from '../../../components/IconButton';
 import { WallClockInput } from '../kit/DateTimeField';
 
-const EVENING_PERIOD = { open: '19:00', close: '22:00' };
+function addHoursToTime(time, hourCount) {
+  const [hour, minute] = time.split(':');
+  const newHour = (Number(hour) + hourCount) % 24;
+  return `${String(newHour).padStart(2, '0')}:${minute}`;
+}
+
+/** Returns a three-hour period that starts an hour after `close`. */
+const createNextPeriod = ({ close }) => ({
+  open: addHoursToTime(close, 1),
+  close: addHoursToTime(close, 4),
+});
 
 function PeriodRow({ period, number, onChange, onRemove }) {
   const { t } = useTranslation();
@@ -67,7 +77,9 @@ export default function PeriodList({ periods, onChange }) {
           kind="tonal"
           icon="plus"
           label={t('managePlaces.hours.addPeriod')}
-          onPress={() => onChange([...periods, EVENING_PERIOD])}
+          onPress={() =>
+            onChange([...periods, createNextPeriod(periods.at(-1))])
+          }
         />
       )}
     </>
