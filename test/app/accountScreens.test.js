@@ -83,6 +83,15 @@ test('pasting text that contains the code signs in', async () => {
   expect(await screen.findByText(MEMBER.display_name)).toBeOnTheScreen();
 });
 
+test('a code pasted after a wrong one replaces it', async () => {
+  await openSignIn(MEMBER.email);
+  await pressButton('Email me a one-time code');
+  await fillField('6-digit code', '000000');
+  await screen.findByText(/That code is wrong/);
+  await fillField('6-digit code', `000000${CODE}`);
+  expect(await screen.findByText(MEMBER.display_name)).toBeOnTheScreen();
+});
+
 test('signing out clears the keychain even if the server is unreachable', async () => {
   server.failures.set('POST /auth/sign-out', 'disconnect');
   const { tokens } = await openProfile(TOKENS);

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { runAdmin } from '../support/admin.js';
 import { startAuthServer } from '../support/auth.js';
+import { addAttendance, addEvent } from '../support/factories/events.js';
+import { addPlace } from '../support/factories/guide.js';
 import { addAdmin, addMember } from '../support/factories/members.js';
+import { addDevice } from '../support/factories/notifications.js';
+import { addReview } from '../support/factories/reviews.js';
 
 let server;
 before(async () => {
@@ -42,6 +46,22 @@ test('deleting an account ends its session', async () => {
   const { api } = await addMember(server);
   assert.equal((await api.delete('/me')).status, 204);
   assert.equal((await api.get('/me')).status, 401);
+});
+
+test('deleting an account deletes its personal records', async () => {
+  const member = await addMember(server, {
+    owns: [await addPlace(server, 'taxi')],
+  });
+  await addReview(server, await addPlace(server, 'hotel'), { member });
+  await addAttendance(server, await addEvent(server), [member], {
+    state: 'going',
+  });
+  await addDevice(member);
+  await member.api.delete('/me');
+  for (const table of ['reviews', 'attendance', 'devices', 'place_owners']) {
+    const rows = await server.db.selectFrom(table).selectAll().execute();
+    assert.deepEqual(rows, [], table);
+  }
 });
 
 test('deleting an account revokes its pending codes', async () => {

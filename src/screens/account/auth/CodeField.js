@@ -9,6 +9,16 @@ import ThemedText from '../../../components/ThemedText';
 import { RADIUS } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
+/** Digits appended to a complete `previousCode` start a new code. */
+function parseCode(text, previousCode) {
+  const digits = text.replace(/\D/g, '');
+  const isAppended =
+    digits.length > CODE_LENGTH &&
+    digits.slice(0, CODE_LENGTH) === previousCode;
+  const start = isAppended ? CODE_LENGTH : 0;
+  return digits.slice(start, start + CODE_LENGTH);
+}
+
 /**
  * The `code` field of `form`, one box per digit. A single invisible input
  * covers the boxes, so paste, autofill and screen readers work.
@@ -24,7 +34,7 @@ export default function CodeField({ form, onComplete }) {
   const activeIndex = Math.min(field.value.length, CODE_LENGTH - 1);
 
   function handleChange(text) {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const code = parseCode(text, field.value);
     field.onChange(code);
     if (code.length === CODE_LENGTH && code !== field.value) {
       onComplete();
