@@ -50,9 +50,13 @@ test('deleting an account ends its session', async () => {
 
 test('deleting an account deletes its personal records', async () => {
   const member = await addMember(server, {
-    owns: [await addPlace(server, 'taxi')],
+    owns: [await addPlace(server, 'taxi', { name: 'Ada Taksi' })],
   });
-  await addReview(server, await addPlace(server, 'hotel'), { member });
+  await addReview(
+    server,
+    await addPlace(server, 'hotel', { name: 'Ada Otel' }),
+    { member },
+  );
   await addAttendance(server, await addEvent(server), [member], {
     state: 'going',
   });
