@@ -15,3 +15,4 @@ CREATE TABLE pending_edits (
 );
 CREATE INDEX ON pending_edits (place_id, status);
 CREATE INDEX ON pending_edits (submitted_by);
+CREATE INDEX ON pending_edits ((status = 'pending') DESC, created_at DESC, id);
