@@ -182,6 +182,18 @@ describe('sentences and web page labels are not names', () =>
     ],
   ]));
 
+describe('a shift that mentions the roster is not a footnote', () => {
+  const UNKNOWN = 'unknown_name | 11-01 09:00 | 11-02 09:00';
+  testEach('', [
+    ['1 Kasım Şifa\nGüneş listeye eklendi', ALL_DAY, UNKNOWN],
+    [
+      'Tarih;Eczane;Not\n1.11.2026;Şifa\n;Günş;listeye eklendi',
+      ALL_DAY,
+      UNKNOWN,
+    ],
+  ]);
+});
+
 describe('a short date is completed', () =>
   testEach('', [
     ['01.11 Şifa', ALL_DAY],

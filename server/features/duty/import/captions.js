@@ -18,18 +18,30 @@ function isCaption(text, directory, area) {
   return !hasDate(text, area) && !names.some(name => name.isPharmacyName);
 }
 
+/** Prevents a shift whose note has a caption word from being dropped. */
+function mayBeShift(row, header, directory) {
+  const isKnownName = word => directory.findByName(word).length > 0;
+  return header
+    ? row.cells.filter(Boolean).length > 1
+    : getRowText(row).split(' ').some(isKnownName);
+}
+
 /**
  * Separates a table's captions from its data. Returns the data `rows`, each with
  * the `month` of the nearest caption above it, and `hoursCaption`: the captions
  * that mention a time, or ''.
  */
-export function extractCaptions({ titleRows, rows }, directory, area) {
+export function extractCaptions({ titleRows, rows, header }, directory, area) {
   const dataRows = [];
   const hoursCaptions = new Set();
   let month;
   for (const [index, row] of [...titleRows, ...rows].entries()) {
     const text = getRowText(row);
-    if (index >= titleRows.length && !isCaption(text, directory, area)) {
+    const isData =
+      index >= titleRows.length &&
+      (!isCaption(text, directory, area) ||
+        (dataRows.length > 0 && mayBeShift(row, header, directory)));
+    if (isData) {
       dataRows.push({ ...row, month });
       continue;
     }

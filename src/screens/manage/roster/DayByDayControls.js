@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { addCalendarDays } from '@civar/domain/areaTime';
 import IconButton from '../../../components/IconButton';
+import { draftRemoved, selectDraft } from '../../../redux/slices/drafts';
+import ConfirmButton from '../kit/ConfirmButton';
 import { WallClockInput } from '../kit/DateTimeField';
+import { DRAFT_KEY } from './useDayByDayEntry';
 
 export function DayStepper({ day, onChange }) {
   const { t } = useTranslation();
@@ -50,6 +54,29 @@ export function HoursInputs({ startTime, endTime, onChange }) {
         style={styles.grow}
       />
     </View>
+  );
+}
+
+export function DiscardButton({ onDiscard }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const hasDraft = useSelector(state => Boolean(selectDraft(state, DRAFT_KEY)));
+
+  function discardDraft() {
+    dispatch(draftRemoved(DRAFT_KEY));
+    onDiscard();
+  }
+
+  return (
+    <ConfirmButton
+      compact
+      disabled={!hasDraft}
+      label={t('common.clear')}
+      title={t('manage.form.discardTitle')}
+      message={t('manage.form.discardMessage')}
+      confirmLabel={t('manage.form.discardConfirm')}
+      onConfirm={discardDraft}
+    />
   );
 }
 

@@ -19,7 +19,7 @@ import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
 import { useCardsQuery } from '../../../hooks/useGuide';
 import { joinWithDot } from '../../../utils/text';
-import { DayStepper, HoursInputs } from './DayByDayControls';
+import { DayStepper, DiscardButton, HoursInputs } from './DayByDayControls';
 import { formatRosterDay } from './formatting';
 import { DRAFT_KEY, useDayByDayEntry } from './useDayByDayEntry';
 import { isPharmacyCategory } from './usePharmacyPredicate';
@@ -156,8 +156,13 @@ export default function DayByDayScreen({ route }) {
   const { t } = useTranslation();
   const shiftsQuery = usePlannedShiftsQuery();
   const pharmaciesQuery = useCardsQuery(isPharmacyCategory);
+  const [formKey, setFormKey] = useState(0);
   return (
-    <Screen white title={t('roster.dayByDay.title')}>
+    <Screen
+      white
+      title={t('roster.dayByDay.title')}
+      trailing={<DiscardButton onDiscard={() => setFormKey(formKey + 1)} />}
+    >
       <QueryView query={shiftsQuery}>
         {({ items: savedShifts }) => (
           <QueryView
@@ -171,6 +176,7 @@ export default function DayByDayScreen({ route }) {
           >
             {pharmacies => (
               <EntryForm
+                key={formKey}
                 pharmacies={pharmacies}
                 savedShifts={savedShifts}
                 initialDay={route.params?.day}

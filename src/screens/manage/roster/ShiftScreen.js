@@ -1,8 +1,8 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { shiftSchema } from '@civar/domain/schemas/shift';
 import { createShiftTimes } from '@civar/domain/shiftTimes';
-import { useSelector } from 'react-redux';
 import {
   useDeleteShiftMutation,
   usePlannedShiftsQuery,
@@ -11,7 +11,7 @@ import {
 import Banner from '../../../components/Banner';
 import { useDates } from '../../../hooks/useDates';
 import { selectCardsById } from '../../../redux/guide';
-import ConfirmButton from '../kit/ConfirmButton';
+import DeleteButton from '../kit/DeleteButton';
 import FormBody from '../kit/FormBody';
 import FormScreen from '../kit/FormScreen';
 import FormSection from '../kit/FormSection';
@@ -60,14 +60,6 @@ function ShiftForm({ shift, day }) {
     },
   });
 
-  async function removeShift() {
-    const { error } = await deleteShift(shift.id);
-    if (!error) {
-      form.discardDraft();
-      closeWithToast(t('roster.shift.removed'));
-    }
-  }
-
   return (
     <FormBody
       form={form}
@@ -86,8 +78,8 @@ function ShiftForm({ shift, day }) {
         </ShiftFields>
       </FormSection>
       {shift.id && (
-        <ConfirmButton
-          icon="trash-can-outline"
+        <DeleteButton
+          form={form}
           label={t('roster.shift.remove')}
           title={t('roster.shift.removeTitle')}
           message={t('roster.shift.removeMessage', {
@@ -95,7 +87,7 @@ function ShiftForm({ shift, day }) {
             times: formatShiftTimes(shift, dates),
           })}
           confirmLabel={t('roster.shift.removeConfirm')}
-          onConfirm={removeShift}
+          onDelete={() => deleteShift(shift.id)}
         />
       )}
     </FormBody>
