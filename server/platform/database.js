@@ -17,15 +17,19 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // would also end the process.
 const ignore = () => {};
 
+export const createPool = options =>
+  new pg.Pool(options)
+    .on('error', ignore)
+    .on('connect', client => client.on('error', ignore));
+
 export function openDatabase(connectionString) {
-  const pool = new pg.Pool({
+  const pool = createPool({
     connectionString,
     types,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
   });
-  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 

@@ -1,5 +1,6 @@
 import { Logger, run } from 'graphile-worker';
 import { sql } from 'kysely';
+import { createPool } from './database.js';
 
 const PERIODIC_INTERVAL_MS = 10_000;
 
@@ -16,10 +17,14 @@ export const enqueueJob = (db, task, payload, { attempts = 10 } = {}) =>
  * to run concurrently.
  */
 export async function startJobs({ tasks, periodicJobs }, services, log) {
-  const worker = await run({
+  // graphile-worker's `stop` does not wait for a pool of its own to end.
+  const pgPool = createPool({
     connectionString: services.settings.DATABASE_URL,
+    max: 4,
+  });
+  const worker = await run({
+    pgPool,
     concurrency: 4,
-    maxPoolSize: 4,
     noHandleSignals: true,
     crontab: '',
     // Logged as `err`, because that serializer redacts e-mail addresses.
@@ -58,6 +63,7 @@ export async function startJobs({ tasks, periodicJobs }, services, log) {
     async stop() {
       clearInterval(timer);
       await Promise.allSettled([currentRun, worker.stop()]);
+      await pgPool.end();
     },
   };
 }
