@@ -27,10 +27,10 @@ const EDIT_APPROVED_MESSAGE = {
 async function buildArticleMessages(trx, now) {
   const articles = await trx
     .selectFrom('articles')
-    .select(['id', 'title', 'type', 'published_at'])
+    .select(['id', 'title', 'excerpt', 'published_at'])
     .where(isPublicAt(now))
     .orderBy('published_at', 'desc')
-    .limit(3)
+    .limit(2)
     .execute();
   return articles.map(({ id, published_at, ...params }) => ({
     message: { kind: 'article_published', params, target_id: id },

@@ -124,11 +124,8 @@ export const NOTIFICATION_KINDS = {
   article_published: {
     topic: 'news',
     targetType: 'article',
-    en: ({ title, type }) => [type === 'story' ? 'New story' : 'News', title],
-    tr: ({ title, type }) => [
-      type === 'story' ? 'Yeni hikâye' : 'Yeni haber',
-      title,
-    ],
+    en: ({ title, excerpt }) => [title, excerpt],
+    tr: ({ title, excerpt }) => [title, excerpt],
   },
   duty_tonight: {
     topic: 'pharmacy',

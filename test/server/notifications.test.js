@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { DAY } from '@civar/domain/areaTime';
 import { notifyMembers } from '../../server/features/notifications/create.js';
-import { addMember, signIn } from '../support/factories/members.js';
+import { addAdmin, addMember, signIn } from '../support/factories/members.js';
+import { addAuthor } from '../support/factories/news.js';
 import {
   addBroadcast,
   addDevice,
@@ -56,6 +57,24 @@ test("history uses the profile's language unless the query names one", async () 
   assert.deepEqual(await listNotificationTitles(member), [
     'Your edit was approved',
   ]);
+});
+
+test("an article's notification holds its headline and excerpt", async () => {
+  const admin = await addAdmin(server);
+
+  await admin.api.post('/articles', {
+    title: 'Terraces reopen',
+    body: 'A **new** path leads to the top.',
+    author_id: (await addAuthor(server)).id,
+    status: 'published',
+    notify_readers: true,
+  });
+
+  const [{ title, body }] = await listNotifications(member);
+  assert.deepEqual(
+    [title, body],
+    ['Terraces reopen', 'A new path leads to the top.'],
+  );
 });
 
 test('a new member does not inherit earlier broadcasts', async () => {

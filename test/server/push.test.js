@@ -3,6 +3,7 @@ import { after, before, beforeEach, test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY } from '@civar/domain/areaTime';
 import { CLOSE_CODES } from '../../server/features/notifications/push/protocol.js';
+import { startAuthServer } from '../support/auth.js';
 import { addMember, signIn } from '../support/factories/members.js';
 import {
   addBroadcast,
@@ -20,7 +21,7 @@ const connectMember = async fields =>
   connectDevice(server, await addDevice(member, fields));
 
 before(async () => {
-  server = await startTestServer();
+  server = await startAuthServer();
 });
 beforeEach(async () => {
   advanceClock(DAY);
@@ -106,6 +107,20 @@ test("sign-out closes that session's socket and no other", async () => {
 
   assert.equal(await socket.closeCode, CLOSE_CODES.unregistered);
   assert.equal(await otherSocket.readTitle(), 'Still signed in');
+});
+
+test('a password reset closes the socket', async () => {
+  const socket = await connectMember();
+  const challenge = await server.requestChallenge('request-reset', {
+    email: member.email,
+  });
+
+  await server.api.post('/auth/reset-password', {
+    ...challenge,
+    password: 'a new password',
+  });
+
+  assert.equal(await socket.closeCode, CLOSE_CODES.unregistered);
 });
 
 test('account deletion closes the socket', async () => {

@@ -28,7 +28,7 @@ async function notifyReaders(trx, now) {
     .where('notify_readers', '=', true)
     .where('notified_at', 'is', null)
     .where(isPublicAt(now))
-    .returning(['id', 'title', 'type'])
+    .returning(['id', 'title', 'excerpt'])
     .execute();
   for (const { id, ...params } of articles) {
     const message = { kind: 'article_published', params, target_id: id };
