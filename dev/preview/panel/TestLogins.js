@@ -1,3 +1,4 @@
+import { notifier } from '../device/notifier.js';
 import { storage, tokens } from '../device/storage.js';
 import { usePolledList } from './usePolledList.js';
 
@@ -15,6 +16,8 @@ async function signInAs(profile) {
   const response = await fetch(`/dev/logins/${profile.id}`, { method: 'POST' });
   await tokens.write(await response.json());
   await clearAppState();
+  // The app asks after its own sign-in, which a test login bypasses.
+  await notifier.requestPermission();
   window.location.reload();
 }
 
