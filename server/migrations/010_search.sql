@@ -33,18 +33,27 @@ CREATE TABLE search_texts (
 -- Uncompressed and inline, because scans read `folded` in every row.
 ALTER TABLE search_texts ALTER folded SET STORAGE EXTERNAL;
 
+-- A partition per field keeps title rows dense and trigram postings short.
 CREATE TABLE search_infix_texts PARTITION OF search_texts
-  FOR VALUES IN (false) WITH (toast_tuple_target = 8160);
+  FOR VALUES IN (false) PARTITION BY LIST (field);
+CREATE TABLE search_place_titles PARTITION OF search_infix_texts
+  FOR VALUES IN ('places.title');
+CREATE TABLE search_place_bodies PARTITION OF search_infix_texts
+  FOR VALUES IN ('places.body') WITH (toast_tuple_target = 8160);
+CREATE TABLE search_event_titles PARTITION OF search_infix_texts
+  FOR VALUES IN ('events.title');
+CREATE TABLE search_article_titles PARTITION OF search_infix_texts
+  FOR VALUES IN ('articles.title');
 CREATE TABLE search_prefix_texts PARTITION OF search_texts
   FOR VALUES IN (true) WITH (toast_tuple_target = 8160);
 
 CREATE INDEX ON search_texts (id, field);
 CREATE INDEX ON search_texts (field, sort_key, id);
-CREATE INDEX ON search_infix_texts (field, folded, sort_key)
+CREATE INDEX ON search_infix_texts (folded, sort_key)
   WHERE body_position IS NULL;
 -- fastupdate is off, because every search would scan the pending list.
 CREATE INDEX search_infix_index ON search_infix_texts
-  USING gin ((ARRAY[field]), folded gin_trgm_ops) WITH (fastupdate = off);
+  USING gin (folded gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX search_prefix_index ON search_prefix_texts
   USING gin (to_word_vector(field, folded)) WITH (fastupdate = off);
 

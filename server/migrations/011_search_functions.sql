@@ -34,7 +34,8 @@ BEGIN
   RETURN ARRAY(
     SELECT (id, folded, body_position)::search_match FROM (
       SELECT id, folded, body_position FROM search_texts
-      WHERE prefix_only IN (is_prefix_only) AND field = field_name
+      -- Partitions are pruned by both columns.
+      WHERE prefix_only = is_prefix_only AND field = field_name
         AND sort_key >= start_key
       ORDER BY sort_key, id LIMIT row_count
     ) AS candidates
@@ -54,7 +55,7 @@ BEGIN
   RETURN ARRAY(
     SELECT (id, folded, body_position)::search_match FROM (
       SELECT id, folded, body_position, sort_key FROM search_infix_texts
-      WHERE ARRAY[field] @> ARRAY[field_name] AND folded LIKE patterns[1]
+      WHERE field = field_name AND folded LIKE patterns[1]
         AND folded LIKE coalesce(patterns[2], '%')
       OFFSET 0
     ) AS candidates
