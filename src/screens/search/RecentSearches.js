@@ -7,12 +7,12 @@ import IconButton from '../../components/IconButton';
 import { ScreenScroll } from '../../components/layout/scrollViews';
 import Section from '../../components/layout/Section';
 import ListRow from '../../components/ListRow';
-import EmptyState from '../../components/states/EmptyState';
 import TextLink from '../../components/TextLink';
 import {
   searchRemoved,
   searchesCleared,
 } from '../../redux/slices/recentSearches';
+import SearchNotice from './SearchNotice';
 
 function RecentSearchRow({ query, onSelect }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export default function RecentSearches({ onSelect }) {
   return (
     <ScreenScroll keyboardDismissMode="on-drag" contentStyle={styles.content}>
       {queries.length === 0 ? (
-        <EmptyState title={t('search.intro')} hint={t('search.introHint')} />
+        <SearchNotice title={t('search.intro')} hint={t('search.introHint')} />
       ) : (
         <Section title={t('search.recent')}>
           <Card divided>

@@ -7,31 +7,33 @@ import {
   isDutyQuery,
   parseTerms,
 } from '@civar/domain/search';
+import Button from '../../components/Button';
 import { ScreenScroll } from '../../components/layout/scrollViews';
 import Section from '../../components/layout/Section';
-import EmptyState from '../../components/states/EmptyState';
 import QueryView from '../../components/states/QueryView';
 import DutySummary from '../pharmacies/DutySummary';
 import CategoryLinks from './CategoryLinks';
 import ResultGroup from './ResultGroup';
+import SearchNotice from './SearchNotice';
 import { useMatchingCategories } from './useMatchingCategories';
 import { useSearchResults } from './useSearchResults';
 
 function NoResults({ query, suggestion, isOnline, onQueryChange }) {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <SearchNotice
       title={t('search.empty', { query })}
       hint={t(isOnline ? 'search.emptyHint' : 'search.emptyOfflineHint')}
-      action={
-        suggestion && {
-          kind: 'tonal',
-          icon: 'magnify',
-          label: t('search.didYouMean', { suggestion }),
-          onPress: () => onQueryChange(suggestion),
-        }
-      }
-    />
+    >
+      {suggestion && (
+        <Button
+          compact
+          kind="tonal"
+          label={t('search.didYouMean', { suggestion })}
+          onPress={() => onQueryChange(suggestion)}
+        />
+      )}
+    </SearchNotice>
   );
 }
 
