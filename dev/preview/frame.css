@@ -14,6 +14,11 @@ body > div * {
   overflow-anchor: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 #panel {
   display: none;
 }

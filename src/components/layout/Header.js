@@ -9,7 +9,8 @@ import ThemedText from '../ThemedText';
 
 /**
  * A screen header. `actions` are IconButton props and `trailing` is any other
- * element. `floating` hides the title and background.
+ * element. `floating` hides the title and background. `hasBack` shows the back
+ * button on the first screen of a nested stack.
  */
 export default function Header({
   title,
@@ -17,6 +18,7 @@ export default function Header({
   actions = [],
   trailing,
   floating,
+  hasBack,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -24,7 +26,8 @@ export default function Header({
   const { key } = useRoute();
   const { top } = useSafeAreaInsets();
   const { type, routes } = navigation.getState();
-  const hasBack = type === 'stack' && routes[0].key !== key;
+  const isPushed = type === 'stack' && routes[0].key !== key;
+  const showsBack = hasBack ?? isPushed;
   const kind = floating ? 'round' : 'plain';
 
   return (
@@ -35,7 +38,7 @@ export default function Header({
       ]}
     >
       <View style={[styles.bar, floating && styles.floatingBar]}>
-        {hasBack && (
+        {showsBack && (
           <IconButton
             kind={kind}
             icon="chevron-left"
@@ -44,7 +47,7 @@ export default function Header({
             onPress={() => navigation.goBack()}
           />
         )}
-        <View style={[styles.heading, !hasBack && styles.indented]}>
+        <View style={[styles.heading, !showsBack && styles.indented]}>
           {leading}
           {Boolean(title) && !floating && (
             <ThemedText

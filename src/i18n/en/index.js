@@ -4,6 +4,7 @@ import duty from './duty.json';
 import events from './events.json';
 import guide from './guide.json';
 import manage from './manage.json';
+import manageNews from './manageNews.json';
 import managePlaces from './managePlaces.json';
 import news from './news.json';
 import notifications from './notifications.json';
@@ -21,6 +22,7 @@ export default [
   notifications,
   news,
   search,
+  manageNews,
   managePlaces,
   reviews,
   roster,

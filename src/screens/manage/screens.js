@@ -1,5 +1,9 @@
 import PendingEditScreen from './approvals/PendingEditScreen';
 import PendingEditsScreen from './approvals/PendingEditsScreen';
+import ArticleEditorScreen from './articles/ArticleEditorScreen';
+import ManagedArticlesScreen from './articles/ManagedArticlesScreen';
+import AuthorEditorScreen from './authors/AuthorEditorScreen';
+import ManagedAuthorsScreen from './authors/ManagedAuthorsScreen';
 import CategoryEditorScreen from './categories/CategoryEditorScreen';
 import ManagedCategoriesScreen from './categories/ManagedCategoriesScreen';
 import HubScreen from './hub/HubScreen';
@@ -18,5 +22,9 @@ export const manageScreens = {
   ...restrictScreens('admin', {
     ManagedCategories: ManagedCategoriesScreen,
     CategoryEditor: CategoryEditorScreen,
+    ManagedArticles: ManagedArticlesScreen,
+    ArticleEditor: ArticleEditorScreen,
+    ManagedAuthors: ManagedAuthorsScreen,
+    AuthorEditor: AuthorEditorScreen,
   }),
 };

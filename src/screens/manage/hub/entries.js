@@ -1,3 +1,4 @@
+import { NEWS_ENTRIES } from '../articles/hubEntries';
 import { ROSTER_ENTRY } from '../roster/hubEntry';
 
 /**
@@ -72,6 +73,7 @@ export const CONTENT_ENTRIES = [
     getHint: (summary, t) =>
       t('managedEvents.upcomingCount', { count: summary.upcoming_event_count }),
   },
+  ...NEWS_ENTRIES,
   ROSTER_ENTRY,
   {
     title: 'manageCategories.title',

@@ -3,12 +3,11 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Footer from '../../../components/layout/Footer';
 import { ScreenScroll } from '../../../components/layout/scrollViews';
-import ConfirmSheet from '../../../components/modals/ConfirmSheet';
 import ThemedText from '../../../components/ThemedText';
+import { ConflictBanner, RestoredBanner } from './draftBanners';
 
 const selectIsUploading = state =>
   Object.values(state.api.mutations).some(
@@ -56,58 +55,19 @@ function FormActions({ form, actions }) {
  * `children`, and a footer of `actions` (Button props; falsy items are skipped).
  */
 export default function FormBody({ form, actions, children }) {
-  const { t } = useTranslation();
-  const [isRestored, setRestored] = useState(form.hasDraft);
-  const [isConfirming, setConfirming] = useState(false);
-  const discardAction = {
-    label: t('manage.form.discard'),
-    onPress: () => setConfirming(true),
-  };
-
-  function discardDraft() {
-    form.discardDraft();
-    setRestored(false);
-    setConfirming(false);
-  }
-
   return (
     <>
-      {form.hasConflict && (
-        <Banner
-          tone="warn"
-          icon="account-alert-outline"
-          title={t('manage.form.conflict')}
-          hint={t('manage.form.conflictHint')}
-          action={discardAction}
-          style={styles.conflict}
-        />
-      )}
+      <ConflictBanner form={form} />
       <ScreenScroll>
-        {isRestored && form.hasDraft && !form.hasConflict && (
-          <Banner
-            icon="history"
-            title={t('manage.form.restored')}
-            hint={t('manage.form.restoredHint')}
-            action={discardAction}
-          />
-        )}
+        <RestoredBanner form={form} />
         {children}
       </ScreenScroll>
       <FormActions form={form} actions={actions} />
-      <ConfirmSheet
-        visible={isConfirming}
-        title={t('manage.form.discardTitle')}
-        message={t('manage.form.discardMessage')}
-        confirmLabel={t('manage.form.discardConfirm')}
-        onConfirm={discardDraft}
-        onClose={() => setConfirming(false)}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  conflict: { borderRadius: 0 },
   actions: { flexDirection: 'row', gap: 8 },
   action: { flex: 1 },
 });

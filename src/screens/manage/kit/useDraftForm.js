@@ -1,4 +1,4 @@
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { getChangedFields } from '@civar/domain/changes';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
@@ -9,6 +9,8 @@ import {
   selectDraft,
 } from '../../../redux/slices/drafts';
 import { RefetchRecordContext } from './FormScreen';
+
+export const getDraftKey = (name, id) => `${name}:${id ?? 'new'}`;
 
 const getFormValues = (record, defaults) =>
   Object.fromEntries(
@@ -46,19 +48,24 @@ export function useDraftForm({ name, schema, record = {}, defaults }) {
   const store = useStore();
   const refetchRecord = useContext(RefetchRecordContext);
   const { id, updated_at: updatedAt } = record;
-  const key = `${name}:${id ?? 'new'}`;
+  const key = getDraftKey(name, id);
   const savedValues = getFormValues(record, defaults);
   const getDraftValues = () => ({
     ...savedValues,
     ...selectDraft(store.getState(), key)?.changes,
   });
-  const removeDraft = () => store.dispatch(draftRemoved(key));
 
   const form = useSchemaForm(schema, getDraftValues());
   const hasDraft = useSelector(state => Boolean(selectDraft(state, key)));
   const draftUpdatedAt = useSelector(
     state => selectDraft(state, key)?.updatedAt,
   );
+  const [isRestored, setRestored] = useState(hasDraft);
+
+  function removeDraft() {
+    store.dispatch(draftRemoved(key));
+    setRestored(false);
+  }
 
   useValuesListener(form, values => {
     const changes = getChangedFields(savedValues, values);
@@ -100,6 +107,7 @@ export function useDraftForm({ name, schema, record = {}, defaults }) {
     discardDraft,
     acceptVersion,
     hasDraft,
+    isRestored,
     hasConflict: hasDraft && draftUpdatedAt < updatedAt,
   };
 }

@@ -1,27 +1,14 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useArticleQuery } from '../../../api/news';
-import DetailScreen from '../../../components/layout/DetailScreen';
-import ArticleCover from '../../../components/news/ArticleCover';
 import ArticleReader from '../../../components/news/reader/ArticleReader';
 import { articleOpened } from '../../../redux/slices/reading';
 import ArticleFooter from './ArticleFooter';
+import ArticleLayout from './ArticleLayout';
 import ProgressLine from './ProgressLine';
 import TextSizeSheet from './TextSizeSheet';
 import { useArticleActions } from './useArticleActions';
 import { useReadingPosition } from './useReadingPosition';
-
-const COVER_HEIGHT = 280;
-
-const renderCover = article =>
-  article.cover_url && (
-    <ArticleCover
-      article={article}
-      size="large"
-      style={StyleSheet.absoluteFill}
-    />
-  );
 
 /** `route.params` is `{id, card?}`. The card is shown while the body loads. */
 export default function ArticleScreen({ route, navigation }) {
@@ -46,14 +33,11 @@ export default function ArticleScreen({ route, navigation }) {
 
   return (
     <>
-      <DetailScreen
-        white
+      <ArticleLayout
         ref={scrollRef}
         query={{ ...query, currentData: article }}
         title={article?.title}
         actions={actions}
-        cover={renderCover}
-        coverHeight={COVER_HEIGHT}
         underHeader={<ProgressLine progress={progress} />}
         onScroll={onScroll}
       >
@@ -71,7 +55,7 @@ export default function ArticleScreen({ route, navigation }) {
             <ArticleReader article={card} />
           )
         }
-      </DetailScreen>
+      </ArticleLayout>
       <TextSizeSheet
         visible={isSheetVisible}
         onClose={() => setSheetVisible(false)}

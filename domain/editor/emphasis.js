@@ -1,0 +1,144 @@
+import {
+  applyEdits,
+  createCursor,
+  createDeletion,
+  createInsertion,
+  getInlineRanges,
+  getLineAt,
+} from './textEdits.js';
+
+const MARKERS = { bold: '**', italic: '*' };
+const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
+
+const isWordCharacter = (character = '') => WORD_CHARACTER.test(character);
+const containsRange = (outer, inner) =>
+  outer.start <= inner.start && inner.end <= outer.end;
+const overlapsRange = (a, b) => a.start < b.end && b.start < a.end;
+
+/** A run of three asterisks includes both markers. */
+const includesMarker = (run, marker) => run === marker || run.length === 3;
+
+/** Returns the ranges that `marker` encloses on the line at `offset`, markers included. */
+function findSpans(text, offset, marker) {
+  const line = getLineAt(text, offset);
+  const spans = [];
+  let start = null;
+  for (const { 0: run, index } of line.text.matchAll(/\\.|\*+/g)) {
+    if (!includesMarker(run, marker)) {
+      continue;
+    }
+    if (start !== null && line.text[index - 1].trim()) {
+      spans.push({ start, end: line.start + index + marker.length });
+      start = null;
+    } else if (line.text[index + run.length]?.trim()) {
+      start = line.start + index + run.length - marker.length;
+    }
+  }
+  return spans;
+}
+
+const findEnclosingSpan = (text, range, marker) =>
+  findSpans(text, range.start, marker).find(span => containsRange(span, range));
+
+const unwrapSpan = ({ start, end }, marker) => [
+  createDeletion(start, start + marker.length),
+  createDeletion(end - marker.length, end),
+];
+
+function expandToWords(text, { start, end }) {
+  const range = { start, end };
+  while (isWordCharacter(text[range.start - 1])) {
+    range.start -= 1;
+  }
+  while (isWordCharacter(text[range.end])) {
+    range.end += 1;
+  }
+  return range;
+}
+
+/** Markdown ignores a marker with punctuation inside it and a letter outside. */
+function expandPunctuationEdges(text, { start, end }) {
+  const words = expandToWords(text, { start, end });
+  return {
+    start: isWordCharacter(text[start]) ? start : words.start,
+    end: isWordCharacter(text[end - 1]) ? end : words.end,
+  };
+}
+
+/** Spans cannot cross, so `range` grows to cover those that it partly overlaps. */
+function wrapRange(text, range, marker) {
+  const findOverlaps = spanMarker =>
+    findSpans(text, range.start, spanMarker).filter(
+      span => overlapsRange(span, range) && !containsRange(span, range),
+    );
+  const ranges = [range, ...Object.values(MARKERS).flatMap(findOverlaps)];
+  return [
+    createInsertion(Math.min(...ranges.map(({ start }) => start)), marker),
+    ...findOverlaps(marker).flatMap(span => unwrapSpan(span, marker)),
+    createInsertion(Math.max(...ranges.map(({ end }) => end)), marker),
+  ];
+}
+
+function toggleInSelection(state, marker) {
+  const { text } = state;
+  const ranges = getInlineRanges(state).map(range =>
+    expandPunctuationEdges(text, range),
+  );
+  const spans = ranges.map(range => findEnclosingSpan(text, range, marker));
+  const edits = spans.every(Boolean)
+    ? spans.flatMap(span => unwrapSpan(span, marker))
+    : ranges.flatMap((range, index) =>
+        spans[index] ? [] : wrapRange(text, range, marker),
+      );
+  return applyEdits(state, edits);
+}
+
+function toggleAtCursor(state, marker) {
+  const { text, selection } = state;
+  const offset = selection.start;
+  const before = text.slice(getLineAt(text, offset).start, offset);
+  const [runBefore] = /\**$/.exec(before.slice(-3));
+  const [runAfter] = /^\**/.exec(text.slice(offset));
+
+  if (runBefore === runAfter && includesMarker(runAfter, marker)) {
+    return applyEdits(state, [
+      createDeletion(offset - marker.length, offset + marker.length),
+    ]);
+  }
+  const span = findEnclosingSpan(text, selection, marker);
+  const isBeforeClosingMarker =
+    includesMarker(runAfter, marker) &&
+    before.includes(marker) &&
+    span?.start !== offset &&
+    !isWordCharacter(text[offset + runAfter.length]);
+  if (isBeforeClosingMarker) {
+    // Keyboard suggestions end with a space, which must follow the marker.
+    const spaces = before.slice(before.trimEnd().length);
+    const end = offset + runAfter.length;
+    const edit = {
+      start: offset - spaces.length,
+      end,
+      text: runAfter + spaces,
+    };
+    return { ...applyEdits(state, [edit]), selection: createCursor(end) };
+  }
+  if (span) {
+    return applyEdits(state, unwrapSpan(span, marker));
+  }
+  return {
+    ...applyEdits(
+      state,
+      wrapRange(text, expandToWords(text, selection), marker),
+    ),
+    selection: createCursor(offset + marker.length),
+  };
+}
+
+/**
+ * Toggles `style`, 'bold' or 'italic', on the selection. At a cursor it formats
+ * the adjacent word, opens an empty span, or leaves the span being typed.
+ */
+export const toggleEmphasis = (state, style) =>
+  state.selection.start === state.selection.end
+    ? toggleAtCursor(state, MARKERS[style])
+    : toggleInSelection(state, MARKERS[style]);

@@ -1,0 +1,2 @@
+export const formatDayAndTime = (instant, dates) =>
+  `${dates.formatRelativeDay(dates.getDay(instant), 'shortWithYear')}, ${dates.formatTime(instant)}`;

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Banner from '../../../components/Banner';
+import ConfirmSheet from '../../../components/modals/ConfirmSheet';
+
+function DiscardBanner({ form, visible, ...bannerProps }) {
+  const { t } = useTranslation();
+  const [isConfirming, setConfirming] = useState(false);
+  const action = {
+    label: t('manage.form.discard'),
+    onPress: () => setConfirming(true),
+  };
+
+  function discardDraft() {
+    form.discardDraft();
+    setConfirming(false);
+  }
+
+  return (
+    <>
+      {visible && <Banner action={action} {...bannerProps} />}
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('manage.form.discardTitle')}
+        message={t('manage.form.discardMessage')}
+        confirmLabel={t('manage.form.discardConfirm')}
+        onConfirm={discardDraft}
+        onClose={() => setConfirming(false)}
+      />
+    </>
+  );
+}
+
+export function RestoredBanner({ form }) {
+  const { t } = useTranslation();
+  return (
+    <DiscardBanner
+      form={form}
+      visible={form.isRestored && !form.hasConflict}
+      icon="history"
+      title={t('manage.form.restored')}
+      hint={t('manage.form.restoredHint')}
+    />
+  );
+}
+
+export function ConflictBanner({ form }) {
+  const { t } = useTranslation();
+  return (
+    <DiscardBanner
+      form={form}
+      visible={form.hasConflict}
+      tone="warn"
+      icon="account-alert-outline"
+      title={t('manage.form.conflict')}
+      hint={t('manage.form.conflictHint')}
+      style={styles.conflict}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  conflict: { borderRadius: 0 },
+});
