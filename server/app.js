@@ -4,17 +4,21 @@ import Fastify, { LogController } from 'fastify';
 import { apiRoutes } from './features/index.js';
 import { registerAccessControl } from './platform/access.js';
 import { Cache } from './platform/cache.js';
+import { retryOnDeadlock } from './platform/deadlocks.js';
 import {
   createNotFoundError,
   sendError,
   createRateLimitError,
 } from './platform/errors.js';
-import { logRequest, loggerOptions } from './platform/logging.js';
+import { createLoggerOptions, logRequest } from './platform/logging.js';
 import { createCachedHandlerFactory } from './platform/cachedHandler.js';
 import { compileValibotValidator } from './platform/requests.js';
 import { registerWebSockets } from './platform/webSockets.js';
 
-/** Rate limits and logs writes, and invalidates the cache before responding. */
+/**
+ * Rate limits, retries and logs writes, and invalidates the cache before
+ * responding.
+ */
 function registerWriteHooks(app, { feed }) {
   const flushChangeFeed = async (_request, reply) => {
     reply.header('cache-control', 'no-store');
@@ -25,6 +29,7 @@ function registerWriteHooks(app, { feed }) {
   app.addHook('onRoute', route => {
     if (route.method !== 'GET' && route.method !== 'HEAD') {
       route.config = { rateLimit: {}, ...route.config };
+      route.handler = retryOnDeadlock(route.handler);
       route.onSend = [route.onSend ?? [], flushChangeFeed].flat();
       route.onResponse = [route.onResponse ?? [], logRequest].flat();
     }
@@ -35,10 +40,11 @@ function registerWriteHooks(app, { feed }) {
 export async function buildApp(services, logging) {
   const { settings, feed, clock } = services;
   const app = Fastify({
-    logger: loggerOptions(logging),
+    logger: createLoggerOptions(logging),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
     requestTimeout: 120_000,
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
 

@@ -15,6 +15,8 @@ export class ChangeFeed extends EventEmitter {
   #confirmedAt = -Infinity;
   #timer;
   #heartbeat;
+  #lastQuery = Promise.resolve();
+  #queuedQueries = new Map();
 
   constructor(databaseUrl) {
     super();
@@ -34,6 +36,7 @@ export class ChangeFeed extends EventEmitter {
   async stop() {
     clearInterval(this.#timer);
     await this.#heartbeat;
+    await this.#lastQuery;
     await this.#disconnect(this.#client);
   }
 
@@ -43,12 +46,12 @@ export class ChangeFeed extends EventEmitter {
    * queue.
    */
   flushChanges() {
-    return this.#runQuery("NOTIFY changes, ''");
+    return this.#enqueueQuery("NOTIFY changes, ''");
   }
 
   #sendHeartbeat() {
     this.#heartbeat ??= (
-      this.#client ? this.#runQuery('SELECT') : this.#listen()
+      this.#client ? this.#enqueueQuery('SELECT') : this.#listen()
     ).finally(() => {
       this.#heartbeat = null;
     });
@@ -73,6 +76,19 @@ export class ChangeFeed extends EventEmitter {
     this.emit('reset');
     this.#client = client;
     return this.flushChanges();
+  }
+
+  // A client runs one query at a time. Callers share a queued statement, but
+  // not a running one, which may have started before their commit.
+  #enqueueQuery(statement) {
+    if (!this.#queuedQueries.has(statement)) {
+      this.#lastQuery = this.#lastQuery.then(() => {
+        this.#queuedQueries.delete(statement);
+        return this.#runQuery(statement);
+      });
+      this.#queuedQueries.set(statement, this.#lastQuery);
+    }
+    return this.#queuedQueries.get(statement);
   }
 
   async #runQuery(statement) {

@@ -4,43 +4,70 @@ import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { CommandError } from './errors.js';
 
-const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = fileURLToPath(
+  new URL('../migrations', import.meta.url),
+);
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 30_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
-// Counts and ratings are far below the size at which a number loses digits.
+// Counts and ratings are far below Number.MAX_SAFE_INTEGER.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-// A lost connection fails the query that uses it. Left unheard, its error event
-// would also end the process.
-const ignore = () => {};
+// A lost connection rejects its query. It also emits an 'error' event, which
+// would end the process if it had no listener.
+const ignoreEvent = () => {};
 
-export const createPool = options =>
-  new pg.Pool(options)
-    .on('error', ignore)
-    .on('connect', client => client.on('error', ignore));
+/**
+ * Closes its connection after a query timeout. Otherwise the pool would reuse a
+ * connection that the network has dropped silently.
+ */
+class PoolClient extends pg.Client {
+  query(...args) {
+    const result = super.query(...args);
+    result?.catch(error => {
+      if (error.message === 'Query read timeout') {
+        this.end();
+      }
+    });
+    return result;
+  }
+}
 
-export function openDatabase(connectionString) {
-  const pool = createPool({
+export function createPool(connectionString, options) {
+  const pool = new pg.Pool({
+    Client: PoolClient,
     connectionString,
     types,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    // Releases the locks of a process that became unreachable mid-transaction.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    ...options,
   });
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  pool.on('error', ignoreEvent);
+  pool.on('connect', client => client.on('error', ignoreEvent));
+  return pool;
 }
 
-/** One connection outside the pool. Its failure names the setting to look at. */
+export const createQueryBuilder = pool =>
+  new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+/** Returns a query builder with its own pool, which `destroy()` closes. */
+export const openDatabase = (connectionString, poolOptions) =>
+  createQueryBuilder(createPool(connectionString, poolOptions));
+
+/** Opens a connection outside the pool. Throws a `CommandError` on failure. */
 export async function connect(connectionString, options) {
   const client = new pg.Client({
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     ...options,
   });
-  client.on('error', ignore);
+  client.on('error', ignoreEvent);
   try {
     await client.connect();
     return client;
@@ -52,19 +79,24 @@ export async function connect(connectionString, options) {
   }
 }
 
-/** Processes that start together take turns, so each migration runs once. */
+/** Runs pending migrations under an advisory lock, so each runs once. */
 export async function migrate(connectionString) {
   const dbClient = await connect(connectionString);
   try {
     await runner({
       dbClient,
-      dir: MIGRATIONS,
+      dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
       migrationsTable: 'migrations',
       advisoryLockMode: 'wait',
       singleTransaction: true,
-      log: ignore,
+      log: ignoreEvent,
     });
+  } catch (cause) {
+    throw new CommandError(
+      `The database at DATABASE_URL cannot be migrated: ${cause.message}.`,
+      { cause },
+    );
   } finally {
     await dbClient.end();
   }

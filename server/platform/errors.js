@@ -60,6 +60,9 @@ export const mapConstraintErrors = fieldsByConstraint => error => {
   throw fields ? createValidationError(fields) : error;
 };
 
+export const DEADLOCK_DETECTED = '40P01';
+const FOREIGN_KEY_VIOLATION = '23503';
+
 // Socket errors; PostgreSQL's connection, resource and shutdown classes; and
 // the failures that pg reports with no code.
 const OUTAGE_CODE = /^(E[A-Z]+|EAI_AGAIN|(08|53|57)\w{3})$/;
@@ -75,6 +78,12 @@ function toApiError(error) {
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, 'bad_request', error.message);
+  }
+  if (error.code === FOREIGN_KEY_VIOLATION) {
+    return new ApiError(409, 'conflict', 'A related record has changed.');
+  }
+  if (error.code === DEADLOCK_DETECTED) {
+    return new ApiError(503, 'unavailable', 'The database is busy.');
   }
   if (OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)) {
     return new ApiError(503, 'unavailable', 'The database cannot be reached.');

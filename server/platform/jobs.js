@@ -1,48 +1,29 @@
-import { Logger, run } from 'graphile-worker';
 import { sql } from 'kysely';
-import { createPool } from './database.js';
+import { createWorker, recoverJobs } from './worker.js';
 
 const PERIODIC_INTERVAL_MS = 10_000;
 
 /** Enqueues `task`. Inside a transaction, it is enqueued only on commit. */
-export const enqueueJob = (db, task, payload, { attempts = 10 } = {}) =>
+export const enqueueJob = (db, task, payload) =>
   sql`SELECT graphile_worker.add_job(
-    ${task}, ${JSON.stringify(payload)}, max_attempts => ${attempts}
+    ${task}, ${JSON.stringify(payload)}
   )`.execute(db);
 
 /**
  * Starts background work. `tasks` maps names to queue handlers `(payload,
- * services)`, retried on error. `periodicJobs` are `(services, now)` functions
- * that every process runs on an interval, so they must be idempotent and safe
- * to run concurrently.
+ * services)`, which run at least once and are retried on error. `periodicJobs`
+ * are `(services, now)` functions that every process runs on an interval, so
+ * they must be idempotent and safe to run concurrently.
  */
-export async function startJobs({ tasks, periodicJobs }, services, log) {
-  // graphile-worker's `stop` does not wait for a pool of its own to end.
-  const pgPool = createPool({
-    connectionString: services.settings.DATABASE_URL,
-    max: 4,
-  });
-  const worker = await run({
-    pgPool,
-    concurrency: 4,
-    noHandleSignals: true,
-    crontab: '',
-    // Logged as `err`, because that serializer redacts e-mail addresses.
-    logger: new Logger(() => (level, message) => {
-      if (level === 'error') {
-        log.error({ err: new Error(message) }, 'job failed');
-      }
-    }),
-    taskList: Object.fromEntries(
-      Object.entries(tasks).map(([name, task]) => [
-        name,
-        payload => task(payload, services),
-      ]),
-    ),
-  });
+export async function startJobs(
+  { tasks, periodicJobs },
+  { services, pool, log },
+) {
+  const worker = createWorker({ tasks, services, pool, log });
+  await worker.ensureRunning();
 
   async function runPeriodicJobs() {
-    for (const runJob of periodicJobs) {
+    for (const runJob of [worker.ensureRunning, recoverJobs, ...periodicJobs]) {
       await runJob(services, services.clock.now()).catch(err =>
         log.error({ err, job: runJob.name }, 'periodic job failed'),
       );
@@ -62,8 +43,8 @@ export async function startJobs({ tasks, periodicJobs }, services, log) {
     runPeriodicJobs,
     async stop() {
       clearInterval(timer);
-      await Promise.allSettled([currentRun, worker.stop()]);
-      await pgPool.end();
+      await currentRun;
+      await worker.stop();
     },
   };
 }

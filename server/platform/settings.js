@@ -5,21 +5,26 @@ import { CommandError } from './errors.js';
 
 const ENV_FILE = new URL('../.env', import.meta.url);
 
-const matching = pattern => v.pipe(v.string(), v.regex(pattern));
-const address = scheme => v.pipe(matching(scheme), v.check(URL.canParse));
-const whole = (min, max) =>
+const createPatternSchema = pattern => v.pipe(v.string(), v.regex(pattern));
+const createUrlSchema = scheme =>
+  v.pipe(createPatternSchema(scheme), v.check(URL.canParse));
+const createIntegerSchema = (min, max) =>
   v.pipe(v.string(), v.transform(Number), integerFrom(min, max));
 
-/** Each setting's schema, and what to say when it is missing or wrong. */
+/** Each setting's schema, and the description of a valid value. */
 const SETTINGS = {
   DATABASE_URL: [
-    address(/^postgres(ql)?:\/\//),
+    createUrlSchema(/^postgres(ql)?:\/\//),
     'a PostgreSQL address such as postgres://civar:password@localhost/civar',
+  ],
+  DATABASE_POOL_SIZE: [
+    v.optional(createIntegerSchema(4, 1000), '10'),
+    'a number of connections from 4 to 1000',
   ],
   AREA_NAME: [v.string(), "the town's name"],
   AREA_CENTER: [
     v.pipe(
-      matching(/^-?[\d.]+, ?-?[\d.]+$/),
+      createPatternSchema(/^-?[\d.]+, ?-?[\d.]+$/),
       v.transform(text => text.split(',').map(Number)),
       v.tuple([latitude, longitude]),
       v.transform(([lat, lng]) => ({ lat, lng })),
@@ -33,7 +38,7 @@ const SETTINGS = {
   AREA_PHONE_CODE: [
     v.optional(
       v.pipe(
-        matching(/^0?[2-4]\d\d$/),
+        createPatternSchema(/^0?[2-4]\d\d$/),
         v.transform(code => code.slice(-3)),
       ),
     ),
@@ -45,17 +50,19 @@ const SETTINGS = {
   ],
   PUBLIC_URL: [
     v.pipe(
-      address(/^https?:\/\//),
+      createUrlSchema(/^https?:\/\//),
       v.transform(url => url.replace(/\/+$/, '')),
     ),
     "this server's public address, such as https://civar.example",
   ],
   SMTP_URL: [
-    address(/^smtps?:\/\/./),
+    createUrlSchema(/^smtps?:\/\/./),
     'a mail server such as smtp://user:password@mail.example:587',
   ],
   MAIL_FROM: [
-    matching(/^(?:[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/),
+    createPatternSchema(
+      /^(?:[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/,
+    ),
     'a sender such as Civar <hello@civar.example>',
   ],
   CONTACT_EMAIL: [
@@ -63,24 +70,26 @@ const SETTINGS = {
     'an e-mail address',
   ],
   HOST: [v.optional(v.string(), '127.0.0.1'), 'an address to listen on'],
-  PORT: [v.optional(whole(0, 65535), '3000'), 'a port number'],
+  PORT: [v.optional(createIntegerSchema(0, 65535), '3000'), 'a port number'],
   TRUST_PROXY: [
     v.optional(
       v.pipe(
-        matching(/^(off|false|on|true|[01]|[\da-f]*[.:][\da-f.:/, ]+)$/i),
-        v.transform(trustedProxies),
+        createPatternSchema(
+          /^(off|false|on|true|[01]|[\da-f]*[.:][\da-f.:/, ]+)$/i,
+        ),
+        v.transform(parseTrustProxy),
       ),
       'off',
     ),
     "off, on, or the proxies' addresses such as 10.0.0.5,10.1.0.0/16",
   ],
   RATE_LIMIT_PER_MINUTE: [
-    v.optional(whole(1, Number.MAX_SAFE_INTEGER), '1200'),
+    v.optional(createIntegerSchema(1, Number.MAX_SAFE_INTEGER), '1200'),
     'a whole number above zero',
   ],
 };
 
-/** All that the admin commands need. */
+/** The settings that the admin commands read. */
 export const ADMIN_SETTINGS = Object.keys(SETTINGS).filter(name =>
   /^(DATABASE|AREA|DUTY)_/.test(name),
 );
@@ -93,15 +102,15 @@ function isTimeZone(timeZone) {
   }
 }
 
-/** 'on' trusts only the nearest hop, so a client cannot name its own address. */
-function trustedProxies(value) {
+/** 'on' trusts only the nearest hop, so a client cannot spoof its address. */
+function parseTrustProxy(value) {
   if (/^(on|true|1)$/i.test(value)) {
     return (_address, hop) => hop === 0;
   }
   return /^(off|false|0)$/i.test(value) ? false : value;
 }
 
-/** The environment, with `server/.env` filling in what it lacks. */
+/** Returns `process.env`, with defaults from `server/.env` if it exists. */
 export function environment() {
   if (existsSync(ENV_FILE)) {
     process.loadEnvFile(ENV_FILE);
@@ -113,11 +122,11 @@ export function readSettings(env, names = Object.keys(SETTINGS)) {
   return Object.fromEntries(
     names.map(name => {
       const [schema, expected] = SETTINGS[name];
-      const given = env[name]?.trim() || undefined;
-      const { success, output } = v.safeParse(schema, given);
+      const input = env[name]?.trim() || undefined;
+      const { success, output } = v.safeParse(schema, input);
       if (!success) {
         throw new CommandError(
-          `${name} is ${given ? 'wrong' : 'missing'}: set it to ${expected}.`,
+          `${name} is ${input ? 'wrong' : 'missing'}: set it to ${expected}.`,
         );
       }
       return [name, output];

@@ -8,6 +8,8 @@ export const CENTER = { lat: 37.9, lng: 29.1 };
 
 export const TEST_ENV = {
   DATABASE_URL: 'postgres://localhost/unused',
+  // 4 test files with up to 3 servers each stay under max_connections = 100.
+  DATABASE_POOL_SIZE: '6',
   PUBLIC_URL: 'https://civar.example',
   SMTP_URL: 'smtp://127.0.0.1:1',
   MAIL_FROM: 'Civar <hello@civar.example>',

@@ -7,7 +7,7 @@ import { TEST_ENV } from './area.js';
 const RECEIVE_TIMEOUT_MS = 30_000;
 
 /** Starts an SMTP server on loopback, with the real `mailer` pointed at it. */
-export async function startSmtpServer() {
+export async function startSmtpServer(port = 0) {
   const unreadMessages = [];
   const events = new EventEmitter();
   let shouldReject = false;
@@ -18,23 +18,25 @@ export async function startSmtpServer() {
     disableReverseLookup: true,
     async onData(stream, { envelope }, callback) {
       const { subject, text, html } = await simpleParser(stream);
+      const to = envelope.rcptTo[0].address;
       if (shouldReject) {
         shouldReject = false;
-        return callback(new Error('Temporary failure.'));
+        return callback(new Error(`Rejected "${subject}" for <${to}>.`));
       }
       const [code] = subject.match(/\d{6}/);
-      const to = envelope.rcptTo[0].address;
       unreadMessages.push({ to, subject, text, html, code });
       events.emit('message');
       callback();
     },
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  const url = `smtp://127.0.0.1:${server.server.address().port}`;
 
   return {
+    url,
     unreadMessages,
     mailer: createSmtpMailer({
-      SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}`,
+      SMTP_URL: url,
       MAIL_FROM: TEST_ENV.MAIL_FROM,
     }),
 
