@@ -9,18 +9,24 @@ export function normalizeWebsite(text) {
 
 export const buildPhoneLink = phone => `tel:${phone}`;
 
+const formatPoint = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
+
+/** Returns a directions link that opens on any platform. */
+export const buildWebDirectionsLink = place =>
+  `https://www.google.com/maps/dir/?api=1&destination=${formatPoint(place)}`;
+
 /** Links that hand a place to a maps app, to be tried in turn. */
-export function buildDirectionsLinks({ lat, lng, name }, mode, platform) {
-  const point = `${lat.toFixed(6)},${lng.toFixed(6)}`;
+export function buildDirectionsLinks(place, mode, platform) {
+  const point = formatPoint(place);
   const flag = mode === 'walking' ? 'w' : 'd';
   if (platform === 'ios') {
     return [`https://maps.apple.com/?daddr=${point}&dirflg=${flag}`];
   }
-  const label = encodeURIComponent(name.replace(/[()]/g, ''));
+  const label = encodeURIComponent(place.name.replace(/[()]/g, ''));
   return [
     `google.navigation:q=${point}&mode=${flag}`,
     `geo:0,0?q=${point}(${label})`,
-    `https://www.google.com/maps/dir/?api=1&destination=${point}&travelmode=${mode}`,
+    `${buildWebDirectionsLink(place)}&travelmode=${mode}`,
   ];
 }
 

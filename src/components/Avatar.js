@@ -1,4 +1,4 @@
-import { getInitials } from '../utils/text';
+import { getInitials } from '@civar/domain/format/text';
 import RemoteImage from './RemoteImage';
 import ThemedText from './ThemedText';
 

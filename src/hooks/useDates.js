@@ -1,6 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
-import { createDates } from '../utils/dates';
+import { createDates } from '@civar/domain/format/dates';
 import { useArea } from './useArea';
 import { useNow } from './useNow';
 

@@ -1,9 +1,9 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { describeStatus } from '@civar/domain/format/status';
 import { createPlaceStatusGetter } from '@civar/domain/status';
 import { selectShifts } from '../redux/guide';
-import { describeStatus } from '../utils/status';
 import { useDates } from './useDates';
 
 const getMemoizedStatusGetter = lruMemoize(createPlaceStatusGetter);

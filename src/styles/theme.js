@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { dark, light } from './colors';
+import { dark, light } from '@civar/domain/palette';
 
 export const THEMES = {
   light: { colors: light, dark: false },

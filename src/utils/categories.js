@@ -9,15 +9,6 @@ export const CATEGORY_ICONS = {
   sight: { icon: 'image-filter-hdr', tone: 'ok' },
 };
 
-/**
- * Translates a default category name; returns a custom name unchanged. `form`
- * is 'name', 'short' or 'one'.
- */
-export function getCategoryName({ kind, name }, t, form = 'name') {
-  const isDefault = name === t(`categories.${kind}.name`, { lng: 'en' });
-  return isDefault ? t(`categories.${kind}.${form}`) : name;
-}
-
 /** Returns the `navigate` arguments that open a category. */
 export const getCategoryRoute = ({ id, slug }) =>
   slug === 'pharmacy' ? ['Pharmacies'] : ['PlaceList', { id }];

@@ -1,6 +1,6 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { createInstance } from 'i18next';
+import { createI18n } from '@civar/domain/i18n/instance';
 import { DEMO_AREA } from '../../dev/town/index.js';
 import { test as base, expectAccessible } from '../e2e/support/test.js';
 
@@ -8,21 +8,12 @@ const resolvePath = relative =>
   fileURLToPath(new URL(`../../${relative}`, import.meta.url));
 
 /** Loads the app's translations, so that a test can run in either language. */
-async function createTranslator(lng) {
-  const i18n = createInstance();
-  await i18n.init({
-    lng,
-    resources: {},
-    interpolation: { escapeValue: false },
-  });
-  const directory = resolvePath(`src/i18n/${lng}/`);
-  readdirSync(directory)
+function createTranslator(language) {
+  const directory = resolvePath(`src/i18n/${language}/`);
+  const bundles = readdirSync(directory)
     .filter(file => file.endsWith('.json'))
-    .map(file => JSON.parse(readFileSync(directory + file)))
-    .forEach(strings =>
-      i18n.addResourceBundle(lng, 'translation', strings, true),
-    );
-  return i18n.t;
+    .map(file => JSON.parse(readFileSync(directory + file)));
+  return createI18n({ [language]: bundles }).getFixedT(language);
 }
 
 /** Simulates the system text size by scaling the style sheet's font sizes. */
@@ -45,8 +36,7 @@ export const test = base.extend({
   serverOptions: [{ env: DEMO_AREA }, { option: true }],
   fontScale: [1, { option: true }],
 
-  t: async ({ locale }, provide) =>
-    provide(await createTranslator(locale.slice(0, 2))),
+  t: ({ locale }, provide) => provide(createTranslator(locale.slice(0, 2))),
 
   async takeScreenshot({ page, viewport, fontScale }, provide, { project }) {
     const devtools = await page.context().newCDPSession(page);

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinWithDot } from '@civar/domain/format/text';
 import { RADIUS } from '../../styles/metrics';
-import { joinWithDot } from '../../utils/text';
 import IconLabel from '../IconLabel';
 import ListRow from '../ListRow';
 import ThemedText from '../ThemedText';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { joinWithDot } from '../../utils/text';
+import { joinWithDot } from '@civar/domain/format/text';
 import Avatar from '../Avatar';
 import Badge from '../Badge';
 import IconLabel from '../IconLabel';

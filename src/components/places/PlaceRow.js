@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getCategoryName } from '@civar/domain/format/categories';
+import { joinWithDot } from '@civar/domain/format/text';
 import { useCategory } from '../../hooks/useGuide';
 import { RADIUS } from '../../styles/metrics';
-import { getCategoryName } from '../../utils/categories';
-import { joinWithDot } from '../../utils/text';
 import ListRow from '../ListRow';
 import Distance from './Distance';
 import PlaceImage from './PlaceImage';

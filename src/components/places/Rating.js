@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatRating } from '@civar/domain/format/text';
 import { useCategory } from '../../hooks/useGuide';
-import { formatRating } from '../../utils/text';
 import Star from '../Star';
 import ThemedText from '../ThemedText';
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isEventInProgress } from '@civar/domain/events';
+import { formatEventRange, isCurrentYear } from '@civar/domain/format/events';
 import EventBadges from '../../components/events/EventBadges';
 import EventCard from '../../components/events/EventCard';
 import EventRow from '../../components/events/EventRow';
 import ThemedText from '../../components/ThemedText';
 import { useDates } from '../../hooks/useDates';
 import { CARD_GAP } from '../../styles/metrics';
-import { formatEventRange, isCurrentYear } from '../../utils/events';
 
 const IN_PROGRESS_GROUP = 'inProgress';
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { hasEventEnded } from '@civar/domain/events';
+import { formatEventSchedule } from '@civar/domain/format/events';
 import { useEventsInfiniteQuery } from '../../api/events';
 import EventRow from '../../components/events/EventRow';
 import Section from '../../components/layout/Section';
 import { useDates } from '../../hooks/useDates';
-import { formatEventSchedule } from '../../utils/events';
 
 const MAX_VISIBLE_EVENTS = 3;
 

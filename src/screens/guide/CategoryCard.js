@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
+import { getCategoryName } from '@civar/domain/format/categories';
 import company from '../../../assets/art/category-company.jpg';
 import guesthouse from '../../../assets/art/category-guesthouse.jpg';
 import hotel from '../../../assets/art/category-hotel.jpg';
@@ -11,7 +12,7 @@ import taxi from '../../../assets/art/category-taxi.jpg';
 import Card from '../../components/Card';
 import ThemedText from '../../components/ThemedText';
 import { useDuty } from '../../hooks/useDuty';
-import { getCategoryName, getCategoryRoute } from '../../utils/categories';
+import { getCategoryRoute } from '../../utils/categories';
 
 const ILLUSTRATIONS = {
   company,

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getCategoryName } from '@civar/domain/format/categories';
 import Screen, { Toolbar } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/scrollViews';
 import PlaceCard from '../../components/places/PlaceCard';
@@ -10,7 +11,6 @@ import { useCardsQuery, useCategory } from '../../hooks/useGuide';
 import { openTab } from '../../navigation/openTab';
 import { useSearchAction } from '../../navigation/useSearchAction';
 import { CARD_GAP } from '../../styles/metrics';
-import { getCategoryName } from '../../utils/categories';
 import ListControls, { NoMatch } from './ListControls';
 import { OriginPlaceBanner, PositionBanner } from './originBanners';
 import { usePlaceFilters } from './usePlaceFilters';

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getCategoryName } from '@civar/domain/format/categories';
 import Card from '../../components/Card';
 import Section from '../../components/layout/Section';
 import Touchable from '../../components/Touchable';
 import IconTile from '../../components/IconTile';
 import ThemedText from '../../components/ThemedText';
 import { openTab } from '../../navigation/openTab';
-import {
-  CATEGORY_ICONS,
-  getCategoryName,
-  getCategoryRoute,
-} from '../../utils/categories';
+import { CATEGORY_ICONS, getCategoryRoute } from '../../utils/categories';
 
 const MAX_SHORTCUTS = 7;
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { hasEventEnded, isEventInProgress } from '@civar/domain/events';
+import { formatEventSchedule } from '@civar/domain/format/events';
 import EventCard from '../../components/events/EventCard';
 import Section from '../../components/layout/Section';
 import ThemedText from '../../components/ThemedText';
@@ -9,7 +10,6 @@ import { useDates } from '../../hooks/useDates';
 import { openTab } from '../../navigation/openTab';
 import { CARD_GAP, GUTTER, RADIUS } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
-import { formatEventSchedule } from '../../utils/events';
 
 function NextEventCard({ event }) {
   const { t } = useTranslation();

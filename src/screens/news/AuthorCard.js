@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinWithDot } from '@civar/domain/format/text';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
@@ -10,7 +11,6 @@ import { useReadingStatus } from '../../components/news/useReadingStatus';
 import ThemedText from '../../components/ThemedText';
 import Touchable from '../../components/Touchable';
 import { RADIUS } from '../../styles/metrics';
-import { joinWithDot } from '../../utils/text';
 
 function ArticleTile({ article }) {
   const status = useReadingStatus(article);

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinWithDot } from '@civar/domain/format/text';
 import Avatar from '../../components/Avatar';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -13,7 +14,6 @@ import { useReadingStatus } from '../../components/news/useReadingStatus';
 import ThemedText from '../../components/ThemedText';
 import { toTransparent } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
-import { joinWithDot } from '../../utils/text';
 
 const COVER_HEIGHT = 330;
 const TITLE_OVERLAP = 24;

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import {
+  describeHandover,
+  describeShift,
+  formatShiftForSharing,
+} from '@civar/domain/format/shifts';
 import Badge from '../../components/Badge';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -13,11 +18,6 @@ import IconTile from '../../components/IconTile';
 import ThemedText from '../../components/ThemedText';
 import { useDates } from '../../hooks/useDates';
 import { useLinks } from '../../hooks/useLinks';
-import {
-  describeHandover,
-  describeShift,
-  formatShiftForSharing,
-} from './shiftLabels';
 
 /** `shift` is an item of `duty.shifts`, and `duty` is the result of `useDuty`. */
 export default function DutyCard({ shift, duty }) {

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinWithDot } from '@civar/domain/format/text';
 import IconButton from '../../components/IconButton';
 import { useDirections } from '../../components/places/Directions';
 import StatusLine from '../../components/places/StatusLine';
 import { useDistance } from '../../hooks/useOrigin';
-import { joinWithDot } from '../../utils/text';
 import CallRow from './CallRow';
 
 export default memo(function PharmacyRow({ place }) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { joinWithDot } from '@civar/domain/format/text';
 import { findCallableTaxi } from '@civar/domain/places';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
@@ -7,7 +8,6 @@ import { useDistance } from '../../hooks/useOrigin';
 import { useStatusGetter } from '../../hooks/useStatus';
 import { selectCards, selectCategories } from '../../redux/guide';
 import { CATEGORY_ICONS } from '../../utils/categories';
-import { joinWithDot } from '../../utils/text';
 import CallRow from './CallRow';
 
 const selectTaxis = state =>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatRating } from '@civar/domain/format/text';
 import { STAR_VALUES } from '@civar/domain/schemas/review';
 import ThemedText from '../../components/ThemedText';
 import { createThemedStyles } from '../../styles/theme';
-import { formatRating } from '../../utils/text';
 import StarRating from './StarRating';
 
 const DESCENDING_STAR_VALUES = [...STAR_VALUES].reverse();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinWithDot } from '@civar/domain/format/text';
 import Avatar from '../../components/Avatar';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
@@ -7,7 +8,6 @@ import ThemedText from '../../components/ThemedText';
 import { useDates } from '../../hooks/useDates';
 import { RADIUS } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
-import { joinWithDot } from '../../utils/text';
 import { getAuthorName } from './authorName';
 import StarRating from './StarRating';
 

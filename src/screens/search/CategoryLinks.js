@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getCategoryName } from '@civar/domain/format/categories';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
-import {
-  CATEGORY_ICONS,
-  getCategoryName,
-  getCategoryRoute,
-} from '../../utils/categories';
+import { CATEGORY_ICONS, getCategoryRoute } from '../../utils/categories';
 
 export default function CategoryLinks({ categories }) {
   const { t } = useTranslation();

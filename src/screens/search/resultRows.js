@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { getCategoryName } from '@civar/domain/format/categories';
+import { formatEventSchedule } from '@civar/domain/format/events';
+import { joinWithDot } from '@civar/domain/format/text';
 import EventImage from '../../components/events/EventImage';
 import ListRow from '../../components/ListRow';
 import ArticleCover from '../../components/news/ArticleCover';
@@ -11,9 +14,6 @@ import { useCategory } from '../../hooks/useGuide';
 import { useDistance } from '../../hooks/useOrigin';
 import { selectCardsById } from '../../redux/guide';
 import { RADIUS } from '../../styles/metrics';
-import { getCategoryName } from '../../utils/categories';
-import { formatEventSchedule } from '../../utils/events';
-import { joinWithDot } from '../../utils/text';
 
 // Each row takes the result as `item`. Other props go to `ListRow`.
 

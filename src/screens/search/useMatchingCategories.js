@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { getCategoryName } from '@civar/domain/format/categories';
 import { toNeedles, toSearchText } from '@civar/domain/search';
 import { hasAllWords } from '@civar/domain/text';
 import { selectCategories } from '../../redux/guide';
-import { getCategoryName } from '../../utils/categories';
 
 const LANGUAGES = ['en', 'tr'];
 const NAME_FORMS = ['name', 'short', 'one'];

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isEventInProgress, isEventOpen } from '@civar/domain/events';
 import {
-  isEventInProgress,
-  isEventOpen,
-  isMultiDayEvent,
-} from '@civar/domain/events';
+  describeEventTimes,
+  formatEventDays,
+} from '@civar/domain/format/events';
+import { joinWithDot } from '@civar/domain/format/text';
 import Badge from '../../../components/Badge';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import { useDates } from '../../../hooks/useDates';
 import { useDistance } from '../../../hooks/useOrigin';
-import { formatEventDays, formatEventTimes } from '../../../utils/events';
-import { joinWithDot } from '../../../utils/text';
 
 function TimingBadge({ event }) {
   const { t } = useTranslation();
@@ -31,17 +30,11 @@ function TimingBadge({ event }) {
 function ScheduleRow({ event }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const times = isMultiDayEvent(event)
-    ? t('events.multiDayTimes', {
-        start: dates.formatTime(event.starts_at),
-        end: dates.formatTime(event.ends_at),
-      })
-    : formatEventTimes(event, dates);
   return (
     <ListRow
       leading={<IconTile icon="calendar-month-outline" />}
       title={formatEventDays(event, dates, 'full')}
-      hint={times}
+      hint={describeEventTimes(event, t, dates)}
       trailing={isEventOpen(event, dates.now) && <TimingBadge event={event} />}
       style={styles.row}
     />

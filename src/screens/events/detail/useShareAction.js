@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { createDates } from '@civar/domain/format/dates';
+import { formatEventSchedule } from '@civar/domain/format/events';
 import { useArea } from '../../../hooks/useArea';
 import { useLinks } from '../../../hooks/useLinks';
-import { createDates } from '../../../utils/dates';
-import { formatEventSchedule } from '../../../utils/events';
 
 /** Returns the header action that shares `event`. */
 export function useShareAction(event) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { describeDayHours, getWeekdayName } from '@civar/domain/format/hours';
 import { WEEKDAYS, getWeekday } from '@civar/domain/hours';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
@@ -8,7 +9,6 @@ import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
 import { RADIUS } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
-import { describeDayHours, getWeekdayName } from '../../../utils/hours';
 
 export default function Hours({ hours }) {
   const { t } = useTranslation();

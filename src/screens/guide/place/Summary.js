@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getCategoryName } from '@civar/domain/format/categories';
 import Badge from '../../../components/Badge';
 import IconLabel from '../../../components/IconLabel';
 import Distance from '../../../components/places/Distance';
@@ -11,7 +12,7 @@ import { useDistance } from '../../../hooks/useOrigin';
 import { useStatusLabel } from '../../../hooks/useStatus';
 import { GUTTER } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
-import { CATEGORY_ICONS, getCategoryName } from '../../../utils/categories';
+import { CATEGORY_ICONS } from '../../../utils/categories';
 import Actions from './Actions';
 
 export default function Summary({ place }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { joinWithDot } from '@civar/domain/format/text';
 import Badge from '../../../components/Badge';
 import { useDates } from '../../../hooks/useDates';
-import { joinWithDot } from '../../../utils/text';
 import StatusBadge from '../kit/StatusBadge';
 import ManagedPlaceRow from '../places/ManagedPlaceRow';
 import { listChangedFields } from './changedFields';

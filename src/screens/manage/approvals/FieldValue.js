@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { describeDayHours, getWeekdayName } from '@civar/domain/format/hours';
 import { WEEKDAYS } from '@civar/domain/hours';
 import { formatPhone } from '@civar/domain/phone';
 import Badge from '../../../components/Badge';
@@ -8,7 +9,6 @@ import RemoteImage from '../../../components/RemoteImage';
 import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
 import { RADIUS } from '../../../styles/metrics';
-import { describeDayHours, getWeekdayName } from '../../../utils/hours';
 
 function EmptyValue() {
   const { t } = useTranslation();

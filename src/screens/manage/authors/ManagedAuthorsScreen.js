@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { joinWithDot } from '@civar/domain/format/text';
 import { useManagedAuthorsInfiniteQuery } from '../../../api/managedNews';
 import Avatar from '../../../components/Avatar';
 import ListRow from '../../../components/ListRow';
-import { joinWithDot } from '../../../utils/text';
 import ListScreen from '../kit/ListScreen';
 
 export default function ManagedAuthorsScreen({ navigation }) {

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
+import { getCategoryName } from '@civar/domain/format/categories';
 import { CATEGORY_KINDS, categorySchema } from '@civar/domain/schemas/category';
 import {
   useDeleteCategoryMutation,
@@ -8,7 +9,7 @@ import {
 } from '../../../api/managedCategories';
 import FormField from '../../../components/form/FormField';
 import ThemedText from '../../../components/ThemedText';
-import { CATEGORY_ICONS, getCategoryName } from '../../../utils/categories';
+import { CATEGORY_ICONS } from '../../../utils/categories';
 import DeleteButton from '../kit/DeleteButton';
 import FormBody from '../kit/FormBody';
 import FormScreen from '../kit/FormScreen';

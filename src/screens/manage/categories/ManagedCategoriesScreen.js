@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getCategoryName } from '@civar/domain/format/categories';
+import { joinWithDot } from '@civar/domain/format/text';
 import {
   useManagedCategoriesQuery,
   useReorderCategoriesMutation,
@@ -10,8 +12,7 @@ import Screen from '../../../components/layout/Screen';
 import { ScreenScroll } from '../../../components/layout/scrollViews';
 import ListRow from '../../../components/ListRow';
 import QueryView from '../../../components/states/QueryView';
-import { CATEGORY_ICONS, getCategoryName } from '../../../utils/categories';
-import { joinWithDot } from '../../../utils/text';
+import { CATEGORY_ICONS } from '../../../utils/categories';
 import ReorderButtons from '../kit/ReorderButtons';
 
 function CategoryRow({ categories, index, onPress }) {

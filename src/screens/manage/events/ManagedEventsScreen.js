@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EVENT_STATUSES } from '@civar/domain/events';
+import { formatEventSchedule } from '@civar/domain/format/events';
+import { joinWithDot } from '@civar/domain/format/text';
 import { useManagedEventsInfiniteQuery } from '../../../api/managedEvents';
 import EventImage from '../../../components/events/EventImage';
 import ListRow from '../../../components/ListRow';
 import { useDates } from '../../../hooks/useDates';
 import { RADIUS } from '../../../styles/metrics';
-import { formatEventSchedule } from '../../../utils/events';
-import { joinWithDot } from '../../../utils/text';
 import ListScreen from '../kit/ListScreen';
 import EventStatusBadge from './EventStatusBadge';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { joinWithDot } from '@civar/domain/format/text';
 import Banner from '../../../components/Banner';
-import { joinWithDot } from '../../../utils/text';
 
 const STATUS_BANNERS = {
   pending: { tone: 'warn', icon: 'clock-outline' },

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getWeekdayName } from '@civar/domain/format/hours';
 import { WEEKDAYS } from '@civar/domain/hours';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import SegmentedControl from '../../../components/SegmentedControl';
 import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
-import { getWeekdayName } from '../../../utils/hours';
 import PeriodList from './PeriodList';
 
 export const DEFAULT_PERIODS = [{ open: '09:00', close: '18:00' }];

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { describeDayHours, getWeekdayName } from '@civar/domain/format/hours';
 import { WEEKDAYS } from '@civar/domain/hours';
 import Card from '../../../components/Card';
 import SwitchRow from '../../../components/form/SwitchRow';
@@ -9,7 +10,6 @@ import ListRow from '../../../components/ListRow';
 import BottomSheet from '../../../components/modals/BottomSheet';
 import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
-import { describeDayHours, getWeekdayName } from '../../../utils/hours';
 import DayHoursEditor, { DEFAULT_PERIODS } from './DayHoursEditor';
 
 const createHours = (weekdays, periods) =>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getCategoryName } from '@civar/domain/format/categories';
+import { joinWithDot } from '@civar/domain/format/text';
 import ListRow from '../../../components/ListRow';
 import PlaceImage from '../../../components/places/PlaceImage';
 import { useCategory } from '../../../hooks/useGuide';
 import { RADIUS } from '../../../styles/metrics';
-import { getCategoryName } from '../../../utils/categories';
-import { joinWithDot } from '../../../utils/text';
 
 /** A `ListRow` for `place`, with the badges in `children` below its hint. */
 export default function ManagedPlaceRow({ place, children, ...rowProps }) {

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { getCategoryName } from '@civar/domain/format/categories';
 import { MAX_PHOTOS } from '@civar/domain/schemas/place';
 import FormField from '../../../components/form/FormField';
 import RoleGate from '../../../components/RoleGate';
 import { selectCategories } from '../../../redux/guide';
-import { CATEGORY_ICONS, getCategoryName } from '../../../utils/categories';
+import { CATEGORY_ICONS } from '../../../utils/categories';
 import FormSection from '../kit/FormSection';
 import PhotosField from '../kit/PhotosField';
 import SelectField from '../kit/SelectField';

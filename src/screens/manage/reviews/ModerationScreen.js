@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinWithDot } from '@civar/domain/format/text';
 import { MODERATION_STATUSES } from '@civar/domain/schemas/review';
 import { useModerationReviewsInfiniteQuery } from '../../../api/moderation';
 import Badge from '../../../components/Badge';
-import { joinWithDot } from '../../../utils/text';
 import ReviewItem from '../../reviews/ReviewItem';
 import ListScreen from '../kit/ListScreen';
 import StatusBadge from '../kit/StatusBadge';

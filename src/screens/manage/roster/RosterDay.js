@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isShiftActive } from '@civar/domain/duty';
+import { joinWithDot } from '@civar/domain/format/text';
 import Badge from '../../../components/Badge';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
@@ -9,7 +10,6 @@ import ListRow from '../../../components/ListRow';
 import TextLink from '../../../components/TextLink';
 import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
-import { joinWithDot } from '../../../utils/text';
 import {
   formatDayRange,
   formatRosterDay,

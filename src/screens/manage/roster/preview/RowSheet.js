@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { joinWithDot } from '@civar/domain/format/text';
 import {
   copyHours,
   findSimilarIndexes,
@@ -18,7 +19,6 @@ import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import BottomSheet from '../../../../components/modals/BottomSheet';
 import { useDates } from '../../../../hooks/useDates';
 import { selectCardsById } from '../../../../redux/guide';
-import { joinWithDot } from '../../../../utils/text';
 import ShiftFields from '../ShiftFields';
 
 function getInitialValues(

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinWithDot } from '@civar/domain/format/text';
 import Icon from '../../../../components/Icon';
 import { Toolbar } from '../../../../components/layout/Screen';
 import ThemedText from '../../../../components/ThemedText';
@@ -7,7 +8,6 @@ import { useDates } from '../../../../hooks/useDates';
 import { getFillColor } from '../../../../styles/colors';
 import { RADIUS } from '../../../../styles/metrics';
 import { useTheme } from '../../../../styles/theme';
-import { joinWithDot } from '../../../../utils/text';
 import { formatDayRange } from '../formatting';
 import { countByStatus } from './statuses';
 

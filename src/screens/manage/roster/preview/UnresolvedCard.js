@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance } from '@civar/domain/distance';
+import { joinWithDot } from '@civar/domain/format/text';
 import { hasPharmacyReason } from '@civar/domain/rosterPreview';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
@@ -8,7 +9,6 @@ import RadioOption from '../../../../components/form/RadioOption';
 import ThemedText from '../../../../components/ThemedText';
 import { useDates } from '../../../../hooks/useDates';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '../../../../styles/metrics';
-import { joinWithDot } from '../../../../utils/text';
 import { formatContact, formatShiftTimes } from '../formatting';
 import RowHeading from './RowHeading';
 

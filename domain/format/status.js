@@ -1,4 +1,4 @@
-import { MINUTE } from '@civar/domain/areaTime';
+import { MINUTE } from '../areaTime.js';
 
 const CLOSING_SOON_MINUTES = 30;
 

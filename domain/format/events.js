@@ -1,7 +1,7 @@
-import { isMultiDayEvent } from '@civar/domain/events';
-import { joinWithDot } from './text';
+import { isMultiDayEvent } from '../events.js';
+import { joinWithDot } from './text.js';
 
-// `dates` is the result of `useDates`.
+// `dates` is the result of `createDates`.
 
 export const isCurrentYear = (day, dates) =>
   day.slice(0, 4) === dates.today.slice(0, 4);
@@ -17,6 +17,15 @@ function formatDate(instant, dates, pattern) {
 /** Returns '20:30 – 23:00'. */
 export const formatEventTimes = (event, dates) =>
   `${dates.formatTime(event.starts_at)} – ${dates.formatTime(event.ends_at)}`;
+
+/** Labels the start and end times if they are a day or more apart. */
+export const describeEventTimes = (event, t, dates) =>
+  isMultiDayEvent(event)
+    ? t('events.multiDayTimes', {
+        start: dates.formatTime(event.starts_at),
+        end: dates.formatTime(event.ends_at),
+      })
+    : formatEventTimes(event, dates);
 
 /** Returns the start day in `pattern`, or '16 Oct – 18 Oct' if multi-day. */
 export const formatEventDays = (event, dates, pattern) =>

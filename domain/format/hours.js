@@ -1,5 +1,5 @@
-import { addCalendarDays } from '@civar/domain/areaTime';
-import { WEEKDAYS } from '@civar/domain/hours';
+import { addCalendarDays } from '../areaTime.js';
+import { WEEKDAYS } from '../hours.js';
 
 const REFERENCE_MONDAY = '2024-01-01';
 

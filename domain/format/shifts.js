@@ -1,6 +1,6 @@
-import { MINUTE, toMs } from '@civar/domain/areaTime';
-import { getDutyEnd, findSuccessorShifts } from '@civar/domain/duty';
-import { getTimeParams } from '../../utils/status';
+import { MINUTE, toMs } from '../areaTime.js';
+import { getDutyEnd, findSuccessorShifts } from '../duty.js';
+import { getTimeParams } from './status.js';
 
 function formatShiftRange(shift, t, dates, pattern) {
   const [from, to] = [shift.starts_at, shift.ends_at].map(

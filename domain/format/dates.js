@@ -9,7 +9,7 @@ import {
   countDaysBetween,
   getAreaTime,
   toMs,
-} from '@civar/domain/areaTime';
+} from '../areaTime.js';
 
 const LOCALES = { en: enGB, tr };
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
