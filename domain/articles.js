@@ -20,7 +20,8 @@ const joinBlockTexts = blocks =>
 /** Returns the text of an article `body` without Markdown syntax. */
 export const extractPlainText = body => joinBlockTexts(parseMarkdown(body));
 
-function createExcerpt(text) {
+/** Returns `text` on one line, truncated at a word to MAX_EXCERPT_LENGTH. */
+export function createExcerpt(text) {
   const characters = Array.from(text.replace(/\s+/g, ' ').trim());
   if (characters.length <= MAX_EXCERPT_LENGTH) {
     return characters.join('');

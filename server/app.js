@@ -2,11 +2,13 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { apiRoutes } from './features/index.js';
+import { createErrorPageHandler } from './features/pages/errorPage.js';
+import { registerPageRoutes } from './features/pages/routes.js';
 import { registerAccessControl } from './platform/access.js';
 import { Cache } from './platform/cache.js';
 import { retryOnDeadlock } from './platform/deadlocks.js';
 import {
-  createNotFoundError,
+  registerErrorHandlers,
   sendError,
   createRateLimitError,
 } from './platform/errors.js';
@@ -14,6 +16,8 @@ import { createLoggerOptions, logRequest } from './platform/logging.js';
 import { createCachedHandlerFactory } from './platform/cachedHandler.js';
 import { compileValibotValidator } from './platform/requests.js';
 import { registerWebSockets } from './platform/webSockets.js';
+
+const API_PREFIX = '/api';
 
 /**
  * Rate limits, retries and logs writes, and invalidates the cache before
@@ -36,6 +40,22 @@ function registerWriteHooks(app, { feed }) {
   });
 }
 
+function registerApi(app, services) {
+  registerErrorHandlers(app, sendError);
+  apiRoutes.forEach(registerRoutes =>
+    app.register(async scope => registerRoutes(scope, services)),
+  );
+}
+
+/** Handles malformed URLs, which reach neither the API's scope nor the pages'. */
+function createRouterErrorHandler(services) {
+  const sendErrorPage = createErrorPageHandler(services);
+  return (error, request, reply) =>
+    request.url.startsWith(`${API_PREFIX}/`)
+      ? sendError(error, request, reply)
+      : sendErrorPage(error, request, reply);
+}
+
 /** Builds the Fastify app from the injected `services`. It does not listen. */
 export async function buildApp(services, logging) {
   const { settings, feed, clock } = services;
@@ -45,14 +65,10 @@ export async function buildApp(services, logging) {
     trustProxy: settings.TRUST_PROXY,
     requestTimeout: 120_000,
     return503OnClosing: false,
-    frameworkErrors: sendError,
+    frameworkErrors: createRouterErrorHandler(services),
   });
 
   app.setValidatorCompiler(compileValibotValidator);
-  app.setErrorHandler(sendError);
-  app.setNotFoundHandler((request, reply) =>
-    sendError(createNotFoundError(), request, reply),
-  );
 
   app.decorate('routeTable', []);
   app.addHook('onRoute', route => app.routeTable.push({ ...route }));
@@ -69,15 +85,11 @@ export async function buildApp(services, logging) {
   const createCachedHandler = createCachedHandlerFactory(
     new Cache(feed, clock),
   );
-  const mountRoutes = (registerRoutes, prefix) =>
-    app.register(
-      async scope =>
-        registerRoutes(scope, { ...services, createCachedHandler }),
-      {
-        prefix,
-      },
-    );
-  apiRoutes.forEach(registerRoutes => mountRoutes(registerRoutes, '/api'));
+  const routeServices = { ...services, createCachedHandler };
+  app.register(async scope => registerApi(scope, routeServices), {
+    prefix: API_PREFIX,
+  });
+  app.register(scope => registerPageRoutes(scope, routeServices));
 
   await app.ready();
   return app;

@@ -36,38 +36,62 @@ function sendResponse(response, { headers }, reply) {
   return reply.send(response.body);
 }
 
+// Uses the validated query, which omits tracking parameters such as fbclid.
+const getLocalizedKey = ({ routeOptions, params, query }, language) =>
+  JSON.stringify([
+    language,
+    routeOptions.url,
+    params,
+    routeOptions.schema.querystring && query,
+  ]);
+
 /**
  * Returns `createCachedHandler(build, options)` for public GET routes. `build`
  * receives `{params, query}` (never the caller) and a cache scope. The response
  * is cached by URL unless `shouldCache(query)` returns false.
+ *
+ * With `negotiateLanguage(request)`, `build` also receives `language`, and the
+ * response is cached per language.
  */
 export const createCachedHandlerFactory =
   cache =>
   (
     build,
-    { type = JSON_TYPE, cacheControl = 'no-cache', shouldCache } = {},
+    {
+      type = JSON_TYPE,
+      cacheControl = 'no-cache',
+      shouldCache,
+      negotiateLanguage,
+    } = {},
   ) => {
     const headers = {
       'content-type': type,
       'cache-control': cacheControl,
       'x-content-type-options': 'nosniff',
-      vary: 'accept-encoding',
+      vary: negotiateLanguage
+        ? 'accept-encoding, accept-language'
+        : 'accept-encoding',
     };
 
     return (request, reply) => {
       const { url, params, query } = request;
+      const language = negotiateLanguage?.(request);
+      const key = language ? getLocalizedKey(request, language) : url;
       const respond = response =>
         sendResponse(response, request, reply.headers(headers));
       const buildResponse = async scope =>
-        serializeResponse(await build({ params, query }, scope), type);
+        serializeResponse(
+          await build({ params, query, language }, scope),
+          type,
+        );
 
       if (shouldCache && !shouldCache(query)) {
         return cache.buildUncached(buildResponse).then(respond);
       }
-      const cached = cache.peek(url);
+      const cached = cache.peek(key);
       if (!cached) {
         return cache
-          .load(url, buildResponse)
+          .load(key, buildResponse)
           .then(({ value }) => respond(value));
       }
       respond(cached.value);

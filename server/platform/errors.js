@@ -91,11 +91,26 @@ function toApiError(error) {
   return new ApiError(500, 'internal', 'Internal server error.');
 }
 
-export function sendError(error, request, reply) {
-  const { status, code, message, details } = toApiError(error);
-  if (status >= 500) {
-    request.log.error({ err: error, route: request.routeOptions.url }, code);
+/** Returns `error` as an `ApiError`, and logs it if its status is 5xx. */
+export function reportError(error, request) {
+  const apiError = toApiError(error);
+  if (apiError.status >= 500) {
+    const route = request.routeOptions.url;
+    request.log.error({ err: error, route }, apiError.code);
   }
+  return apiError;
+}
+
+/** Passes errors and unknown URLs under the prefix of `app` to `handleError`. */
+export function registerErrorHandlers(app, handleError) {
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request, reply) =>
+    handleError(createNotFoundError(), request, reply),
+  );
+}
+
+export function sendError(error, request, reply) {
+  const { status, code, message, details } = reportError(error, request);
   reply
     .code(status)
     .type('application/json')
