@@ -1,4 +1,5 @@
 import { parseMarkdown } from '../markdown.js';
+import { closeTrailingSpans } from './emphasis.js';
 
 /**
  * A native text input lays out all its text at each keystroke, so a long body
@@ -75,7 +76,7 @@ export function serializeBlocks(blocks) {
     }
   }
   return parts
-    .map(part => part.trim())
+    .map(part => closeTrailingSpans(part).trim())
     .filter(Boolean)
     .join('\n\n');
 }

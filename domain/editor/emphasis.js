@@ -1,19 +1,19 @@
+import { findLinks } from './link.js';
 import {
   applyEdits,
+  containsRange,
   createCursor,
   createDeletion,
   createInsertion,
   getInlineRanges,
   getLineAt,
+  overlapsRange,
 } from './textEdits.js';
 
 const MARKERS = { bold: '**', italic: '*' };
 const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
 
 const isWordCharacter = (character = '') => WORD_CHARACTER.test(character);
-const containsRange = (outer, inner) =>
-  outer.start <= inner.start && inner.end <= outer.end;
-const overlapsRange = (a, b) => a.start < b.end && b.start < a.end;
 
 /** A run of three asterisks includes both markers. */
 const includesMarker = (run, marker) => run === marker || run.length === 3;
@@ -65,13 +65,17 @@ function expandPunctuationEdges(text, { start, end }) {
   };
 }
 
-/** Spans cannot cross, so `range` grows to cover those that it partly overlaps. */
+/** Spans cannot cross, so `range` grows to cover partly selected spans and links. */
 function wrapRange(text, range, marker) {
   const findOverlaps = spanMarker =>
     findSpans(text, range.start, spanMarker).filter(
       span => overlapsRange(span, range) && !containsRange(span, range),
     );
-  const ranges = [range, ...Object.values(MARKERS).flatMap(findOverlaps)];
+  const ranges = [
+    range,
+    ...findLinks(text, range),
+    ...Object.values(MARKERS).flatMap(findOverlaps),
+  ];
   return [
     createInsertion(Math.min(...ranges.map(({ start }) => start)), marker),
     ...findOverlaps(marker).flatMap(span => unwrapSpan(span, marker)),
@@ -133,6 +137,13 @@ function toggleAtCursor(state, marker) {
     selection: createCursor(offset + marker.length),
   };
 }
+
+/**
+ * Keyboard suggestions end with a space, and Markdown ignores a closing marker
+ * after one. Moves such a space out of a span that ends its line.
+ */
+export const closeTrailingSpans = text =>
+  text.replace(/(^|\s)(\*{1,3})([^\s*](?:[^*\n]*[^\s*])?) \2$/gm, '$1$2$3$2 ');
 
 /**
  * Toggles `style`, 'bold' or 'italic', on the selection. At a cursor it formats

@@ -23,11 +23,19 @@ const getPreviousText = (text, { start }) =>
 const getNextText = (text, { end }) =>
   end < text.length ? getLineAt(text, end + 1).text : '';
 
-/** A number with no numbered line beside it is a Turkish ordinal: '19. yüzyılda'. */
-const startsWithOrdinal = (text, line) =>
-  isNumbered(line.text) &&
-  !isNumbered(getPreviousText(text, line)) &&
-  !isNumbered(getNextText(text, line));
+/** A number outside a sequence is a Turkish ordinal: '19. yüzyılda'. */
+function startsWithOrdinal(text, line) {
+  if (!isNumbered(line.text)) {
+    return false;
+  }
+  const before = text.slice(0, line.start).trimEnd();
+  const after = text.slice(line.end).trimStart();
+  const number = getItemNumber(line.text);
+  const followsItem =
+    number > 1 &&
+    getItemNumber(getLineAt(before, before.length).text) === number - 1;
+  return !followsItem && getItemNumber(after) !== number + 1;
+}
 
 /** Adds `style` and `prefix` to `line`. With `expectsList`, a lone '1. ' is a prefix. */
 function parseLine(text, line, expectsList) {

@@ -8,6 +8,11 @@ const SPACE_OR_MARKER = /[\s*]/;
 
 export const createCursor = offset => ({ start: offset, end: offset });
 
+export const containsRange = (outer, inner) =>
+  outer.start <= inner.start && inner.end <= outer.end;
+
+export const overlapsRange = (a, b) => a.start < b.end && b.start < a.end;
+
 export const createInsertion = (offset, text) => ({
   ...createCursor(offset),
   text,
