@@ -5,6 +5,7 @@ import {
   parseBlocks,
   splitText,
 } from './blocks.js';
+import { breakLineAfterSpan } from './emphasis.js';
 import { continueList } from './lineStyles.js';
 import { createCursor } from './textEdits.js';
 
@@ -82,6 +83,17 @@ function splitPastedText(text, key, cursorOffset) {
   });
 }
 
+/** Returns the state that replaces a line break in `typedText`, or null to keep it. */
+function completeLineBreak(state, typedText) {
+  const { text, selection } = state;
+  const isLineBreak =
+    typedText ===
+    `${text.slice(0, selection.start)}\n${text.slice(selection.start)}`;
+  return isLineBreak
+    ? (breakLineAfterSpan(state) ?? continueList(state))
+    : null;
+}
+
 /** Stores the `text` of an input. `selection` is the one before the change. */
 export function changeText(document, { key, selection }, text) {
   const index = findBlockIndex(document, key);
@@ -94,7 +106,7 @@ export function changeText(document, { key, selection }, text) {
         {
           ...block,
           text,
-          ...continueList({ text: block.text, selection }, text),
+          ...completeLineBreak({ text: block.text, selection }, text),
         },
       ];
   return spliceBlocks(document, index, 1, newBlocks);

@@ -97,6 +97,35 @@ function toggleInSelection(state, marker) {
   return applyEdits(state, edits);
 }
 
+/** Moves the cursor past the closing `markers`, which cannot follow a space. */
+function leaveSpan(state, markers) {
+  const offset = state.selection.start;
+  const start = state.text.slice(0, offset).trimEnd().length;
+  const end = offset + markers.length;
+  const text = markers + state.text.slice(start, offset);
+  return {
+    ...applyEdits(state, [{ start, end, text }]),
+    selection: createCursor(end),
+  };
+}
+
+/**
+ * If only closing markers follow the cursor on its line, returns the state with
+ * a line break after them. Otherwise null.
+ */
+export function breakLineAfterSpan(state) {
+  const { text, selection } = state;
+  const line = getLineAt(text, selection.start);
+  const markers = text.slice(selection.start, line.end);
+  const before = text.slice(line.start, selection.start);
+  if (!/^\*{1,3}$/.test(markers) || !before.includes(markers)) {
+    return null;
+  }
+  return applyEdits(leaveSpan(state, markers), [
+    createInsertion(line.end, '\n'),
+  ]);
+}
+
 function toggleAtCursor(state, marker) {
   const { text, selection } = state;
   const offset = selection.start;
@@ -116,15 +145,7 @@ function toggleAtCursor(state, marker) {
     span?.start !== offset &&
     !isWordCharacter(text[offset + runAfter.length]);
   if (isBeforeClosingMarker) {
-    // Keyboard suggestions end with a space, which must follow the marker.
-    const spaces = before.slice(before.trimEnd().length);
-    const end = offset + runAfter.length;
-    const edit = {
-      start: offset - spaces.length,
-      end,
-      text: runAfter + spaces,
-    };
-    return { ...applyEdits(state, [edit]), selection: createCursor(end) };
+    return leaveSpan(state, runAfter);
   }
   if (span) {
     return applyEdits(state, unwrapSpan(span, marker));

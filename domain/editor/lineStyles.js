@@ -83,15 +83,12 @@ export function toggleLineStyle(state, style) {
 }
 
 /**
- * If `typedText` adds a line break inside a list item, returns the state with
+ * If the cursor is inside a list item, returns the state with
  * the next item started, or with the list ended at an empty item. Otherwise null.
  */
-export function continueList(state, typedText) {
+export function continueList(state) {
   const { text, selection } = state;
   const offset = selection.start;
-  if (typedText !== `${text.slice(0, offset)}\n${text.slice(offset)}`) {
-    return null;
-  }
   const line = parseLine(text, getLineAt(text, offset), true);
   const isListItem = ['bulletList', 'numberedList'].includes(line.style);
   if (!isListItem || offset < line.start + line.prefix.length) {

@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { extractPlainText } from '@civar/domain/articles';
-import { toggleEmphasis } from '@civar/domain/editor/emphasis';
+import {
+  breakLineAfterSpan,
+  toggleEmphasis,
+} from '@civar/domain/editor/emphasis';
 import { continueList, toggleLineStyle } from '@civar/domain/editor/lineStyles';
 import { insertLink } from '@civar/domain/editor/link';
 import { joinSpans, parseMarkdown } from '@civar/domain/markdown';
@@ -21,11 +24,6 @@ const toggleHeading = state => toggleLineStyle(state, 'heading');
 const toggleQuote = state => toggleLineStyle(state, 'quote');
 const toggleNumbers = state => toggleLineStyle(state, 'numberedList');
 const addLink = state => insertLink(state, 'https://a.tr/x');
-const pressEnter = ({ text, selection }) =>
-  continueList(
-    { text, selection },
-    `${text.slice(0, selection.start)}\n${text.slice(selection.end)}`,
-  );
 
 const EXAMPLES = [
   ['bold excludes outer spaces', toggleBold, 'a| b |c', 'a| **b** |c'],
@@ -50,8 +48,14 @@ const EXAMPLES = [
   ['a heading keeps an ordinal', toggleHeading, '19. yy|', '## 19. yy|'],
   ['a quote excludes the next line', toggleQuote, 'a|\nb', '> a|\n\nb'],
   ['numbers continue a list', toggleNumbers, '1. a\nb|', '1. a\n2. b|'],
-  ['Enter starts the next item', pressEnter, '1. a|', '1. a\n2. |'],
-  ['Enter on an empty item ends a list', pressEnter, '- a\n- |', '- a\n\n|'],
+  [
+    'Enter at the end of a span leaves it',
+    breakLineAfterSpan,
+    '**a|**',
+    '**a**\n|',
+  ],
+  ['Enter starts the next item', continueList, '1. a|', '1. a\n2. |'],
+  ['Enter on an empty item ends a list', continueList, '- a\n- |', '- a\n\n|'],
   [
     'a link at a cursor selects its label',
     addLink,
@@ -73,7 +77,7 @@ for (const [name, command, input, expected] of EXAMPLES) {
 }
 
 test('Enter after an ordinal starts no list', () => {
-  assert.equal(pressEnter(parseState('19. yüzyılda kuruldu.|')), null);
+  assert.equal(continueList(parseState('19. yüzyılda kuruldu.|')), null);
 });
 
 const word = fc.constantFrom(

@@ -34,6 +34,7 @@ async function openArticle(server, app, fields) {
 
 test('an admin writes and publishes a story', async ({ server, app, page }) => {
   await addAuthor(server);
+  await addAuthor(server, { name: 'Deniz Kaya' });
   await addPlace(server, 'hotel', { name: 'Ada Otel' });
   const reader = await addMember(server);
   await startStory(server, app);
@@ -84,6 +85,13 @@ test('the first article of a town gets its author without losing text', async ({
   await app.getButton('Save draft').click();
   await app.getButton(/^The last coppersmith.*Deniz Kaya.*Draft/).click();
   await expect(app.getField('Text')).toHaveValue('He opens at dawn.');
+});
+
+test('the only author of a town is preselected', async ({ server, app }) => {
+  await addAuthor(server);
+  await startStory(server, app);
+  await app.getButton('Next').click();
+  await expect(app.getButton('Author: Elif Karaca')).toBeVisible();
 });
 
 test('typing continues at the right position after each formatting button', async ({

@@ -56,9 +56,7 @@ export default function PreviewScreen({ navigation }) {
       {() => (
         <>
           <ArticleReader article={article} onAuthorPress={openAuthor} />
-          {article.author && (
-            <ArticleFooter article={article} onAuthorPress={openAuthor} />
-          )}
+          <ArticleFooter article={article} onAuthorPress={openAuthor} />
         </>
       )}
     </ArticleLayout>

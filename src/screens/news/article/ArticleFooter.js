@@ -44,7 +44,7 @@ export default function ArticleFooter({ article, onAuthorPress }) {
           ))}
         </Section>
       )}
-      <AuthorSummary author={author} onPress={onAuthorPress} />
+      {author && <AuthorSummary author={author} onPress={onAuthorPress} />}
       {more_from_author.length > 0 && (
         <Section
           title={t('news.moreFrom', { name: author.name })}

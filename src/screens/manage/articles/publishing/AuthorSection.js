@@ -1,9 +1,19 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../../components/Banner';
 import NewAuthorButton from '../../authors/NewAuthorButton';
 import FormSection from '../../kit/FormSection';
 import SelectField from '../../kit/SelectField';
 import { useArticleEditor } from '../EditorContext';
+
+function useOnlyAuthorDefault({ getValues, setValue }, authors) {
+  const onlyAuthorId = authors?.length === 1 ? authors[0].id : null;
+  useEffect(() => {
+    if (onlyAuthorId && !getValues('author_id')) {
+      setValue('author_id', onlyAuthorId);
+    }
+  }, [onlyAuthorId, getValues, setValue]);
+}
 
 export default function AuthorSection() {
   const { t } = useTranslation();
@@ -14,6 +24,7 @@ export default function AuthorSection() {
     label: name,
     hint: beat,
   }));
+  useOnlyAuthorDefault(form, authors);
 
   return (
     <FormSection>

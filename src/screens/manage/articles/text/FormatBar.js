@@ -28,7 +28,7 @@ const FORMATS = [
 ];
 
 /** The formatting buttons, pinned above the keyboard. */
-function FormatBar({ commands }) {
+function FormatBar({ canFormat, commands }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -69,6 +69,7 @@ function FormatBar({ commands }) {
         <IconButton
           icon="link-variant"
           label={t('manageArticles.format.link')}
+          disabled={!canFormat}
           onPress={() => setLinkSheetOpen(true)}
         />
         {FORMATS.map(({ name, icon, toggle }) => (
@@ -76,6 +77,7 @@ function FormatBar({ commands }) {
             key={name}
             icon={icon}
             label={t(`manageArticles.format.${name}`)}
+            disabled={!canFormat}
             onPress={() => commands.formatText(state => toggle(state, name))}
           />
         ))}

@@ -31,6 +31,7 @@ function ImageBlock({ block: { key, path, text }, commands }) {
         value={text}
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
+        onFocus={commands.disableFormatting}
         onChangeText={caption => commands.changeCaption(key, caption)}
         style={styles.caption}
       />
@@ -41,7 +42,7 @@ function ImageBlock({ block: { key, path, text }, commands }) {
 export default memo(ImageBlock);
 
 const styles = StyleSheet.create({
-  figure: { marginTop: 12 },
+  figure: { marginTop: 12, marginBottom: 8 },
   image: { aspectRatio: 4 / 3, borderRadius: RADIUS.card },
   remove: { position: 'absolute', top: 8, right: 8 },
   caption: { paddingVertical: 10 },

@@ -88,12 +88,13 @@ export default function TextScreen({ navigation }) {
         <TitleField
           form={form}
           autoFocus={!article.id && !form.isRestored}
+          onFocus={editor.commands.disableFormatting}
           onSubmitEditing={editor.commands.focusStart}
         />
         <BodyBlocks editor={editor} />
       </ScreenScroll>
       <LengthNotice form={form} />
-      <FormatBar commands={editor.commands} />
+      <FormatBar canFormat={editor.canFormat} commands={editor.commands} />
     </Screen>
   );
 }

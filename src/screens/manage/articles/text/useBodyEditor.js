@@ -19,7 +19,7 @@ import {
 } from '@civar/domain/editor/history';
 
 /** Selections are kept outside React state, so moving the cursor renders nothing. */
-function createCommands(setHistory) {
+function createCommands(setHistory, setCanFormat) {
   const selectionsByKey = new Map();
   let activeKey;
 
@@ -49,7 +49,9 @@ function createCommands(setHistory) {
   return {
     activateBlock(key) {
       activeKey = key;
+      setCanFormat(true);
     },
+    disableFormatting: () => setCanFormat(false),
     trackSelection: (key, selection) => selectionsByKey.set(key, selection),
     confirmFocus({ key, selection }) {
       activeKey = key;
@@ -80,9 +82,11 @@ export function useBodyEditor(initialBody) {
   const [history, setHistory] = useState(() =>
     createHistory(createDocument(initialBody)),
   );
-  const [commands] = useState(() => createCommands(setHistory));
+  const [canFormat, setCanFormat] = useState(false);
+  const [commands] = useState(() => createCommands(setHistory, setCanFormat));
   return {
     ...history.document,
+    canFormat,
     canUndo: history.past.length > 0,
     canRedo: history.future.length > 0,
     commands,
