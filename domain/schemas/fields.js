@@ -11,7 +11,14 @@ export const rawText = max =>
 
 /** Trimmed text that may run over several lines. */
 export const text = (max, min = 0) =>
-  v.pipe(rawText(max), v.trim(), v.normalize(), v.minLength(min));
+  v.pipe(
+    rawText(max),
+    v.trim(),
+    v.normalize(),
+    v.minLength(min),
+    // Normalization expands some characters.
+    v.maxLength(max),
+  );
 
 /** Text of one line: a name, a title, an address. */
 export const line = (max, min = 0) =>

@@ -25,7 +25,12 @@ const periods = v.pipe(
 );
 
 const hours = v.nullable(
-  v.strictObject(v.entriesFromList(WEEKDAYS, v.optional(periods))),
+  v.pipe(
+    v.unknown(),
+    // An object schema also accepts an array, which would mean always closed.
+    v.check(input => !Array.isArray(input)),
+    v.strictObject(v.entriesFromList(WEEKDAYS, v.optional(periods))),
+  ),
 );
 
 const photos = v.pipe(

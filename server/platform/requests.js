@@ -7,6 +7,10 @@ import { createValidationError, createNotFoundError } from './errors.js';
 export const compileValibotValidator =
   ({ schema, httpPart }) =>
   input => {
+    // Valibot's object schemas also accept an array.
+    if (Array.isArray(input)) {
+      return { error: createValidationError({ body: 'invalid' }) };
+    }
     const { value, fields } = validate(schema, input);
     if (!fields) {
       return { value };

@@ -34,6 +34,7 @@ export async function startSmtpServer(port = 0) {
 
   return {
     url,
+    port: server.server.address().port,
     unreadMessages,
     mailer: createSmtpMailer({
       SMTP_URL: url,
