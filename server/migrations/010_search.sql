@@ -84,80 +84,82 @@ BEGIN
   ), ' ');
 END $$;
 
-CREATE FUNCTION add_search_words(original text, folded_text text) RETURNS void
-LANGUAGE plpgsql AS $$
+CREATE FUNCTION to_epoch_ms(instant timestamptz) RETURNS bigint
+LANGUAGE sql STABLE RETURN extract(epoch FROM instant) * 1000;
+
+CREATE VIEW search_sources
+  (group_name, id, sort_key, title, title_folded, body, body_folded) AS
+SELECT 'places'::text, id, length(name)::bigint,
+  name, name_folded, description, description_folded
+FROM places WHERE status = 'published'
+UNION ALL
+SELECT 'events', id, to_epoch_ms(ends_at), title, title_folded, body, body_folded
+FROM events WHERE status = 'published'
+UNION ALL
+SELECT 'articles', id, -to_epoch_ms(published_at),
+  title, title_folded, body_text, body_folded
+FROM articles WHERE status = 'published';
+
+-- Adds the published items among `ids` to search_texts and search_words.
+CREATE FUNCTION index_search_items(table_name text, ids uuid[]) RETURNS void
+LANGUAGE plpgsql SET jit = off AS $$
 BEGIN
+  INSERT INTO search_texts (id, sort_key, field, prefix_only, folded, body_position)
+  SELECT id, sort_key, texts.* FROM search_sources,
+    separate_words(' ' || title_folded) AS title_text,
+    LATERAL (
+      SELECT group_name || '.title', false,
+        rtrim(regexp_replace(title_text, ' +', ' ', 'g')), NULL::int
+      UNION ALL
+      SELECT group_name || '.body', group_name <> 'places',
+        title_text || ' ' || align_words(body_folded, body), length(title_text) + 1
+      WHERE body_folded <> ''
+    ) AS texts
+  WHERE group_name = table_name AND id = ANY (ids);
+
   INSERT INTO search_words (folded, spelling)
-  SELECT word, spelling FROM pair_words(folded_text, original)
-  WHERE word ~ '^[a-z]{3,40}$'
+  SELECT DISTINCT ON (word) word, spelling
+  FROM search_sources, pair_words(title_folded, title)
+  WHERE group_name = table_name AND id = ANY (ids)
+    AND length(word) BETWEEN 3 AND 40 AND word !~ '[^a-z]'
   -- A fixed order keeps concurrent saves from deadlocking.
   ORDER BY word
   ON CONFLICT DO NOTHING;
 END $$;
 
-CREATE FUNCTION add_search_texts(
-  group_name text, item_id uuid, item_sort_key bigint,
-  title_folded text, body_folded text, body text
-) RETURNS void LANGUAGE plpgsql AS $$
-DECLARE
-  title text := ' ' || separate_words(title_folded);
+-- Runs once per statement, because imports insert thousands of rows.
+CREATE FUNCTION index_inserted_items() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO search_texts (id, sort_key, field, prefix_only, folded)
-  VALUES (
-    item_id, item_sort_key, group_name || '.title', false,
-    rtrim(regexp_replace(title, ' +', ' ', 'g'))
-  );
-  IF body_folded <> '' THEN
-    INSERT INTO search_texts
-      (id, sort_key, field, prefix_only, folded, body_position)
-    VALUES (
-      item_id, item_sort_key, group_name || '.body', group_name <> 'places',
-      title || ' ' || align_words(body_folded, body), length(title) + 1
-    );
-  END IF;
-END $$;
-
-CREATE FUNCTION to_epoch_ms(instant timestamptz) RETURNS bigint
-LANGUAGE sql STABLE RETURN extract(epoch FROM instant) * 1000;
-
-CREATE FUNCTION update_search_index() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  IF TG_OP <> 'INSERT' THEN
-    DELETE FROM search_texts WHERE id = OLD.id;
-  END IF;
-  IF TG_OP = 'DELETE' OR NEW.status <> 'published' THEN
-    RETURN NULL;
-  END IF;
-
-  CASE TG_TABLE_NAME
-  WHEN 'places' THEN
-    PERFORM add_search_words(NEW.name, NEW.name_folded);
-    PERFORM add_search_texts('places', NEW.id, length(NEW.name),
-      NEW.name_folded, NEW.description_folded, NEW.description);
-  WHEN 'events' THEN
-    PERFORM add_search_words(NEW.title, NEW.title_folded);
-    PERFORM add_search_texts('events', NEW.id, to_epoch_ms(NEW.ends_at),
-      NEW.title_folded, NEW.body_folded, NEW.body);
-  WHEN 'articles' THEN
-    PERFORM add_search_words(NEW.title, NEW.title_folded);
-    PERFORM add_search_texts('articles', NEW.id, -to_epoch_ms(NEW.published_at),
-      NEW.title_folded, NEW.body_folded, NEW.body_text);
-  END CASE;
+  PERFORM index_search_items(TG_TABLE_NAME, ARRAY(SELECT id FROM inserted_items));
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER update_search_index
-  AFTER INSERT OR DELETE OR UPDATE OF status, name_folded, description_folded
-  ON places FOR EACH ROW EXECUTE FUNCTION update_search_index();
-CREATE TRIGGER update_search_index
-  AFTER INSERT OR DELETE OR UPDATE OF status, title_folded, body_folded, ends_at
-  ON events FOR EACH ROW EXECUTE FUNCTION update_search_index();
-CREATE TRIGGER update_search_index
-  AFTER INSERT OR DELETE
-  OR UPDATE OF status, title_folded, body_folded, published_at
-  ON articles FOR EACH ROW EXECUTE FUNCTION update_search_index();
+CREATE FUNCTION reindex_item() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM search_texts WHERE id = OLD.id;
+  PERFORM index_search_items(TG_TABLE_NAME, ARRAY[OLD.id]);
+  RETURN NULL;
+END $$;
 
--- Indexes the existing rows.
-UPDATE places SET status = status;
-UPDATE events SET status = status;
-UPDATE articles SET status = status;
+CREATE TRIGGER index_inserted_items AFTER INSERT ON places
+  REFERENCING NEW TABLE AS inserted_items
+  FOR EACH STATEMENT EXECUTE FUNCTION index_inserted_items();
+CREATE TRIGGER index_inserted_items AFTER INSERT ON events
+  REFERENCING NEW TABLE AS inserted_items
+  FOR EACH STATEMENT EXECUTE FUNCTION index_inserted_items();
+CREATE TRIGGER index_inserted_items AFTER INSERT ON articles
+  REFERENCING NEW TABLE AS inserted_items
+  FOR EACH STATEMENT EXECUTE FUNCTION index_inserted_items();
+
+CREATE TRIGGER reindex_item
+  AFTER DELETE OR UPDATE OF status, name_folded, description_folded
+  ON places FOR EACH ROW EXECUTE FUNCTION reindex_item();
+CREATE TRIGGER reindex_item
+  AFTER DELETE OR UPDATE OF status, title_folded, body_folded, ends_at
+  ON events FOR EACH ROW EXECUTE FUNCTION reindex_item();
+CREATE TRIGGER reindex_item
+  AFTER DELETE OR UPDATE OF status, title_folded, body_folded, published_at
+  ON articles FOR EACH ROW EXECUTE FUNCTION reindex_item();
+
+SELECT index_search_items(group_name, array_agg(id))
+FROM search_sources GROUP BY group_name;
