@@ -128,6 +128,14 @@ test('text typed just before leaving survives a restart', async ({
   await expect(app.getField('Text')).toHaveValue('The market opens at nine.');
 });
 
+test('an unsent story is resumed from the list', async ({ server, app }) => {
+  await startStory(server, app);
+  await app.getField('Text').fill('He opens at dawn.');
+  await app.getButton('Back').click();
+  await app.getButton('Continue').click();
+  await expect(app.getField('Text')).toHaveValue('He opens at dawn.');
+});
+
 test('discarding after a conflict loads the concurrent text', async ({
   server,
   app,

@@ -60,6 +60,7 @@ test('editing articles and authors', async ({
   await takeScreenshot('editor-schedule', { height: 1150 });
   await pressButton('common.back');
   await pressButton('common.back');
+  await takeScreenshot('editor-unsent');
   await pressButton('common.back');
 
   await openTile('news.segments.authors');

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useManagedArticlesInfiniteQuery } from '../../../api/managedNews';
 import ListScreen from '../kit/ListScreen';
 import ManagedArticleRow from './ManagedArticleRow';
+import UnsentArticleBanner from './UnsentArticleBanner';
 
 const STATUSES = ['draft', 'scheduled', 'published'];
 
@@ -12,17 +13,21 @@ export default function ManagedArticlesScreen({ navigation, route }) {
   const emptyHintKey = author
     ? 'manageArticles.noneByAuthor'
     : 'manageArticles.emptyHint';
+  const openNewArticle = () => navigation.navigate('ArticleEditor', { type });
   return (
     <ListScreen
       title={author?.name ?? t(`manageArticles.${type}.title`)}
       useListQuery={useManagedArticlesInfiniteQuery}
       params={{ type, author_id: author?.id }}
       statuses={STATUSES}
+      header={
+        type && <UnsentArticleBanner type={type} onResume={openNewArticle} />
+      }
       renderRow={article => <ManagedArticleRow article={article} />}
       add={
         type && {
           label: t(`manageArticles.${type}.new`),
-          onPress: () => navigation.navigate('ArticleEditor', { type }),
+          onPress: openNewArticle,
         }
       }
       empty={{ title: t('news.empty.articles'), hint: t(emptyHintKey) }}

@@ -41,6 +41,7 @@ function StatusFilter({ statuses, value, onChange }) {
  * A searchable list. `useListQuery` is a `definePaginatedQuery` hook, called
  * with `{...params, q, status}`. `statuses` adds a filter that starts at the
  * route's `status` param. `add` is `{label, onPress}`; `empty` is `{title, hint}`.
+ * `header` is an element above the rows.
  */
 export default function ListScreen({
   title,
@@ -50,6 +51,7 @@ export default function ListScreen({
   renderRow,
   add,
   empty,
+  header,
 }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
@@ -92,6 +94,7 @@ export default function ListScreen({
     >
       <PaginatedList
         query={query}
+        ListHeaderComponent={header}
         empty={q || status ? noMatch : { ...empty, action: addAction }}
         renderItem={({ item, index, items }) => (
           <CardListItem index={index} count={items.length}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import GrowingInput from './GrowingInput';
@@ -13,14 +14,18 @@ function TextBlock({
   commands,
   ...props
 }) {
+  const navigation = useNavigation();
   const inputRef = useRef(null);
 
   useEffect(() => {
     if (focus) {
-      inputRef.current.focus();
+      // An upload can finish after another screen has opened.
+      if (navigation.isFocused()) {
+        inputRef.current.focus();
+      }
       commands.confirmFocus(focus);
     }
-  }, [focus, commands]);
+  }, [focus, commands, navigation]);
 
   function handleKeyPress({ nativeEvent }) {
     if (nativeEvent.key === 'Backspace') {
