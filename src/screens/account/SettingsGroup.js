@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { LANGUAGES } from '@civar/domain/schemas/account';
+import SelectSheet from '../../components/modals/SelectSheet';
 import { prefsChanged } from '../../redux/slices/prefs';
 import { THEMES } from '../../styles/theme';
-import SelectSheet from '../manage/kit/SelectSheet';
 import ProfileGroup from './ProfileGroup';
 import ProfileRow from './ProfileRow';
 

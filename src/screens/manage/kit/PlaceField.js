@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { filterAndSortPlaces } from '@civar/domain/places';
 import { selectCards, selectCardsById } from '../../../redux/guide';
 import SelectField from './SelectField';
-import SelectSheet from './SelectSheet';
+import SelectSheet from '../../../components/modals/SelectSheet';
 
 /** Returns `SelectSheet` props for the published places that pass `predicate`. */
 function usePlaceSearch(predicate) {

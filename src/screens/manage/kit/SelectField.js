@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import PickerInput from './PickerInput';
-import SelectSheet from './SelectSheet';
+import SelectSheet from '../../../components/modals/SelectSheet';
 
 /**
  * Binds a `SelectSheet` to the field `name`. `optional` allows clearing it to

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { matchesQuery } from '@civar/domain/text';
-import RadioOption from '../../../components/form/RadioOption';
-import SearchField from '../../../components/form/SearchField';
-import BottomSheet from '../../../components/modals/BottomSheet';
-import ThemedText from '../../../components/ThemedText';
+import RadioOption from '../form/RadioOption';
+import SearchField from '../form/SearchField';
+import ThemedText from '../ThemedText';
+import BottomSheet from './BottomSheet';
 
 const MIN_SEARCHABLE_OPTIONS = 9;
 const MAX_VISIBLE_OPTIONS = 30;
@@ -26,7 +26,7 @@ function OptionList({
     <>
       {searchable && (
         <SearchField
-          label={t('manage.select.search')}
+          label={t('select.search')}
           value={query}
           onChangeText={setQuery}
         />
@@ -43,12 +43,12 @@ function OptionList({
       </View>
       {matches.length === 0 && (
         <ThemedText color="muted" center>
-          {t('manage.list.noMatch')}
+          {t('select.noMatch')}
         </ThemedText>
       )}
       {matches.length > MAX_VISIBLE_OPTIONS && (
         <ThemedText variant="meta" color="muted" center>
-          {t('manage.select.more', {
+          {t('select.more', {
             count: matches.length - MAX_VISIBLE_OPTIONS,
           })}
         </ThemedText>
