@@ -10,6 +10,16 @@ export const selectOnline = state => state.api.config.online;
 /** True while the app is in the foreground. */
 export const selectFocused = state => state.api.config.focused;
 
+function toApiError(response) {
+  if (!response) {
+    return { status: 'unreachable' };
+  }
+  const error = response.data?.error;
+  // A 404 evicts the cached copy, but a proxy also sends one during an outage.
+  const isProxyNotFound = response.status === 404 && !error?.code;
+  return { ...error, status: isProxyNotFound ? 502 : response.status };
+}
+
 async function sendRequest(request, { extra, getState, signal }) {
   if (!selectOnline(getState())) {
     return { error: { status: 'offline' } };
@@ -17,8 +27,7 @@ async function sendRequest(request, { extra, getState, signal }) {
   try {
     return { data: await extra.http.request({ ...request, signal }) };
   } catch ({ response }) {
-    const status = response?.status ?? 'unreachable';
-    return { error: { ...response?.data?.error, status } };
+    return { error: toApiError(response) };
   }
 }
 

@@ -47,6 +47,11 @@ export function createHttp(device, onSessionEnded) {
         ...(body === undefined && { 'Content-Type': false }),
       },
     });
+    // axios returns invalid JSON, such as a proxy's maintenance page, as text.
+    const isEmptyWriteResponse = config.method && data === '';
+    if (typeof data === 'string' && !isEmptyWriteResponse) {
+      throw new Error(`The response to ${config.url} is not JSON.`);
+    }
     return data;
   }
 

@@ -5,8 +5,6 @@ import { useDevice } from '../device/DeviceContext';
 import i18n from '../i18n';
 import { getPresenter } from './presenter';
 
-// Invalidation evicts entries that no screen shows, so a reminder, which changes
-// nothing, leaves the event's offline copy alone.
 const getStaleTags = ({ kind, target_type, target_id }) =>
   target_type === 'event' && kind !== 'event_reminder'
     ? ['Notification', 'MyEvents', 'Home', { type: 'Event', id: target_id }]

@@ -6,6 +6,7 @@ import { api, selectOnline } from '../api/api';
 import { createHttp } from '../api/http';
 import { refetchSubscribedQueries } from '../api/refetch';
 import { startNotificationListeners } from '../notifications/listeners';
+import { cacheReducer } from './persistence/cacheReducer';
 import { startCachePersistence } from './persistence/persistCache';
 import { transientSlices, persistedSlices } from './slices';
 import { clearSession, resumeSession } from './slices/session';
@@ -25,7 +26,7 @@ function createStore(device) {
   startNotificationListeners(listeners.startListening);
   const store = configureStore({
     reducer: Object.fromEntries([
-      [api.reducerPath, api.reducer],
+      [api.reducerPath, cacheReducer],
       ...transientSlices.map(slice => [slice.name, slice.reducer]),
       ...persistedSlices.map(slice => [
         slice.name,

@@ -34,12 +34,14 @@ const POLICY = {
   unreadNotifications: { latest: 1, personal: true },
 };
 
+export const isPersistable = ({ endpointName, data, error }) =>
+  endpointName in POLICY && Boolean(data) && error?.status !== 404;
+
 /** Selects the entries to persist, as `{key, entry, essential, personal}`. */
 export function selectPersistableEntries(state) {
   const counts = {};
   return Object.entries(state.api.queries)
-    .filter(([, { endpointName }]) => endpointName in POLICY)
-    .filter(([, { data, error }]) => data && error?.status !== 404)
+    .filter(([, entry]) => isPersistable(entry))
     .sort(([, a], [, b]) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)
     .flatMap(([key, entry]) => {
       const name = entry.endpointName;
