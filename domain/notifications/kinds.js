@@ -121,6 +121,12 @@ export const NOTIFICATION_KINDS = {
       appendNote(`${name} sayfası değişmedi.`, note),
     ],
   },
+  review_replied: {
+    topic: 'system',
+    targetType: 'place_reviews',
+    en: ({ name }) => ['Your review has a reply', `${name} replied to you.`],
+    tr: ({ name }) => ['Yorumunuz yanıtlandı', `${name} size yanıt verdi.`],
+  },
   article_published: {
     topic: 'news',
     targetType: 'article',

@@ -20,10 +20,17 @@ export const email = v.pipe(
   v.check(isDeliverable, 'bad_email'),
 );
 
+// Spaces, zero-width and direction marks, fillers and the blank Braille cell.
+const INVISIBLE_CHARACTERS =
+  /[\s\u00ad\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]/g;
+
+// PostgreSQL counts code points, so a single emoji has length 1.
+const countVisibleCharacters = input =>
+  Array.from(input.replace(INVISIBLE_CHARACTERS, '')).length;
+
 const displayName = v.pipe(
   line(40, 2),
-  // PostgreSQL counts code points, so a single emoji has length 1.
-  v.check(input => Array.from(input).length >= 2, 'too_short:2'),
+  v.check(input => countVisibleCharacters(input) >= 2, 'too_short:2'),
 );
 
 const newPassword = v.pipe(

@@ -9,9 +9,17 @@ export const REPLY_STATUSES = ['unanswered', 'answered'];
 
 const expectedUpdatedAt = v.optional(instant);
 
+// Consecutive blank lines are merged, so that one review cannot fill the screen.
+const reviewText = v.pipe(
+  text(MAX_REVIEW_LENGTH),
+  v.transform(input =>
+    input.replace(/\r\n?/g, '\n').replace(/\n\s*\n/g, '\n\n'),
+  ),
+);
+
 export const reviewSchema = v.object({
   stars: integerFrom(1, STAR_VALUES.length),
-  body: text(MAX_REVIEW_LENGTH),
+  body: v.nullable(reviewText, ''),
 });
 
 /** A PUT body. The server requires `stars` if the review does not exist yet. */
@@ -22,7 +30,7 @@ export const reviewChangesSchema = v.object({
 
 /** A null or blank `owner_reply` removes the reply. */
 export const replySchema = v.object({
-  owner_reply: orNull(text(MAX_REVIEW_LENGTH)),
+  owner_reply: orNull(reviewText),
   updated_at: expectedUpdatedAt,
 });
 

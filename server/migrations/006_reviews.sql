@@ -16,6 +16,15 @@ CREATE TABLE reviews (
 CREATE INDEX ON reviews (place_id, created_at, id) INCLUDE (stars) WHERE NOT hidden;
 CREATE INDEX ON reviews (user_id, created_at, id);
 
+-- The key of a review that its author deleted while it was hidden. The author's
+-- next review of that place starts hidden.
+CREATE TABLE hidden_review_tombstones (
+  place_id uuid NOT NULL REFERENCES places ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+  PRIMARY KEY (place_id, user_id)
+);
+CREATE INDEX ON hidden_review_tombstones (user_id);
+
 CREATE TABLE review_reports (
   review_id uuid NOT NULL REFERENCES reviews ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,

@@ -3,6 +3,7 @@ import { useMarkNotificationReadMutation } from '../api/notifications';
 
 const SCREENS_BY_TARGET_TYPE = {
   place: 'Place',
+  place_reviews: 'Reviews',
   event: 'Event',
   managed_event: 'ManagedEvent',
   article: 'Article',

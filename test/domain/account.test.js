@@ -53,3 +53,11 @@ test('a single emoji is too short for a display name', () => {
     display_name: 'too_short:2',
   });
 });
+
+test('invisible characters do not count towards a display name', () => {
+  const names = ['\u200b\u200b', '\u3164 \u3164', 'A\u2800', 'Su'];
+  assert.deepEqual(
+    names.filter(display_name => !getSignUpErrors({ display_name })),
+    ['Su'],
+  );
+});

@@ -65,6 +65,25 @@ test('a restored review is not reported again', async () => {
   assert.deepEqual(await listBodies('?status=visible'), ['fair']);
 });
 
+/** Deletes the member's review, posts a new one and returns it. */
+async function repostReview() {
+  const path = `/places/${hotel.id}/review`;
+  await member.api.delete(path);
+  return (await member.api.put(path, { stars: 1 })).body;
+}
+
+test('a hidden review that is deleted and posted again stays hidden', async () => {
+  await setHidden(await addReview(server, hotel, { member }), true);
+  await repostReview();
+  assert.equal((await repostReview()).hidden, true);
+});
+
+test('after a reposted review is restored, the next one is visible', async () => {
+  await setHidden(await addReview(server, hotel, { member }), true);
+  await setHidden(await repostReview(), false);
+  assert.equal((await repostReview()).hidden, false);
+});
+
 test('dismissing reports keeps the review visible', async () => {
   const review = await addReview(server, hotel);
   await addReport(server, review);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addPlace } from '../support/factories/guide.js';
 import { addMember } from '../support/factories/members.js';
+import { listNotifications } from '../support/factories/notifications.js';
 import { addReview } from '../support/factories/reviews.js';
 import { startTestServer } from '../support/server.js';
 
@@ -57,6 +58,20 @@ test('a review of 1000 characters is accepted', async () => {
   assert.equal(
     (await saveReview(await addHotel(), input)).body.body,
     input.body,
+  );
+});
+
+test('a null body clears the text', async () => {
+  const hotel = await addHotel();
+  await saveReview(hotel, { stars: 3, body: 'Fine.' });
+  assert.equal((await saveReview(hotel, { body: null })).body.body, '');
+});
+
+test('consecutive blank lines in a review become one', async () => {
+  const input = { stars: 3, body: 'Pools:\r\nwarm.\n\n \n\r\n\nRooms: quiet.' };
+  assert.equal(
+    (await saveReview(await addHotel(), input)).body.body,
+    'Pools:\nwarm.\n\nRooms: quiet.',
   );
 });
 
@@ -155,6 +170,44 @@ test("an owner's reply is public until it is cleared", async () => {
   assert.equal((await listReviews(hotel)).items[0].owner_reply, 'Thank you.');
   await owner.api.put(path, { owner_reply: ' ' });
   assert.equal((await listReviews(hotel)).items[0].owner_reply, null);
+});
+
+/** Saves `replies` to one review in order. Returns its author's history. */
+async function listNotificationsAfterReplies(hotel, replies) {
+  const owner = await addMember(server, { owns: [hotel] });
+  const author = await addMember(server, { language: 'en' });
+  const review = await addReview(server, hotel, { member: author });
+  for (const owner_reply of replies) {
+    await owner.api.put(`/reviews/${review.id}/reply`, { owner_reply });
+  }
+  return listNotifications(author);
+}
+
+test("an owner's reply notifies the review's author", async () => {
+  const hotel = await addHotel();
+  const [{ body, target_id }] = await listNotificationsAfterReplies(hotel, [
+    'Thank you.',
+  ]);
+  assert.deepEqual(
+    [body, target_id],
+    ['Kaplıca Otel replied to you.', hotel.id],
+  );
+});
+
+test('an edited or reposted reply does not notify again', async () => {
+  const replies = ['Thanks.', 'Thank you.', null, 'Come again.'];
+  const history = await listNotificationsAfterReplies(
+    await addHotel(),
+    replies,
+  );
+  assert.equal(history.length, 1);
+});
+
+test('a blank reply notifies nobody', async () => {
+  assert.deepEqual(
+    await listNotificationsAfterReplies(await addHotel(), [' ']),
+    [],
+  );
 });
 
 test("another place's owner cannot reply", async () => {

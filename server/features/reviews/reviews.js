@@ -4,7 +4,9 @@ import {
   requireFound,
 } from '../../platform/errors.js';
 import { lockRecord } from '../../platform/records.js';
+import { notifyMembers } from '../notifications/create.js';
 import { lockAuthorAndPlace, lockReview } from './locks.js';
+import { deleteTombstone, insertTombstone } from './moderation/queries.js';
 import {
   findPlaceRating,
   findReview,
@@ -38,15 +40,35 @@ export const saveReview = ({ db, clock }, key, { updated_at, ...fields }) =>
     if (fields.stars === undefined) {
       throw createValidationError({ stars: 'required' });
     }
-    const [review] = await insertReviews(trx, [{ ...key, ...fields }], now);
+    const row = { ...key, ...fields, hidden: await deleteTombstone(trx, key) };
+    const [review] = await insertReviews(trx, [row], now);
     return review;
   });
 
 export const deleteReview = ({ db }, key) =>
   db.transaction().execute(async trx => {
-    const { id } = await lockReview(trx, key);
+    const { id, hidden } = await lockReview(trx, key);
+    if (hidden) {
+      await insertTombstone(trx, key);
+    }
     await trx.deleteFrom('reviews').where('id', '=', id).execute();
   });
+
+// Sent once per review and without the text, which the owner can still change.
+async function notifyAuthorOfReply(trx, { id, user_id, place_id }, now) {
+  const place = await trx
+    .selectFrom('places')
+    .select('name')
+    .where('id', '=', place_id)
+    .executeTakeFirstOrThrow();
+  const message = {
+    kind: 'review_replied',
+    params: { name: place.name },
+    target_id: place_id,
+    idempotency_key: `reply:${id}`,
+  };
+  await notifyMembers(trx, [user_id], message, now);
+}
 
 export const saveReply = ({ db, clock }, member, id, body) =>
   db.transaction().execute(async trx => {
@@ -58,5 +80,10 @@ export const saveReply = ({ db, clock }, member, id, body) =>
       throw createForbiddenError();
     }
     await lockReview(trx, { id }, updated_at);
-    return updateReview(trx, id, { owner_reply }, clock.now());
+    const now = clock.now();
+    const review = await updateReview(trx, id, { owner_reply }, now);
+    if (owner_reply && review.user_id !== member.id) {
+      await notifyAuthorOfReply(trx, review, now);
+    }
+    return review;
   });

@@ -49,7 +49,7 @@ export function registerReviewRoutes(app, services) {
   app.put(
     '/places/:id/review',
     requireMember(
-      "Creates or updates the caller's review. Owners cannot review their own place, and a hidden review stays hidden.",
+      "Creates or updates the caller's review. Owners cannot review their own place, and a hidden review stays hidden, even if it is deleted and posted again.",
       { params: idParamsSchema, body: reviewChangesSchema },
     ),
     request => saveReview(services, getReviewKey(request), request.body),
@@ -105,7 +105,7 @@ export function registerReviewRoutes(app, services) {
   app.put(
     '/reviews/:id/reply',
     requireOwner(
-      "Sets the reply to a review of the caller's place. Null removes it.",
+      "Sets the reply to a review of the caller's place. Null removes it. The author is notified of the first reply.",
       { params: idParamsSchema, body: replySchema },
     ),
     ({ member, params, body }) => saveReply(services, member, params.id, body),

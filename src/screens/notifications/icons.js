@@ -17,6 +17,7 @@ const KIND_ICONS = {
   event_rejected: REJECTED_ICON,
   edit_approved: APPROVED_ICON,
   edit_rejected: REJECTED_ICON,
+  review_replied: { icon: 'message-reply-text-outline', tone: 'teal' },
   roster_ending: { icon: 'calendar-alert-outline', tone: 'warn' },
 };
 

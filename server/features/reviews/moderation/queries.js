@@ -81,3 +81,15 @@ export const upsertReport = (db, report) =>
 
 export const deleteReports = (db, reviewId) =>
   db.deleteFrom('review_reports').where('review_id', '=', reviewId).execute();
+
+export const insertTombstone = (db, reviewKey) =>
+  db.insertInto('hidden_review_tombstones').values(reviewKey).execute();
+
+/** Returns true if `reviewKey`, `{place_id, user_id}`, had a tombstone. */
+export async function deleteTombstone(db, reviewKey) {
+  const { numDeletedRows } = await db
+    .deleteFrom('hidden_review_tombstones')
+    .where(eb => eb.and(reviewKey))
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
