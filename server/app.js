@@ -14,7 +14,10 @@ import {
 } from './platform/errors.js';
 import { createLoggerOptions, logRequest } from './platform/logging.js';
 import { createCachedHandlerFactory } from './platform/cachedHandler.js';
-import { compileValibotValidator } from './platform/requests.js';
+import {
+  compileValibotValidator,
+  registerJsonParser,
+} from './platform/requests.js';
 import { registerWebSockets } from './platform/webSockets.js';
 
 const API_PREFIX = '/api';
@@ -68,6 +71,7 @@ export async function buildApp(services, logging) {
     frameworkErrors: createRouterErrorHandler(services),
   });
 
+  registerJsonParser(app);
   app.setValidatorCompiler(compileValibotValidator);
 
   app.decorate('routeTable', []);

@@ -3,6 +3,17 @@ import { id, integerFrom, line } from '@civar/domain/schemas/fields';
 import { validate } from '@civar/domain/schemas/validate';
 import { createValidationError, createNotFoundError } from './errors.js';
 
+/** Treats an empty JSON body as absent: many clients always send its type. */
+export function registerJsonParser(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done),
+  );
+}
+
 /** Fastify validator compiler for valibot. Invalid path parameters give a 404. */
 export const compileValibotValidator =
   ({ schema, httpPart }) =>
