@@ -17,6 +17,14 @@ export function listReminders(event) {
 const isUpcoming = (event, now) =>
   event.status === 'published' && toMs(now) < toMs(event.starts_at);
 
+/** Returns the lead hours of the reminders that a follow at `now` would get. */
+export const listRemainingLeadHours = (event, now) =>
+  isUpcoming(event, now)
+    ? REMINDER_LEAD_HOURS.filter(
+        leadHours => toMs(event.starts_at) - leadHours * HOUR > toMs(now),
+      )
+    : [];
+
 /** Returns the reminder due at `now`. A later one supersedes an earlier one. */
 export const findDueReminder = (event, now) =>
   isUpcoming(event, now)

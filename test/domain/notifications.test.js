@@ -9,6 +9,7 @@ import {
 import {
   findDueReminder,
   listFollowedReminders,
+  listRemainingLeadHours,
 } from '@civar/domain/notifications/reminders';
 import { area, parseAreaTime } from '../support/area.js';
 import { assertProperty } from '../support/property.js';
@@ -42,6 +43,15 @@ test('cancelled, started and unfollowed events have no phone reminders', () => {
   ];
 
   assert.deepEqual(listFollowedReminders(events, now), []);
+});
+
+test('a reminder whose time has passed is not promised', () => {
+  assert.deepEqual(
+    [25, 24, 2, 1].map(hoursLeft =>
+      listRemainingLeadHours(EVENT, START - hoursLeft * HOUR),
+    ),
+    [[24, 1], [1], [1], []],
+  );
 });
 
 test("a reminder states the start in the area's zone", () => {

@@ -31,6 +31,7 @@ export default function AvatarEditor({ profile }) {
           )}
           busy={isUploading}
           onPress={() => pickAndUpload(1)}
+          style={styles.button}
         />
         {hasAvatar && (
           <Button
@@ -40,6 +41,7 @@ export default function AvatarEditor({ profile }) {
             busy={isDeleting}
             disabled={isUploading}
             onPress={() => deleteAvatar()}
+            style={styles.button}
           />
         )}
       </View>
@@ -55,4 +57,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
+  button: { minWidth: 170 },
 });

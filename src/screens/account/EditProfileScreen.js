@@ -4,13 +4,13 @@ import Button from '../../components/Button';
 import Footer from '../../components/layout/Footer';
 import Screen from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/scrollViews';
+import MemberGate from '../../components/MemberGate';
 import DiscardGuard from '../../components/modals/DiscardGuard';
 import { showToast } from '../../components/ToastHost';
 import { useProfile } from '../../hooks/useProfile';
 import AvatarEditor from './AvatarEditor';
 import { DisplayNameField } from './fields';
 import { useDisplayNameForm } from './useDisplayNameForm';
-import VisitorCard from './VisitorCard';
 
 function ProfileForm({ profile }) {
   const { t } = useTranslation();
@@ -44,13 +44,9 @@ export default function EditProfileScreen() {
   const profile = useProfile();
   return (
     <Screen white title={t('profile.edit.title')}>
-      {profile ? (
+      <MemberGate>
         <ProfileForm profile={profile} />
-      ) : (
-        <ScreenScroll>
-          <VisitorCard />
-        </ScreenScroll>
-      )}
+      </MemberGate>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useMeQuery } from '../../api/me';
 import Screen from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/scrollViews';
 import { useProfile } from '../../hooks/useProfile';
@@ -19,12 +20,13 @@ import VisitorCard from './VisitorCard';
 export default function ProfileScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
+  const { refetch } = useMeQuery(undefined, { skip: !profile });
   return (
     <Screen
       title={t('tabs.profile')}
       actions={[useSearchAction(), useNotificationsAction()]}
     >
-      <ScreenScroll>
+      <ScreenScroll onRefresh={profile ? refetch : undefined}>
         {profile ? <ProfileCard profile={profile} /> : <VisitorCard />}
         <ManageProfileGroup />
         <ProfileGroup>

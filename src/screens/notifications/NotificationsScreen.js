@@ -6,8 +6,7 @@ import {
 } from '../../api/notifications';
 import PaginatedList from '../../components/layout/PaginatedList';
 import Screen from '../../components/layout/Screen';
-import { ScreenScroll } from '../../components/layout/scrollViews';
-import EmptyState from '../../components/states/EmptyState';
+import MemberGate from '../../components/MemberGate';
 import TextLink from '../../components/TextLink';
 import { useProfile } from '../../hooks/useProfile';
 import { useOpenNotification } from '../../notifications/useOpenNotification';
@@ -47,23 +46,6 @@ function History({ navigation }) {
   );
 }
 
-function SignInPrompt({ navigation }) {
-  const { t } = useTranslation();
-  return (
-    <ScreenScroll>
-      <EmptyState
-        title={t('notifications.signedOut')}
-        hint={t('notifications.signedOutHint')}
-        action={{
-          kind: 'primary',
-          label: t('notifications.signIn'),
-          onPress: () => navigation.navigate('SignIn'),
-        }}
-      />
-    </ScreenScroll>
-  );
-}
-
 export default function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
   const profile = useProfile();
@@ -72,11 +54,12 @@ export default function NotificationsScreen({ navigation }) {
       title={t('notifications.title')}
       trailing={profile && <MarkAllReadLink />}
     >
-      {profile ? (
+      <MemberGate
+        title={t('notifications.signedOut')}
+        hint={t('notifications.signedOutHint')}
+      >
         <History navigation={navigation} />
-      ) : (
-        <SignInPrompt navigation={navigation} />
-      )}
+      </MemberGate>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { CardListItem } from '../../components/Card';
 import Screen from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/scrollViews';
 import ListRow from '../../components/ListRow';
+import MemberGate from '../../components/MemberGate';
 import QueryView from '../../components/states/QueryView';
 import { getAuthorName } from './authorName';
 import { useBlockedMembers } from './useBlockedMembers';
@@ -37,23 +38,25 @@ export default function BlockedMembersScreen() {
   const query = useBlockedMembers();
   return (
     <Screen title={t('blocks.title')}>
-      <QueryView
-        query={query}
-        isEmpty={({ items }) => items.length === 0}
-        empty={{ title: t('blocks.empty'), hint: t('blocks.emptyHint') }}
-      >
-        {({ items }) => (
-          <ScreenList
-            data={items}
-            onRefresh={query.refetch}
-            renderItem={({ item, index }) => (
-              <CardListItem index={index} count={items.length}>
-                <BlockedMemberRow member={item} />
-              </CardListItem>
-            )}
-          />
-        )}
-      </QueryView>
+      <MemberGate>
+        <QueryView
+          query={query}
+          isEmpty={({ items }) => items.length === 0}
+          empty={{ title: t('blocks.empty'), hint: t('blocks.emptyHint') }}
+        >
+          {({ items }) => (
+            <ScreenList
+              data={items}
+              onRefresh={query.refetch}
+              renderItem={({ item, index }) => (
+                <CardListItem index={index} count={items.length}>
+                  <BlockedMemberRow member={item} />
+                </CardListItem>
+              )}
+            />
+          )}
+        </QueryView>
+      </MemberGate>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import Badge from '../../components/Badge';
 import { CardListItem } from '../../components/Card';
 import PaginatedList from '../../components/layout/PaginatedList';
 import Screen from '../../components/layout/Screen';
+import MemberGate from '../../components/MemberGate';
 import PlaceImage from '../../components/places/PlaceImage';
 import TextLink from '../../components/TextLink';
 import { openTab } from '../../navigation/openTab';
@@ -51,27 +52,25 @@ function MyReviewItem({ review }) {
   );
 }
 
-export default function MyReviewsScreen({ navigation }) {
+function MyReviewList({ navigation }) {
   const { t } = useTranslation();
   return (
-    <Screen title={t('reviews.mine.title')}>
-      <PaginatedList
-        query={useMyReviewsInfiniteQuery()}
-        empty={{
-          title: t('reviews.mine.empty'),
-          hint: t('reviews.mine.emptyHint'),
-          action: {
-            label: t('saved.browse'),
-            onPress: () => openTab(navigation, 'Guide'),
-          },
-        }}
-        renderItem={({ item, index, items }) => (
-          <CardListItem index={index} count={items.length}>
-            <MyReviewItem review={item} />
-          </CardListItem>
-        )}
-      />
-    </Screen>
+    <PaginatedList
+      query={useMyReviewsInfiniteQuery()}
+      empty={{
+        title: t('reviews.mine.empty'),
+        hint: t('reviews.mine.emptyHint'),
+        action: {
+          label: t('saved.browse'),
+          onPress: () => openTab(navigation, 'Guide'),
+        },
+      }}
+      renderItem={({ item, index, items }) => (
+        <CardListItem index={index} count={items.length}>
+          <MyReviewItem review={item} />
+        </CardListItem>
+      )}
+    />
   );
 }
 
@@ -79,3 +78,14 @@ const styles = StyleSheet.create({
   thumbnail: { width: 44, height: 44, borderRadius: RADIUS.control },
   link: { alignSelf: 'flex-start', marginVertical: -8 },
 });
+
+export default function MyReviewsScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('reviews.mine.title')}>
+      <MemberGate>
+        <MyReviewList navigation={navigation} />
+      </MemberGate>
+    </Screen>
+  );
+}

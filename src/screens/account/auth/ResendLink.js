@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import TextLink from '../../../components/TextLink';
+import ThemedText from '../../../components/ThemedText';
 import { showToast } from '../../../components/ToastHost';
 import { useChallenge } from './useChallenge';
 
@@ -43,14 +45,19 @@ export default function ResendLink({ form }) {
   }
 
   return (
-    <TextLink
-      label={
-        seconds > 0
-          ? t('auth.code.resendIn', { seconds })
-          : t('auth.code.resend')
-      }
-      disabled={seconds > 0 || isSending}
-      onPress={resendCode}
-    />
+    <View>
+      <TextLink
+        label={
+          seconds > 0
+            ? t('auth.code.resendIn', { seconds })
+            : t('auth.code.resend')
+        }
+        disabled={seconds > 0 || isSending}
+        onPress={resendCode}
+      />
+      <ThemedText variant="meta" color="muted" center>
+        {t('auth.code.spamHint')}
+      </ThemedText>
+    </View>
   );
 }

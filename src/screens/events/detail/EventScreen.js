@@ -5,6 +5,7 @@ import { useEventQuery } from '../../../api/events';
 import Banner from '../../../components/Banner';
 import AttendanceBar from './AttendanceBar';
 import EventLayout from './EventLayout';
+import MutedBanner from './MutedBanner';
 import ReminderCard from './ReminderCard';
 import { useAttendance } from './useAttendance';
 import { useShareAction } from './useShareAction';
@@ -34,6 +35,7 @@ export default function EventScreen({ route }) {
       footer={<AttendanceBar {...attendanceProps} />}
     >
       <ReminderCard {...attendanceProps} />
+      {attendance.following && <MutedBanner event={event} />}
     </EventLayout>
   );
 }

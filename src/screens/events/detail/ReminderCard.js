@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  hasEventEnded,
-  isEventInProgress,
-  isEventOpen,
-} from '@civar/domain/events';
+import { hasEventEnded, isEventOpen } from '@civar/domain/events';
+import { listRemainingLeadHours } from '@civar/domain/notifications/reminders';
 import { selectHome } from '../../../api/home';
 import Card from '../../../components/Card';
 import SwitchRow from '../../../components/form/SwitchRow';
@@ -15,6 +12,12 @@ import { usePopStyle } from '../../../hooks/useAnimation';
 import { useLinks } from '../../../hooks/useLinks';
 import { useNow } from '../../../hooks/useNow';
 
+const HINTS_BY_REMINDER_COUNT = [
+  'events.followHints.changesOnly',
+  'events.followHints.lastReminder',
+  'events.followHints.allReminders',
+];
+
 /** Follow and "Add to calendar". A cancelled event can only be unfollowed. */
 export default function ReminderCard({ event, attendance, onChange }) {
   const { t } = useTranslation();
@@ -23,7 +26,7 @@ export default function ReminderCard({ event, attendance, onChange }) {
   const publicUrl = useSelector(state => selectHome(state).public_url);
   const popStyle = usePopStyle(attendance.following);
   const isOpen = isEventOpen(event, now);
-  const hasReminders = isOpen && !isEventInProgress(event, now);
+  const reminderCount = listRemainingLeadHours(event, now).length;
   const canUnfollow = attendance.following && !hasEventEnded(event, now);
   if (!isOpen && !canUnfollow) {
     return null;
@@ -38,9 +41,7 @@ export default function ReminderCard({ event, attendance, onChange }) {
           </Animated.View>
         }
         title={t('events.follow')}
-        hint={t(
-          hasReminders ? 'events.followHint' : 'events.followChangesHint',
-        )}
+        hint={t(HINTS_BY_REMINDER_COUNT[reminderCount])}
         value={attendance.following}
         onChange={following => onChange({ following })}
         style={styles.row}
