@@ -11,7 +11,11 @@ import { fixedGeocoder } from './standIns/geocoder.js';
 import { createMailbox } from './standIns/mailbox.js';
 import { DEMO_AREA, seedDemoTown } from './town/index.js';
 import { markEmptyDatabaseAsDemo } from './town/steps.js';
-import { createApiProxy, createViteConfig } from './viteConfig.js';
+import {
+  createApiProxy,
+  createPreviewLogger,
+  createViteConfig,
+} from './viteConfig.js';
 
 const HOST = '127.0.0.1';
 
@@ -41,6 +45,7 @@ const createAreaCenterPlugin = center => ({
 async function startPreview(port, { url, services }, isDemo) {
   const vite = await createServer(
     mergeConfig(createViteConfig('development'), {
+      customLogger: createPreviewLogger(),
       plugins: [
         createAreaCenterPlugin(services.area.center),
         createAccountsPlugin(services, isDemo),

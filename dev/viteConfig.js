@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
-import { transformWithOxc } from 'vite';
+import { createLogger, transformWithOxc } from 'vite';
 
 const resolvePath = relative =>
   fileURLToPath(new URL(relative, import.meta.url));
@@ -27,6 +27,23 @@ const jsxInJsPlugin = {
 export const createApiProxy = serverUrl => ({
   '/api': { target: serverUrl, ws: true },
 });
+
+const DISCONNECT_CODES = ['ECONNRESET', 'EPIPE'];
+
+/** Omits the proxy errors caused by a page reload resetting the push socket. */
+export function createPreviewLogger() {
+  const logger = createLogger('warn');
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    const isSocketDisconnect =
+      message.includes('ws proxy') &&
+      DISCONNECT_CODES.includes(options?.error?.code);
+    if (!isSocketDisconnect) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
 
 /** The preview's Vite config. react-native-web is its only alias. */
 export const createViteConfig = mode => ({
