@@ -13,6 +13,8 @@ export function createHttp(device, onSessionEnded) {
   const client = axios.create({ baseURL: `${device.serverUrl}/api` });
   let tokensPromise = null;
   let refreshPromise = null;
+  // Incremented at sign-in and sign-out, but not by a refresh.
+  let sessionVersion = 0;
 
   /** Resolves to the tokens, null if none exist, or undefined on a read error. */
   function readTokens() {
@@ -23,7 +25,7 @@ export function createHttp(device, onSessionEnded) {
   }
 
   /** On a keychain error, the tokens stay in memory until the app exits. */
-  async function storeTokens(session) {
+  async function writeTokens(session) {
     const tokens = session && {
       access_token: session.access_token,
       refresh_token: session.refresh_token,
@@ -32,6 +34,12 @@ export function createHttp(device, onSessionEnded) {
     await (tokens ? device.tokens.write(tokens) : device.tokens.clear()).catch(
       () => {},
     );
+  }
+
+  /** Starts `session`, or ends the current one if it is null. */
+  function storeTokens(session) {
+    sessionVersion += 1;
+    return writeTokens(session);
   }
 
   async function sendRequest({ body, ...config }, tokens) {
@@ -69,7 +77,7 @@ export function createHttp(device, onSessionEnded) {
     });
     // The session may have changed while the request was in flight.
     if ((await readTokens()) === expiredTokens) {
-      await storeTokens(newTokens);
+      await writeTokens(newTokens);
       if (!newTokens) {
         onSessionEnded();
       }
@@ -88,13 +96,15 @@ export function createHttp(device, onSessionEnded) {
   }
 
   async function request(config) {
+    const initialVersion = sessionVersion;
     const tokens = await readTokens();
     try {
       return await sendRequest(config, tokens);
     } catch (error) {
       const isExpired = tokens && error.response?.status === 401;
       const newTokens = isExpired && (await refreshTokens(tokens));
-      if (!newTokens) {
+      // One member's request must not be retried as the next member.
+      if (!newTokens || sessionVersion !== initialVersion) {
         throw error;
       }
       return sendRequest(config, newTokens);

@@ -9,7 +9,7 @@ import { startNotificationListeners } from '../notifications/listeners';
 import { cacheReducer } from './persistence/cacheReducer';
 import { startCachePersistence } from './persistence/persistCache';
 import { transientSlices, persistedSlices } from './slices';
-import { clearSession, resumeSession } from './slices/session';
+import { clearRevokedSession, resumeSession } from './slices/session';
 import { updatePosition } from './slices/location';
 
 const createPersistedReducer = ({ name, reducer }, storage) =>
@@ -21,7 +21,7 @@ const createPersistedReducer = ({ name, reducer }, storage) =>
   );
 
 function createStore(device) {
-  const http = createHttp(device, () => store.dispatch(clearSession()));
+  const http = createHttp(device, () => store.dispatch(clearRevokedSession()));
   const listeners = createListenerMiddleware({ extra: { device } });
   startNotificationListeners(listeners.startListening);
   const store = configureStore({

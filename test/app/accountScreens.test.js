@@ -76,6 +76,18 @@ test('a short password is rejected before it is sent', async () => {
   expect(server.countRequests('POST /auth/sign-up')).toBe(0);
 });
 
+test('pressing the return key twice requests one code', async () => {
+  await openSignIn('ayse@example.com');
+  await pressButton('Sign up');
+  await fillField('Display name', 'Ayşe Demir');
+  await fillField('Password', MEMBER.password);
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await fillField('6-digit code', CODE);
+  await screen.findByText('Ayşe Demir');
+  expect(server.countRequests('POST /auth/sign-up')).toBe(1);
+});
+
 test('pasting text that contains the code signs in', async () => {
   await openSignIn(MEMBER.email);
   await pressButton('Email me a one-time code');

@@ -65,3 +65,10 @@ test('a call that gets a 401 after the refresh is not retried again', async () =
   await expect(getProfile()).rejects.toThrow('401');
   expect(server.countRequests('GET /me')).toBe(2);
 });
+
+test('a call is not retried with the tokens of a later sign-in', async () => {
+  const pendingCall = getProfile();
+  await http.storeTokens(TOKENS);
+  await expect(pendingCall).rejects.toThrow('401');
+  expect(server.countRequests('GET /me')).toBe(1);
+});

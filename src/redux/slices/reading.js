@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { articleEndpoint } from '../../api/news';
+import { signedOut } from './session';
 
 const MAX_HISTORY_LENGTH = 500;
 
@@ -59,6 +60,9 @@ export const readingSlice = createSlice({
   },
   extraReducers: builder =>
     builder
+      .addCase(signedOut, state => {
+        state.history = [];
+      })
       .addMatcher(articleEndpoint.matchFulfilled, (state, { payload }) => {
         const card = findById(state.savedArticles, payload.id);
         if (card) {

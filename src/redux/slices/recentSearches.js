@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { foldText } from '@civar/domain/text';
+import { signedOut } from './session';
 
 const MAX_RECENT_SEARCHES = 10;
 
@@ -30,6 +31,10 @@ export const recentSearchesSlice = createSlice({
       state.queries = [];
     },
   },
+  extraReducers: builder =>
+    builder.addCase(signedOut, state => {
+      state.queries = [];
+    }),
 });
 
 export const { searchRecorded, searchRemoved, searchesCleared } =

@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { api, entriesRestored } from '../../api/api';
 import { isProfileUpdate, meEndpoint } from '../../api/me';
+import { showToast } from '../../components/ToastHost';
+import i18n from '../../i18n';
 import { selectPublicEntries } from '../persistence/policy';
 
 /** The signed-in profile. Tokens are stored only in the keychain. */
@@ -42,6 +44,12 @@ export const clearSession =
     dispatch(entriesRestored(publicEntries));
     return cleared;
   };
+
+/** Clears a session that the server ended, and tells the member. */
+export const clearRevokedSession = () => dispatch => {
+  dispatch(clearSession());
+  showToast('bad', i18n.t('auth.revoked.title'), i18n.t('auth.revoked.hint'));
+};
 
 /** Reconciles the persisted profile with the keychain at launch. */
 export const resumeSession =

@@ -13,7 +13,7 @@ import AuthHeader from './AuthHeader';
 import OfflineNotice from './OfflineNotice';
 
 const FORM_HEIGHT = 560;
-const COMPACT_BELOW_HEIGHT = 630;
+const COMPACT_BELOW_HEIGHT = 720;
 const MIN_HEADER_HEIGHT = 184;
 const MAX_HEADER_HEIGHT = 284;
 
@@ -24,8 +24,8 @@ const getHeaderHeight = availableHeight =>
   );
 
 /**
- * Layout of the sign-in steps. The header collapses when the keyboard leaves
- * little height, which keeps the fields visible.
+ * Layout of the sign-in steps. The header collapses on a short screen and
+ * above the keyboard, which keeps the whole form visible.
  */
 export default function AuthLayout({ title, hint, closable, children }) {
   const styles = useStyles();
