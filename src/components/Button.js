@@ -8,6 +8,8 @@ import Spinner from './states/Spinner';
 import Touchable from './Touchable';
 import ThemedText from './ThemedText';
 
+const AnimatedTouchable = Animated.createAnimatedComponent(Touchable);
+
 const TEXT_COLORS = {
   primary: 'onBrand',
   tonal: 'link',
@@ -37,53 +39,57 @@ export default function Button({
     !reduced && createSpring(scale, size).start();
 
   return (
-    <Animated.View style={[style, { transform: [{ scale }] }]}>
-      <Touchable
-        label={name}
-        disabled={disabled || busy}
-        aria-busy={busy}
-        onPressIn={createScaleHandler(0.95)}
-        onPressOut={createScaleHandler(1)}
-        {...props}
-        style={[styles.button, styles[variant], compact && styles.compact]}
+    <AnimatedTouchable
+      label={name}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      onPressIn={createScaleHandler(0.95)}
+      onPressOut={createScaleHandler(1)}
+      {...props}
+      style={[
+        styles.button,
+        styles[variant],
+        compact && styles.compact,
+        style,
+        { transform: [{ scale }] },
+      ]}
+    >
+      {busy && <Spinner color={color} />}
+      {icon && !busy && (
+        <Icon name={icon} size={compact ? 18 : 22} color={color} />
+      )}
+      <ThemedText
+        variant={compact ? 'strong' : 'button'}
+        color={color}
+        center
+        style={styles.label}
       >
-        {busy && <Spinner color={color} />}
-        {icon && !busy && (
-          <Icon name={icon} size={compact ? 18 : 22} color={color} />
-        )}
-        <ThemedText
-          variant={compact ? 'strong' : 'button'}
-          color={color}
-          center
-          style={styles.label}
-        >
-          {label}
-        </ThemedText>
-      </Touchable>
-    </Animated.View>
+        {label}
+      </ThemedText>
+    </AnimatedTouchable>
   );
 }
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     button: {
-      flexGrow: 1,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: 8,
       minHeight: 56,
-      paddingHorizontal: 16,
-      paddingVertical: 4,
+      paddingHorizontal: 15,
+      paddingVertical: 3,
+      borderWidth: 1,
+      borderColor: 'transparent',
       borderRadius: RADIUS.control,
     },
-    compact: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 10 },
+    compact: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 9 },
     label: { flexShrink: 1 },
     primary: { backgroundColor: colors.action },
     tonal: { backgroundColor: colors.tint },
     secondary: {
       backgroundColor: colors.surface,
-      borderWidth: 1,
       borderColor: colors.outline,
     },
     danger: { backgroundColor: colors.badFill },

@@ -108,6 +108,8 @@ const styles = StyleSheet.create({
   photos: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    // Yoga collapses stretched items with an aspect ratio in a wrapped row.
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     rowGap: 4,
   },
