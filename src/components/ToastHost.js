@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { RADIUS, TAB_BAR_HEIGHT } from '../styles/metrics';
@@ -18,7 +18,9 @@ let currentToast = null;
 function showCurrentToast() {
   const visibilityTime = currentToast && currentToast.until - Date.now();
   if (visibilityTime > 0) {
-    Toast.show({ props: currentToast, visibilityTime });
+    // The library avoids the keyboard only on iOS.
+    const position = Keyboard.isVisible() ? 'top' : 'bottom';
+    Toast.show({ props: currentToast, position, visibilityTime });
   }
 }
 
@@ -71,14 +73,14 @@ const config = {
  * own; on unmount, the current toast moves to the remaining host.
  */
 export default function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : 200;
   useEffect(() => showCurrentToast, []);
   return (
     <Toast
       type="message"
       config={config}
-      position="bottom"
+      topOffset={top + 8}
       bottomOffset={bottom + TAB_BAR_HEIGHT + 12}
       animationConfig={{ type: 'timing', duration }}
     />

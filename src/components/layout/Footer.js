@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../../hooks/useKeyboard';
 import { GUTTER } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 
 /** A bar pinned to the bottom of the screen, inside the safe area. */
 export default function Footer({ style, children }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View style={[styles.footer, { paddingBottom: bottom + 12 }, style]}>
       {children}

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState } from 'react';
+import { useContext, useImperativeHandle, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../device/DeviceContext';
+import { useKeyboardAwareScrollRef } from '../../hooks/useKeyboard';
 import { CARD_GAP, GUTTER } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 
@@ -42,8 +43,12 @@ function useScrollProps({ onRefresh, contentStyle, ...props }, spacing) {
 }
 
 /** A screen's ScrollView, with CARD_GAP between children. */
-export function ScreenScroll(props) {
-  return <ScrollView {...useScrollProps(props, styles.spaced)} />;
+export function ScreenScroll({ ref, ...props }) {
+  const scrollRef = useKeyboardAwareScrollRef();
+  useImperativeHandle(ref, () => scrollRef.current);
+  return (
+    <ScrollView ref={scrollRef} {...useScrollProps(props, styles.spaced)} />
+  );
 }
 
 /** A screen's FlatList. Items provide their own spacing. */
@@ -52,6 +57,8 @@ export function ScreenList(props) {
     <FlatList
       initialNumToRender={6}
       windowSize={7}
+      // On Android, clipping a row dismisses its open sheet and blurs its input.
+      removeClippedSubviews={false}
       {...useScrollProps(props)}
     />
   );

@@ -10,6 +10,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedValue } from '../../hooks/useAnimation';
+import {
+  useBottomInset,
+  useKeyboardAwareScrollRef,
+} from '../../hooks/useKeyboard';
 import { RADIUS } from '../../styles/metrics';
 import {
   FADE_MS,
@@ -60,7 +64,9 @@ export default function BottomSheet({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const scrollRef = useKeyboardAwareScrollRef();
   const reduced = useReducedMotion();
   const [mounted, progress] = usePresence(visible, reduced);
   if (!mounted) {
@@ -110,6 +116,7 @@ export default function BottomSheet({
             />
           </View>
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.body}

@@ -1,16 +1,15 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toggleEmphasis } from '@civar/domain/editor/emphasis';
 import { toggleLineStyle } from '@civar/domain/editor/lineStyles';
 import { insertLink } from '@civar/domain/editor/link';
 import IconButton from '../../../../components/IconButton';
 import ThemedText from '../../../../components/ThemedText';
 import { useImageUpload } from '../../../../hooks/useImageUpload';
+import { useBottomInset } from '../../../../hooks/useKeyboard';
 import { createThemedStyles } from '../../../../styles/theme';
 import LinkSheet from './LinkSheet';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const MAX_IMAGES_PER_PICK = 10;
 
@@ -31,8 +30,7 @@ const FORMATS = [
 function FormatBar({ canFormat, commands }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const paddingBottom = useIsKeyboardVisible() ? 0 : bottom;
+  const paddingBottom = useBottomInset();
   const [isLinkSheetOpen, setLinkSheetOpen] = useState(false);
   const { pickAndUpload, progress } = useImageUpload();
   const isUploading = progress !== null;
