@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DirectionsProvider } from './src/components/places/Directions';
+import ErrorBoundary from './src/components/states/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import { DeviceContext } from './src/device/DeviceContext';
 import { useGuideSync } from './src/hooks/useGuide';
@@ -48,11 +49,13 @@ export default function App({ device }) {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>
-              <DirectionsProvider>
-                <Navigation />
-              </DirectionsProvider>
-              <BackgroundTasks />
-              <NotificationSync />
+              <ErrorBoundary>
+                <DirectionsProvider>
+                  <Navigation />
+                </DirectionsProvider>
+                <BackgroundTasks />
+                <NotificationSync />
+              </ErrorBoundary>
               <ToastHost />
             </AppearanceProvider>
           </SafeAreaProvider>

@@ -3,6 +3,8 @@ import {
   createStackNavigator,
 } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
+import Screen from '../components/layout/Screen';
+import ErrorBoundary from '../components/states/ErrorBoundary';
 import { FADE_MS, interpolateRange, useReducedMotion } from '../styles/motion';
 
 const Stack = createStackNavigator();
@@ -32,11 +34,16 @@ const FADE = {
 // Routes are identified by `params.id`, so a double tap pushes only one.
 const getScreenId = ({ params }) => params?.id;
 
+const renderScreenLayout = ({ children }) => (
+  <ErrorBoundary Layout={Screen}>{children}</ErrorBoundary>
+);
+
 /** A stack navigator over `screens`. Each screen renders its own header. */
 export default function ScreenStack({ screens }) {
   const transition = useReducedMotion() ? FADE : SLIDE;
   return (
     <Stack.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         animation: 'slide_from_right',
