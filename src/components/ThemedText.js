@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import i18n from '../i18n';
 import { useTheme } from '../styles/theme';
 import { FONTS, VARIANTS } from '../styles/typography';
@@ -25,6 +25,10 @@ export default function ThemedText({
       numberOfLines={lines}
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      // Unlike View, a native Text does not map aria-live.
+      {...(Platform.OS === 'android' && {
+        accessibilityLiveRegion: props['aria-live'],
+      })}
       {...props}
       style={[
         styles[variant],

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import ThemedText from '../components/ThemedText';
@@ -13,6 +13,9 @@ const TABS = {
   NewsTab: { icon: 'newspaper-variant', label: 'tabs.news' },
   ProfileTab: { icon: 'account-circle', label: 'tabs.profile' },
 };
+
+// VoiceOver has no trait for the tab role, so it would read plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ export default function TabBar({ state, navigation, insets }) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             label={t(label)}
             aria-selected={active}
             onPress={() => handlePress(route)}

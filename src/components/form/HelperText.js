@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { describeFieldError } from '../../api/errors';
 import ThemedText from '../ThemedText';
 
@@ -6,6 +7,16 @@ import ThemedText from '../ThemedText';
  * Shows the translated `error` code, or else `hint`, plus an optional `count`.
  */
 export default function HelperText({ error, hint, count }) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(
+        describeFieldError(error),
+        { queue: true },
+      );
+    }
+  }, [error]);
+
   if (!error && !hint && !count) {
     return null;
   }
