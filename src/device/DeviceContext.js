@@ -14,7 +14,8 @@ import { createContext, useContext } from 'react';
  * connectivity  subscribe(listener) → unsubscribe. Calls listener(online) with
  *               the present state and on each change. Unknown is online.
  * system        language() → a tag such as 'tr-TR'; scheme() → 'light' or
- *               'dark'; subscribe(listener) → unsubscribe.
+ *               'dark'; overrideScheme(scheme or null), which themes system
+ *               bars and dialogs; subscribe(listener) → unsubscribe.
  * location      locate({ask}) → {status: 'found', position: {lat, lng,
  *               accuracy}} or {status: 'denied' | 'off' | 'timeout'}. Never
  *               rejects, and shows no prompt unless `ask` is set. The app makes

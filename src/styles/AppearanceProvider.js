@@ -25,7 +25,8 @@ export default function AppearanceProvider({ children }) {
   const { system } = useDevice();
   const systemScheme = useSyncExternalStore(system.subscribe, system.scheme);
   const systemTag = useSyncExternalStore(system.subscribe, system.language);
-  const scheme = useSelector(state => state.prefs.theme) ?? systemScheme;
+  const preferredScheme = useSelector(state => state.prefs.theme);
+  const scheme = preferredScheme ?? systemScheme;
   const language =
     useSelector(state => state.prefs.language) ?? resolveLanguage(systemTag);
   const reducedMotion = useSystemReducedMotion();
@@ -35,6 +36,10 @@ export default function AppearanceProvider({ children }) {
     i18n.changeLanguage(language);
     setTranslated(true);
   }, [language]);
+
+  useEffect(() => {
+    system.overrideScheme(preferredScheme);
+  }, [system, preferredScheme]);
 
   return (
     <I18nextProvider i18n={i18n}>

@@ -3,9 +3,11 @@ import { Platform } from 'react-native';
 // iOS needs fontStyle to render an italic family. Android falls back to the
 // system font if fontStyle or fontWeight is set.
 const italicStyle = Platform.select({ ios: { fontStyle: 'italic' } });
+// A nested Text would otherwise inherit italicStyle.
+const uprightStyle = Platform.select({ ios: { fontStyle: 'normal' } });
 
 export const FONTS = {
-  regular: { fontFamily: 'Lato-Regular' },
+  regular: { fontFamily: 'Lato-Regular', ...uprightStyle },
   italic: { fontFamily: 'Lato-Italic', ...italicStyle },
   bold: { fontFamily: 'Lato-Bold' },
   boldItalic: { fontFamily: 'Lato-BoldItalic', ...italicStyle },

@@ -28,6 +28,8 @@ export const system = {
   language: () => controls.get().language || navigator.language,
   scheme: () =>
     controls.get().scheme || (prefersDark.matches ? 'dark' : 'light'),
+  // The preview has no system bars or dialogs.
+  overrideScheme() {},
   subscribe: listener =>
     subscribeToChanges(listener, [
       [window, 'languagechange'],

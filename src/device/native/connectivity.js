@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 // NetInfo says null for "not known yet".
 const isOnline = state =>
@@ -15,13 +16,23 @@ export function createConnectivity(serverUrl) {
   return {
     subscribe(listener) {
       let last;
-      return NetInfo.addEventListener(state => {
+      const unsubscribe = NetInfo.addEventListener(state => {
         const online = isOnline(state);
         if (online !== last) {
           last = online;
           listener(online);
         }
       });
+      // A probe that was suspended with the app would time out as offline.
+      const appState = AppState.addEventListener('change', state => {
+        if (state === 'active') {
+          NetInfo.refresh();
+        }
+      });
+      return () => {
+        unsubscribe();
+        appState.remove();
+      };
     },
   };
 }

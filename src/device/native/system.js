@@ -5,6 +5,8 @@ export const system = {
 
   scheme: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
 
+  overrideScheme: scheme => Appearance.setColorScheme(scheme ?? 'unspecified'),
+
   subscribe(listener) {
     const subscriptions = [
       Appearance.addChangeListener(() => listener()),

@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createConnectivity } from '../../../src/device/native/connectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -48,6 +50,13 @@ test('only changes are passed on', () => {
   }
 
   expect(heard).toEqual([true, false, true]);
+});
+
+test('a return to the foreground restarts the reachability probe', () => {
+  listen();
+  ['background', 'active'].forEach(AppState.addEventListener.mock.lastCall[1]);
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('unsubscribing removes the listener', () => {

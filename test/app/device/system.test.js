@@ -20,6 +20,16 @@ test.each([
   expect(system.scheme()).toBe(scheme);
 });
 
+test.each([
+  ['dark', 'dark'],
+  [null, 'unspecified'],
+])('the override %p sets the appearance %p', (scheme, appearance) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  system.overrideScheme(scheme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(appearance);
+});
+
 test('a listener hears of a new appearance and of a return to the app', () => {
   const listener = jest.fn();
   const remove = jest.fn();

@@ -13,7 +13,12 @@ export const createTestDevice = ({ serverUrl, tokens }) => ({
   storage: createMemoryStorage(),
   tokens: createMemoryTokens(tokens),
   connectivity: { subscribe },
-  system: { subscribe, language: () => 'en-GB', scheme: () => 'light' },
+  system: {
+    subscribe,
+    language: () => 'en-GB',
+    scheme: () => 'light',
+    overrideScheme: jest.fn(),
+  },
   links: { subscribe, initial: createAsyncMock(null) },
   push: {
     onMessage: subscribe,
