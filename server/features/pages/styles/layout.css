@@ -198,6 +198,10 @@ section > .card + h2 {
     width: min(100% - 32px, 1000px);
   }
 
+  .hero + .columns > :only-child {
+    width: 100%;
+  }
+
   .hero .cover {
     height: 100%;
     max-height: none;

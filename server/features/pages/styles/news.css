@@ -9,7 +9,7 @@
 }
 
 .profile .band img {
-  width: 320px;
+  width: 270px;
   margin: 12px auto 0;
 }
 
