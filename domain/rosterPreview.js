@@ -17,6 +17,7 @@ import { createClashDetector } from './shiftClashes.js';
 //   choice_key     equal for rows with equal name, phone, address and point
 //   hours_key      equal for rows with the same ambiguous hours, or null
 //   details        the row's phone, address and landmark
+//   new_pharmacy   `{name, lat?, lng?}`, for adding the pharmacy to the guide
 //   fill           the `details` that the pharmacy has no value for, or null
 //   clash          the other shift's `{starts_at, ends_at}` and `id` or `line`
 

@@ -1,3 +1,4 @@
+import { getPointNorth } from '../support/area.js';
 import { addPlace, addShift } from '../support/factories/guide.js';
 import { createWorkbook } from '../support/files.js';
 import { addPharmacies } from './support/pharmacies.js';
@@ -100,6 +101,26 @@ test('a workbook fills in the phone that a pharmacy lacks', async ({
   await expect(app.getText('Details added to 1 pharmacy')).toBeVisible();
   const { body } = await server.api.get(`/places/${yeniPinar.id}`);
   expect(body.phone).toBe('+902585550199');
+});
+
+test('a pharmacy missing from the guide is added from its row', async ({
+  server,
+  app,
+}) => {
+  const point = getPointNorth(9000);
+  await previewLines(app, [
+    'Tarih;Eczane;Tel;Enlem;Boylam',
+    `1.11.2026;ZENCEFİL;555 01 77;${point.lat};${point.lng}`,
+  ]);
+  await app.getButton('Add as a new pharmacy').click();
+  await app.getButton('Publish').click();
+  await app.getButton('Import 1 shift').click();
+
+  await expect(app.getText('1 shift imported')).toBeVisible();
+  const { body } = await server.api.get('/places?q=zencefil');
+  expect(body.items).toMatchObject([
+    { name: 'Zencefil Eczanesi', phone: '+902585550177', ...point },
+  ]);
 });
 
 test('a file with no pharmacy column names the missing heading', async ({

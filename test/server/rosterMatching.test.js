@@ -181,3 +181,32 @@ test('a roster that was saved adds nothing the second time', async () => {
     fills: [],
   });
 });
+
+test('a full name nearer than a longer name on the same street is matched', async () => {
+  const [umut] = await addPlaces(server, 'pharmacy', [
+    { name: 'Umut Eczanesi', ...getPointNorth(5100) },
+    { name: 'Umut Can Eczanesi', ...getPointNorth(5250) },
+  ]);
+  const [row] = await previewRows(`UMUT ECZANESİ;;${formatPointNorth(5000)}`);
+  assert.equal(row.pharmacy_place_id, umut.id);
+});
+
+test('only the two nearest of many distant pharmacies are offered', async () => {
+  const pharmacies = await addPlaces(
+    server,
+    'pharmacy',
+    [40_000, 50_000, 60_000].map(metres => ({
+      name: 'Merkez Eczanesi',
+      ...getPointNorth(metres),
+    })),
+  );
+  const [row] = await previewRows(`Merkez;;${formatPointNorth(30_000)}`);
+  assert.deepEqual(getIds(row.candidates), getIds(pharmacies.slice(0, 2)));
+});
+
+for (const name of ['IŞIK', 'Işık Ecz.', 'Eczane Işık', 'IŞIK ECZANESİ']) {
+  test(`"${name}" is proposed as the new pharmacy Işık Eczanesi`, async () => {
+    const [row] = await previewRows(name);
+    assert.equal(row.new_pharmacy.name, 'Işık Eczanesi');
+  });
+}

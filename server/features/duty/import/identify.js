@@ -3,7 +3,7 @@ import { readPoint } from '../../../platform/files/points.js';
 import { computeDigest } from '../../../platform/cachedHandler.js';
 import { createPlaceTextReader } from '../../places/import/read.js';
 import { matchPharmacy } from './match.js';
-import { getNameKey } from './names.js';
+import { getNameKey, toFullName } from './names.js';
 
 const toAlphanumeric = text => foldText(text ?? '').replace(/[^a-z\d]/g, '');
 
@@ -52,7 +52,10 @@ function findAmbiguousKeys(criteriaList) {
   return ambiguousKeys;
 }
 
-/** Returns each entry's `matchPharmacy` result, `details` and `choice_key`. */
+/**
+ * Returns each entry's `matchPharmacy` result, `details`, `new_pharmacy` and
+ * `choice_key`.
+ */
 export function identifyPharmacies(entries, directory, area) {
   const readTexts = createPlaceTextReader(area);
   const criteriaList = entries.map(entry =>
@@ -67,6 +70,7 @@ export function identifyPharmacies(entries, directory, area) {
       directory,
     ),
     details: criteria.details,
+    new_pharmacy: { name: toFullName(criteria.name), ...criteria.point },
     choice_key: criteria.choice_key,
   }));
 }

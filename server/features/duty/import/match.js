@@ -6,6 +6,7 @@ const MAX_MATCH_DISTANCE_M = 2000;
 const NEARBY_M = 500;
 const NEARBY_DEGREES = 0.005;
 const MAX_CANDIDATES = 6;
+const MAX_DISTANT_CANDIDATES = 2;
 
 const getDistance = (pharmacy, point) =>
   point ? distanceBetween(pharmacy, point) : null;
@@ -47,11 +48,16 @@ function resolveMatch(criteria, directory) {
     return { problem: name ? 'unknown_name' : 'no_name' };
   }
   // 'Pınar Ecz.' may abbreviate Yeni Pınar Eczanesi. The full name 'Pınar
-  // Eczanesi' is ambiguous only if `point` is near Yeni Pınar.
+  // Eczanesi' is ambiguous only if `point` is near Yeni Pınar, and nearer to it.
   const isExactName = named.some(pharmacy => isFullName(name, pharmacy));
+  const isNearerThanNamed = pharmacy =>
+    isNearby(pharmacy, point) &&
+    named.every(
+      other => getDistance(pharmacy, point) <= getDistance(other, point),
+    );
   const longer = directory
     .findByPartialName(name)
-    .filter(pharmacy => !isExactName || isNearby(pharmacy, point));
+    .filter(pharmacy => !isExactName || isNearerThanNamed(pharmacy));
   const pharmacy = disambiguate([...named, ...longer], criteria);
   const matching = named.includes(pharmacy) ? [pharmacy] : named;
   if (
@@ -81,13 +87,16 @@ function rankCandidates({ name, phone, point }, directory) {
     ...directory.findByPartialName(name),
     ...(named.length > 0 ? [] : directory.findSimilar(name)),
   ];
+  const isInRange = pharmacy =>
+    getDistance(pharmacy, point) <= MAX_MATCH_DISTANCE_M;
   const ranked = new Set([
     ...directory.findByPhone(phone),
-    ...sortByDistance(named, point),
-    ...similar.filter(pharmacy => isNearby(pharmacy, point)),
-    ...similar.filter(
-      pharmacy => getDistance(pharmacy, point) <= MAX_MATCH_DISTANCE_M,
+    ...sortByDistance(named, point).filter(
+      (pharmacy, index) =>
+        index < MAX_DISTANT_CANDIDATES || isInRange(pharmacy),
     ),
+    ...similar.filter(pharmacy => isNearby(pharmacy, point)),
+    ...similar.filter(isInRange),
     ...sortByDistance(nearby, point).slice(0, 2),
   ]);
   return [...ranked].slice(

@@ -1,4 +1,4 @@
-import { foldText } from '@civar/domain/text';
+import { foldText, fromCapitals } from '@civar/domain/text';
 
 // 'Eczanesi', 'Ecz.' and their common misspellings, but not 'Eczacıbaşı'.
 const PHARMACY_WORD = /^(ecz|e(cz|zc)[aehn]{2,5}(si)?|pharmacy)$/;
@@ -19,6 +19,15 @@ export const getNameKey = name => getDistinctiveWords(name).join('');
 
 export const isFullName = (name, pharmacy) =>
   splitWords(name).join('') === splitWords(pharmacy.name).join('');
+
+/** Returns 'Şifa Eczanesi' for 'ŞİFA', 'Şifa Ecz.' and 'Eczane Şifa'. */
+export function toFullName(name) {
+  const words = fromCapitals(name)
+    .split(/\s+/)
+    .filter(word => getNameKey(word) || !hasPharmacyWord(word))
+    .join(' ');
+  return words && !hasPharmacyWord(words) ? `${words} Eczanesi` : words;
+}
 
 const getTrigrams = key =>
   new Set(Array.from(key, (_, index) => ` ${key} `.slice(index, index + 3)));

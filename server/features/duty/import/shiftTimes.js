@@ -93,12 +93,27 @@ const createInvalidShift = problem => ({
   problem,
 });
 
-function readShift(entry, context) {
-  const { area, today } = context;
-  const { schedule } = entry;
-  const days = schedule.dates.map((date, index) =>
-    resolveDay(date, index === 0 ? schedule.weekday : undefined, today),
+const resolveDays = ({ dates, weekday }, today) =>
+  dates.map((date, index) =>
+    resolveDay(date, index === 0 ? weekday : undefined, today),
   );
+
+/** True for ranges such as 2-8 and 9-15, and false for 2-9 and 9-16. */
+function hasInclusiveRanges(entries, today) {
+  const ranges = entries
+    .map(({ schedule }) => resolveDays(schedule, today))
+    .filter(([first, last]) => first && last && countDaysBetween(first, last) > 1);
+  const firstDays = new Set(ranges.map(([first]) => first));
+  return (
+    ranges.some(([, last]) => firstDays.has(addCalendarDays(last))) &&
+    !ranges.some(([, last]) => firstDays.has(last))
+  );
+}
+
+function readShift(entry, context) {
+  const { area, today, inclusiveRanges } = context;
+  const { schedule } = entry;
+  const days = resolveDays(schedule, today);
   if (days.length === 0) {
     return createInvalidShift(schedule.problem ? 'bad_date' : 'no_date');
   }
@@ -107,9 +122,10 @@ function readShift(entry, context) {
       days.includes(null) ? 'bad_date' : schedule.problem,
     );
   }
+  const includesLastDay = inclusiveRanges && days[1] && !schedule.endTime;
   const span = computeSpan(
     schedule.endTime ? schedule : proposeHours(entry, context),
-    days,
+    includesLastDay ? [days[0], addCalendarDays(days[1])] : days,
     area,
   );
   if (span.end <= span.start) {
@@ -127,10 +143,12 @@ function readShift(entry, context) {
 
 /** Returns `{starts_at, ends_at, problem}` for each of `entries`. */
 export function readShifts(entries, { area, now, hoursCaption }) {
+  const today = getAreaDay(now, area);
   const context = {
     area,
     hoursCaption,
-    today: getAreaDay(now, area),
+    today,
+    inclusiveRanges: hasInclusiveRanges(entries, today),
     monthFirst: isMonthFirst(entries.flatMap(({ schedule }) => schedule.dates)),
   };
   return entries.map(entry => readShift(entry, context));

@@ -97,6 +97,12 @@ export default function LocationFields({ form }) {
           />
         ))}
       </View>
+      <FormField
+        form={form}
+        name="landmark"
+        label={t('managePlaces.fields.landmark')}
+        hint={t('managePlaces.landmarkHint')}
+      />
     </>
   );
 }

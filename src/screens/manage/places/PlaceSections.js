@@ -52,10 +52,6 @@ export default function PlaceSections({ form }) {
       </FormSection>
       <FormSection title={t('place.location')}>
         <LocationFields form={form} />
-        <FormField
-          {...bindField('landmark')}
-          hint={t('managePlaces.landmarkHint')}
-        />
       </FormSection>
       <FormSection
         title={t('managePlaces.fields.photos')}

@@ -152,7 +152,7 @@ function EntryForm({ pharmacies, savedShifts, initialDay }) {
 }
 
 /** Builds a roster with one tap per day, starting at the route's `day`. */
-export default function DayByDayScreen({ route }) {
+export default function DayByDayScreen({ navigation, route }) {
   const { t } = useTranslation();
   const shiftsQuery = usePlannedShiftsQuery();
   const pharmaciesQuery = useCardsQuery(isPharmacyCategory);
@@ -172,6 +172,11 @@ export default function DayByDayScreen({ route }) {
             empty={{
               title: t('roster.dayByDay.empty'),
               hint: t('roster.dayByDay.emptyHint'),
+              action: {
+                icon: 'plus',
+                label: t('managePlaces.add'),
+                onPress: () => navigation.navigate('PlaceEditor'),
+              },
             }}
           >
             {pharmacies => (

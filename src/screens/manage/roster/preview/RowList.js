@@ -16,6 +16,7 @@ import Touchable from '../../../../components/Touchable';
 import { selectCardsById } from '../../../../redux/guide';
 import { PlaceSheet } from '../../kit/PlaceField';
 import { usePharmacyPredicate } from '../usePharmacyPredicate';
+import NewPharmacySheet from './NewPharmacySheet';
 import RowHeading from './RowHeading';
 import RowSheet from './RowSheet';
 import UnresolvedCard from './UnresolvedCard';
@@ -77,6 +78,7 @@ export default function RowList({ rows, caption, header, onChange }) {
         similarCount={countSimilarRows(row)}
         onSelectPharmacy={pharmacy => selectPharmacy(rowIndex, pharmacy)}
         onSearchPharmacy={() => openSheet('pharmacy', rowIndex)}
+        onAddPharmacy={() => openSheet('newPharmacy', rowIndex)}
         onConfirmTimes={() =>
           onChange(
             confirmTimes(rows, findSimilarIndexes(rows, rowIndex, 'hours_key')),
@@ -115,8 +117,15 @@ export default function RowList({ rows, caption, header, onChange }) {
         onSelect={id => selectPharmacy(sheet.rowIndex, cardsById.get(id))}
         onClose={closeSheet}
       />
+      <NewPharmacySheet
+        key={`newPharmacy:${sheet.key}`}
+        visible={sheet.kind === 'newPharmacy'}
+        row={rows[sheet.rowIndex]}
+        onCreate={pharmacy => selectPharmacy(sheet.rowIndex, pharmacy)}
+        onClose={closeSheet}
+      />
       <RowSheet
-        key={sheet.key}
+        key={`row:${sheet.key}`}
         visible={sheet.kind === 'row'}
         rows={rows}
         index={sheet.rowIndex}

@@ -12,6 +12,13 @@ import { CARD_GAP, MIN_TOUCH_SIZE } from '../../../../styles/metrics';
 import { formatContact, formatShiftTimes } from '../formatting';
 import RowHeading from './RowHeading';
 
+// With these reasons, the pharmacy may be missing from the guide.
+const MISSING_PHARMACY_REASONS = [
+  'unknown_name',
+  'too_far',
+  'namesakes_in_file',
+];
+
 function Candidates({ row, onSelect }) {
   const { t, i18n } = useTranslation();
   const sourceDetails = formatContact(row.details);
@@ -75,6 +82,7 @@ export default function UnresolvedCard({
   similarCount,
   onSelectPharmacy,
   onSearchPharmacy,
+  onAddPharmacy,
   onConfirmTimes,
   onEdit,
   onSkip,
@@ -98,6 +106,15 @@ export default function UnresolvedCard({
           ` ${t('roster.preview.similar', { count: similarCount })}`}
       </ThemedText>
       {needsPharmacy && <Candidates row={row} onSelect={onSelectPharmacy} />}
+      {MISSING_PHARMACY_REASONS.includes(row.reason) && (
+        <Button
+          compact
+          kind="secondary"
+          icon="plus"
+          label={t('roster.newPharmacy.add')}
+          onPress={onAddPharmacy}
+        />
+      )}
       {isChoice && !needsPharmacy && (
         <Button
           compact
