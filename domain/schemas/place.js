@@ -10,6 +10,7 @@ import {
   text,
 } from './fields.js';
 import { placeTexts } from './placeTexts.js';
+import { validate } from './validate.js';
 
 export const PLACE_STATUSES = ['draft', 'pending', 'published', 'hidden'];
 export const EDIT_STATUSES = ['pending', 'approved', 'rejected'];
@@ -19,9 +20,16 @@ export const MAX_NOTE_LENGTH = 300;
 
 const time = v.pipe(v.string(), v.isoTime('bad_time'));
 
+const closingTime = v.pipe(
+  v.string(),
+  v.transform(input => (input === '24:00' ? '00:00' : input)),
+  time,
+);
+
 const periods = v.pipe(
-  v.array(v.object({ open: time, close: time })),
+  v.array(v.object({ open: time, close: closingTime })),
   v.maxLength(MAX_PERIODS_PER_DAY),
+  v.sortItems((a, b) => (a.open < b.open ? -1 : 1)),
 );
 
 const hours = v.nullable(
@@ -98,6 +106,15 @@ export const typedPinSchema = v.object({
   lat: createTypedNumberSchema(latitude),
   lng: createTypedNumberSchema(longitude),
 });
+
+const COORDINATE_PAIR =
+  /^\s*\(?(-?\d+[.,]\d+)\s*[,; ]\s*(-?\d+[.,]\d{4,})\)?\s*$/;
+
+/** Parses '38.6674, 29.4058' or '(38,6674, 29,4058)'. Returns undefined otherwise. */
+export function parseCoordinatePair(input) {
+  const [, lat, lng] = COORDINATE_PAIR.exec(input) ?? [];
+  return validate(typedPinSchema, { lat, lng }).value;
+}
 
 export const createPlaceFormSchema = phoneCode =>
   v.object({

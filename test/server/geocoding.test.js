@@ -172,3 +172,41 @@ test('every spelling of an address gives the keys of its register entry', () => 
     },
   );
 });
+
+async function listCandidates(address) {
+  const { body } = await api.post('/geocode', { address });
+  return (body.error ?? body).candidates?.map(
+    ({ street, locality, ...pin }) =>
+      `${street}, ${locality}, ${Math.round(distanceBetween(CENTER, pin))}`,
+  );
+}
+
+test('an ambiguous address lists its candidates', async () => {
+  assert.deepEqual(await listCandidates('Çam Sokak 1'), [
+    'Çam Sokak, Atatürk, 700',
+    'Çam Sokak, Yeni Mahallesi, 2700',
+  ]);
+});
+
+test('a pin in the centre lists the village street of the same name', async () => {
+  assert.deepEqual(await listCandidates('Atatürk Caddesi 38'), [
+    'Atatürk Caddesi, null, 2000',
+    'Atatürk Caddesi, Dereköy, 9000',
+  ]);
+});
+
+test('an address that names its village has no candidates', async () => {
+  assert.equal(await listCandidates('Atatürk Caddesi 38, Dereköy'), undefined);
+});
+
+test('the spelling of a village street is not pinned in the centre', async () => {
+  const elements = [
+    ...createWay('Kılıç Arslan Sokak', 300, 350, 400),
+    ...createWay('Kılıçarslan Sokak', 5300, 5400),
+  ];
+  await importFile(JSON.stringify({ elements }));
+  await expectPins([
+    ['Kılıç Arslan Sk. 5', 'street 350'],
+    ['Kılıçarslan Sk. 5', 422],
+  ]);
+});

@@ -43,6 +43,20 @@ test('a published place is public with its hours and photos', async () => {
   assert.deepEqual([body.hours, body.photos], [hours, photos]);
 });
 
+test('the periods of a day are stored in opening order', async () => {
+  const lunch = { open: '11:00', close: '14:00' };
+  const dinner = { open: '18:00', close: '23:00' };
+  const { body } = await postHotel({ hours: { mon: [dinner, lunch] } });
+  assert.deepEqual(body.hours.mon, [lunch, dinner]);
+});
+
+test('a closing time of 24:00 is stored as 00:00', async () => {
+  const { body } = await postHotel({
+    hours: { mon: [{ open: '10:00', close: '24:00' }] },
+  });
+  assert.deepEqual(body.hours.mon, [{ open: '10:00', close: '00:00' }]);
+});
+
 const createImagePath = () => buildImagePath(randomUUID());
 
 for (const [description, field, value, expectedCode] of [

@@ -222,6 +222,17 @@ describe('a list of dates gives one shift per date', () => {
   ]);
 });
 
+describe('consecutive date ranges leave no day uncovered', () => {
+  const WEEKS = [
+    'unsure_hours | 11-02 09:00 | 11-09 09:00',
+    'unsure_hours | 11-09 09:00 | 11-16 09:00',
+  ];
+  testEach('', [
+    ['2-8 Kasım Şifa\n9-15 Kasım Güneş', ...WEEKS],
+    ['2-9 Kasım Şifa\n9-16 Kasım Güneş', ...WEEKS],
+  ]);
+});
+
 describe('two adjacent dates may mean one shift or two', () =>
   testEach('', [['1-2 Kasım Şifa', UNSURE]]));
 

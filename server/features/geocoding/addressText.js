@@ -87,6 +87,16 @@ export function getStreetKey(name, type) {
     : { street, street_type };
 }
 
+const joinNameWords = text =>
+  matchWords(foldText(text))
+    .map(([word]) => word)
+    .filter(word => !STREET_TYPES.has(word))
+    .join(' ');
+
+/** Unlike a key, this distinguishes 'Kılıç Arslan' from 'Kılıçarslan'. */
+export const hasExactSpelling = (address, streetName) =>
+  joinNameWords(address).includes(joinNameWords(streetName));
+
 /**
  * Returns the keys `{neighbourhood, street, street_type, door}`, each '' if
  * absent. The last street wins: Çam Sokak in 'Ova Cad. Çam Sok. No:5'. `after`

@@ -1,3 +1,4 @@
+import { distanceBetween } from '@civar/domain/distance';
 import { getLocalityKey, parseAddress } from './addressText.js';
 import { locateOnStreet } from './pin.js';
 import {
@@ -5,7 +6,13 @@ import {
   listLocalities,
   listPlacesOnStreet,
 } from './queries.js';
-import { chooseStreet } from './streets.js';
+import {
+  SAME_SETTLEMENT_M,
+  chooseStreet,
+  listMatchingStreets,
+} from './streets.js';
+
+const MAX_CANDIDATES = 6;
 
 async function findStreetPoints(db, street) {
   const [addresses, places] = await Promise.all([
@@ -42,33 +49,70 @@ function filterByStreetType(points, { street_type, door }) {
     : same.filter(streetPoint => !streetPoint.isPlace);
 }
 
-async function findLocality(db, { neighbourhood, after }, area) {
-  const known = await listLocalities(db);
+function findLocality(localities, { neighbourhood, after }, area) {
   const town = { ...area.center, neighbourhood: getLocalityKey(area.name) };
   const named = [neighbourhood, ...after]
-    .map(key => [town, ...known].filter(place => place.neighbourhood === key))
+    .map(key =>
+      [town, ...localities].filter(place => place.neighbourhood === key),
+    )
     .find(places => places.length > 0);
   return named?.length === 1 && named[0] !== town ? named[0] : null;
 }
 
+const sortByDistance = (points, origin) =>
+  points.toSorted(
+    (a, b) => distanceBetween(origin, a) - distanceBetween(origin, b),
+  );
+
+/** Returns the pin of `door` on `street`, with the names that identify it. */
+function buildCandidate(street, door, localities) {
+  const pin = locateOnStreet(street, door);
+  const nearbyLocalities = sortByDistance(localities, pin).filter(
+    locality => distanceBetween(locality, pin) <= SAME_SETTLEMENT_M,
+  );
+  const findName = field =>
+    [...street, ...nearbyLocalities].find(point => point[field])?.[field] ??
+    null;
+  return {
+    ...pin,
+    street: findName('street_name'),
+    locality: findName('neighbourhood_name'),
+  };
+}
+
 /**
  * Searches the address table and the addresses of published places. A geocoder
- * is `{locate(address, {db, area})}`, resolving to `{lat, lng, precision}` or null.
+ * is `{locate(address, {db, area})}`, resolving to `{pin, candidates}`. `pin` is
+ * `{lat, lng, precision}` or null. If several streets fit, `candidates` has a
+ * pin on each, with its `street` and `locality`; otherwise it is undefined.
  */
 export const addressGeocoder = {
   async locate(text, { db, area }) {
     const address = parseAddress(text);
     if (!address.street) {
-      return null;
+      return { pin: null };
     }
-    const [points, locality] = await Promise.all([
+    const [points, localities] = await Promise.all([
       findStreetPoints(db, address.street),
-      findLocality(db, address, area),
+      listLocalities(db),
     ]);
-    const street = chooseStreet(filterByStreetType(points, address), address, {
-      locality,
-      center: area.center,
-    });
-    return street && locateOnStreet(street, address.door);
+    const { center } = area;
+    const streets = listMatchingStreets(
+      filterByStreetType(points, address),
+      address,
+      { locality: findLocality(localities, address, area), center },
+    );
+    const likeliest = chooseStreet(streets, text, center);
+    const pin = likeliest && locateOnStreet(likeliest, address.door);
+    if (streets.length < 2) {
+      return { pin };
+    }
+    const candidates = streets.map(street =>
+      buildCandidate(street, address.door, localities),
+    );
+    return {
+      pin,
+      candidates: sortByDistance(candidates, center).slice(0, MAX_CANDIDATES),
+    };
   },
 };

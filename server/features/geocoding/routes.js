@@ -7,17 +7,23 @@ export function registerGeocodingRoutes(app, { geocoder, db, area }) {
   app.post(
     '/geocode',
     requireOwner(
-      'Finds an address: `{lat, lng, precision}`, where precision is `door` or `street`. One that is unknown, or could be in several places, is a 422.',
+      'Finds an address: `{lat, lng, precision}`, where precision is `door` or `street`. If several streets have its name, `candidates` lists them. An unknown address is a 422, as is one with no likeliest street (see `error.candidates`).',
       {
         body: v.object({ address: v.pipe(placeTexts().address, v.nonEmpty()) }),
       },
     ),
     async ({ body }) => {
-      const pin = await geocoder.locate(body.address, { db, area });
+      const { pin, candidates } = await geocoder.locate(body.address, {
+        db,
+        area,
+      });
       if (!pin) {
-        throw createValidationError({ address: 'address_not_found' });
+        throw createValidationError(
+          { address: 'address_not_found' },
+          { candidates },
+        );
       }
-      return pin;
+      return { ...pin, candidates };
     },
   );
 }

@@ -1,4 +1,5 @@
 import { distanceBetween } from '@civar/domain/distance';
+import { hasExactSpelling } from './addressText.js';
 
 // Disambiguates streets with the same name. A street is a list of points:
 // address rows and places.
@@ -7,7 +8,7 @@ const METRES_PER_DEGREE = 111_195;
 // Segments of a mapped street touch. Doors, places and rural roads have gaps.
 const MAPPED_GAP_M = 200;
 const UNMAPPED_GAP_M = 800;
-const SAME_SETTLEMENT_M = 3000;
+export const SAME_SETTLEMENT_M = 3000;
 
 function getGridCells(streetPoint, metres) {
   const side = metres / METRES_PER_DEGREE;
@@ -71,11 +72,10 @@ const filterIfAny = (streets, predicate) =>
   streets.some(predicate) ? streets.filter(predicate) : streets;
 
 /**
- * Returns the street of an address, or null if there are several or none.
- * `locality` is the point of the village or neighbourhood in the address.
- * Without one, streets near `center` are preferred.
+ * Returns the streets that an address may refer to. `locality` is the point of
+ * the village or neighbourhood in the address, or null.
  */
-export function chooseStreet(
+export function listMatchingStreets(
   points,
   { neighbourhood, door, inVillage },
   { locality, center },
@@ -106,14 +106,29 @@ export function chooseStreet(
   );
   const isInLocality = street =>
     locality ? isNear(street, locality) : !isNear(street, center);
-  streets =
-    locality || inVillage
-      ? streets.filter(
-          street => street.some(isInNeighbourhood) || isInLocality(street),
-        )
-      : filterIfAny(streets, street => isNear(street, center));
-  streets = filterIfAny(streets, street =>
-    street.some(streetPoint => !streetPoint.isPlace),
+  return locality || inVillage
+    ? streets.filter(
+        street => street.some(isInNeighbourhood) || isInLocality(street),
+      )
+    : streets;
+}
+
+/**
+ * Returns the most likely of `streets`, preferring those near `center`. Returns
+ * null on a tie, or if `addressText` has the spelling of another street only.
+ */
+export function chooseStreet(streets, addressText, center) {
+  const [likeliest, ...tied] = filterIfAny(
+    filterIfAny(streets, street => isNear(street, center)),
+    street => street.some(streetPoint => !streetPoint.isPlace),
   );
-  return streets.length === 1 ? streets[0] : null;
+  const spellingMatches = filterIfAny(streets, street =>
+    street.some(
+      ({ street_name }) =>
+        !street_name || hasExactSpelling(addressText, street_name),
+    ),
+  );
+  return tied.length === 0 && spellingMatches.includes(likeliest)
+    ? likeliest
+    : null;
 }

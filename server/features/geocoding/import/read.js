@@ -91,7 +91,11 @@ function readAddress({ fields, point, problem, course }) {
   if (fields.door && (!keys.door || isDate)) {
     return { field: 'door number', problem: 'invalid' };
   }
-  return { address: { ...keys, ...point, course } };
+  const names = {
+    street_name: fields.street || null,
+    neighbourhood_name: fields.neighbourhood || null,
+  };
+  return { address: { ...keys, ...names, ...point, course } };
 }
 
 /** Returns `addresses`, and the `refused` rows as `{line, problem, field?}`. */

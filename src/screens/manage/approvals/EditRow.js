@@ -6,10 +6,16 @@ import StatusBadge from '../kit/StatusBadge';
 import ManagedPlaceRow from '../places/ManagedPlaceRow';
 import { listChangedFields } from './changedFields';
 
+const MAX_NAMED_FIELDS = 3;
+
 export default function EditRow({ edit, onPress }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const count = listChangedFields(edit).length;
+  const fields = listChangedFields(edit);
+  const labels =
+    fields.length > MAX_NAMED_FIELDS
+      ? [t('approvals.changes', { count: fields.length })]
+      : fields.map(field => t(`managePlaces.fields.${field}`));
   return (
     <ManagedPlaceRow
       place={edit.place}
@@ -20,7 +26,9 @@ export default function EditRow({ edit, onPress }) {
       onPress={onPress}
     >
       <StatusBadge status={edit.status} />
-      <Badge label={t('approvals.changes', { count })} />
+      {labels.map(label => (
+        <Badge key={label} label={label} />
+      ))}
     </ManagedPlaceRow>
   );
 }

@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
 import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
 
+/** Returns a tile width whose label area grows with the system's text size. */
+function useMinWidth({ fixedWidth, labelWidth }) {
+  return fixedWidth + labelWidth * useWindowDimensions().fontScale;
+}
+
 export function WaitingTile({ entry, summary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const minWidth = useMinWidth({ fixedWidth: 24, labelWidth: 64 });
   const count = entry.getCount(summary);
   return (
     <Card
       label={`${t(entry.title)}: ${count}`}
       onPress={() => navigation.navigate(...entry.route)}
-      style={styles.waiting}
+      style={[styles.waiting, { minWidth }]}
     >
       <View style={styles.figure}>
         <ThemedText variant="display" color={count > 0 ? 'ink' : 'muted'}>
@@ -32,12 +38,13 @@ export function WaitingTile({ entry, summary }) {
 export function ContentTile({ entry, summary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const minWidth = useMinWidth({ fixedWidth: 76, labelWidth: 84 });
   const hint = entry.getHint(summary, t, useDates());
   return (
     <Card
       label={`${t(entry.title)}: ${hint}`}
       onPress={() => navigation.navigate(...entry.route)}
-      style={styles.content}
+      style={[styles.content, { minWidth }]}
     >
       <IconTile icon={entry.icon} tone={entry.tone} size={40} />
       <View style={styles.text}>
@@ -60,7 +67,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexBasis: '40%',
-    minWidth: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

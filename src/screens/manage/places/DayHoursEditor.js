@@ -41,6 +41,14 @@ export default function DayHoursEditor({ weekday, periods, onChange, onDone }) {
     }
   }
 
+  const isEveryDaySelected = otherWeekdays.every(other => copyTargets[other]);
+  const toggleEveryDay = () =>
+    setCopyTargets(
+      Object.fromEntries(
+        otherWeekdays.map(other => [other, !isEveryDaySelected]),
+      ),
+    );
+
   function copyAndClose() {
     onChange(
       otherWeekdays.filter(other => copyTargets[other]),
@@ -70,6 +78,12 @@ export default function DayHoursEditor({ weekday, periods, onChange, onDone }) {
         {t('managePlaces.hours.copy')}
       </ThemedText>
       <View style={styles.chips}>
+        <Chip
+          label={t('managePlaces.hours.everyDay')}
+          selected={isEveryDaySelected}
+          onPress={toggleEveryDay}
+          style={styles.wideChip}
+        />
         {otherWeekdays.map(other => (
           <Chip
             key={other}
@@ -89,5 +103,6 @@ export default function DayHoursEditor({ weekday, periods, onChange, onDone }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  wideChip: { flexBasis: '100%' },
   chip: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -8,6 +8,7 @@ import FormField from '../../../components/form/FormField';
 import { useDevice } from '../../../device/DeviceContext';
 import { useArea } from '../../../hooks/useArea';
 import { RADIUS } from '../../../styles/metrics';
+import PinCandidates from './PinCandidates';
 import { usePinEditor } from './usePinEditor';
 
 function PinStatus({ status }) {
@@ -56,7 +57,7 @@ export default function LocationFields({ form }) {
         name="address"
         label={t('managePlaces.fields.address')}
         autoCapitalize="words"
-        onChange={editor.clearStatus}
+        onChange={editor.clearResult}
         onBlur={() => hasAddress && !pin && editor.movePinToAddress()}
       />
       <View style={styles.row}>
@@ -80,10 +81,17 @@ export default function LocationFields({ form }) {
           style={styles.cell}
         />
       </View>
-      {(pin || status === 'notFound') && (
+      {(pin || ['notFound', 'ambiguous'].includes(status)) && (
         <MovablePinMap pin={pin ?? center} onMovePin={editor.movePin} />
       )}
       {status && <PinStatus status={status} />}
+      {editor.candidates.length > 0 && (
+        <PinCandidates
+          candidates={editor.candidates}
+          pin={pin}
+          onSelect={candidate => editor.movePin(candidate, candidate.precision)}
+        />
+      )}
       <View style={styles.row}>
         {['lat', 'lng'].map(name => (
           <FormField
@@ -92,7 +100,7 @@ export default function LocationFields({ form }) {
             name={name}
             label={t(`managePlaces.fields.${name}`)}
             inputMode="decimal"
-            onChange={editor.clearStatus}
+            onChangeText={text => editor.changeCoordinate(name, text)}
             style={styles.cell}
           />
         ))}

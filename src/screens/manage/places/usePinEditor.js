@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { distanceBetween } from '@civar/domain/distance';
-import { typedPinSchema } from '@civar/domain/schemas/place';
+import {
+  parseCoordinatePair,
+  typedPinSchema,
+} from '@civar/domain/schemas/place';
 import { validate } from '@civar/domain/schemas/validate';
 import { useGeocodeAddressMutation } from '../../../api/managedPlaces';
 import { useArea } from '../../../hooks/useArea';
@@ -15,6 +18,7 @@ const MAX_PLAUSIBLE_DISTANCE_M = 100_000;
 /**
  * Sets the `lat` and `lng` text fields of `form` from its address, the device's
  * position or the map. `status` describes the latest result, or is null.
+ * `candidates` lists the geocoder's results for an ambiguous address.
  */
 export function usePinEditor(form) {
   const dispatch = useDispatch();
@@ -23,6 +27,7 @@ export function usePinEditor(form) {
   const [geocodeAddress, { isLoading: isGeocoding }] =
     useGeocodeAddressMutation();
   const [status, setStatus] = useState(null);
+  const [candidates, setCandidates] = useState([]);
   const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
   const pin = validate(typedPinSchema, { lat, lng }).value;
   const getPinText = () => form.getValues(['lat', 'lng']).join();
@@ -43,11 +48,31 @@ export function usePinEditor(form) {
     if (getPinText() !== pinTextBefore) {
       return;
     }
+    const newCandidates = (data ?? error).candidates;
+    setCandidates(newCandidates ?? []);
     if (data) {
-      movePin(data, data.precision);
+      movePin(data, newCandidates ? 'ambiguous' : data.precision);
     } else if (error.status === 422) {
-      setStatus('notFound');
+      setStatus(newCandidates ? 'ambiguous' : 'notFound');
     }
+  }
+
+  /** Accepts one coordinate, or both as a maps app copies them. */
+  function changeCoordinate(field, text) {
+    const point = parseCoordinatePair(text);
+    if (point) {
+      movePin(point);
+    } else {
+      form.setValue(field, text, {
+        shouldValidate: form.getFieldState(field).invalid,
+      });
+      setStatus(null);
+    }
+  }
+
+  function clearResult() {
+    setStatus(null);
+    setCandidates([]);
   }
 
   async function movePinToPosition() {
@@ -68,7 +93,9 @@ export function usePinEditor(form) {
     status: isFar ? 'far' : status,
     isGeocoding,
     isLocating,
-    clearStatus: () => setStatus(null),
+    candidates,
+    clearResult,
+    changeCoordinate,
     movePin,
     movePinToAddress,
     movePinToPosition,

@@ -19,6 +19,7 @@ import TextLink from '../../../components/TextLink';
 import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
 import { useCardsQuery } from '../../../hooks/useGuide';
+import { useLocationHint } from '../kit/useLocationHint';
 import { DayStepper, DiscardButton, HoursInputs } from './DayByDayControls';
 import { formatRosterDay } from './formatting';
 import { DRAFT_KEY, useDayByDayEntry } from './useDayByDayEntry';
@@ -75,6 +76,7 @@ function EntryFooter({ entries, savedShifts, onUndo }) {
 
 function EntryForm({ pharmacies, savedShifts, initialDay }) {
   const { t } = useTranslation();
+  const getLocationHint = useLocationHint();
   const [query, setQuery] = useState('');
   const {
     entries,
@@ -97,7 +99,7 @@ function EntryForm({ pharmacies, savedShifts, initialDay }) {
         <ListRow
           icon="plus-circle-outline"
           title={pharmacy.name}
-          hint={pharmacy.address || pharmacy.landmark}
+          hint={getLocationHint(pharmacy)}
           trailing={
             count > 0 && (
               <Badge tone="ok" label={t('roster.dayByDay.count', { count })} />

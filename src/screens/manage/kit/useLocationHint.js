@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { distanceBetween, formatDistance } from '@civar/domain/distance';
+import { useArea } from '../../../hooks/useArea';
+
+/**
+ * Returns a function that distinguishes places with the same name: by address,
+ * by landmark, or else by distance from the area's centre.
+ */
+export function useLocationHint() {
+  const { t, i18n } = useTranslation();
+  const { center } = useArea();
+  return place =>
+    place.address ||
+    place.landmark ||
+    t('managePlaces.fromCenter', {
+      distance: formatDistance(distanceBetween(center, place), i18n.language),
+    });
+}

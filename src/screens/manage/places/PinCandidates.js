@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { distanceBetween } from '@civar/domain/distance';
+import { joinWithDot } from '@civar/domain/format/text';
+import RadioOption from '../../../components/form/RadioOption';
+import { useLocationHint } from '../kit/useLocationHint';
+
+const SAME_PIN_M = 1;
+
+/** Lists the streets that fit an address. The one at `pin` is selected. */
+export default function PinCandidates({ candidates, pin, onSelect }) {
+  const { t } = useTranslation();
+  const getLocationHint = useLocationHint();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('managePlaces.pin.ambiguous')}
+      style={styles.options}
+    >
+      {candidates.map((candidate, index) => (
+        <RadioOption
+          key={index}
+          label={
+            candidate.street ??
+            t('managePlaces.pin.candidate', { number: index + 1 })
+          }
+          hint={joinWithDot(candidate.locality, getLocationHint(candidate))}
+          selected={
+            Boolean(pin) && distanceBetween(pin, candidate) < SAME_PIN_M
+          }
+          onPress={() => onSelect(candidate)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: 8 },
+});
