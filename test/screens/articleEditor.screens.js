@@ -60,6 +60,7 @@ test('editing articles and authors', async ({
   await takeScreenshot('editor-schedule', { height: 1150 });
   await pressButton('common.back');
   await pressButton('common.back');
+  await app.getButton(t('manageArticles.resume')).scrollIntoViewIfNeeded();
   await takeScreenshot('editor-unsent');
   await pressButton('common.back');
 
