@@ -67,7 +67,12 @@ export class Cache {
   /** Returns the entry for `key` if it is still valid. */
   peek(key) {
     const entry = this.#entries.get(key);
-    return entry && this.#isValid(entry.scope) ? entry : undefined;
+    if (!entry || !this.#isValid(entry.scope)) {
+      return undefined;
+    }
+    // Its tags need not be checked again until the next change.
+    entry.scope.revision = this.#revision;
+    return entry;
   }
 
   /** Returns `{value, scope}`. Concurrent misses share one build. */

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const COMPRESS_FROM_BYTES = 1024;
@@ -8,32 +9,36 @@ const COMPRESS_FROM_BYTES = 1024;
 export const computeDigest = data =>
   hash('sha1', data, 'base64url').slice(0, 16);
 
-function serializeResponse(content, type) {
-  const body = Buffer.from(
-    type === JSON_TYPE ? JSON.stringify(content) : content,
-  );
-  const compresses =
-    body.length >= COMPRESS_FROM_BYTES && !type.startsWith('image/');
+const compressBody = promisify(gzip);
+
+async function encodeResponse(content, type, acceptsGzip) {
+  const isSerialized = type !== JSON_TYPE || typeof content === 'string';
+  const body = Buffer.from(isSerialized ? content : JSON.stringify(content));
+  const isCompressed = acceptsGzip && body.length >= COMPRESS_FROM_BYTES;
   return {
-    body,
-    compresses,
     etag: `W/"${computeDigest(body)}"`,
-    // Includes an estimate for the gzip copy, which is created on first use.
-    byteLength: Math.ceil(body.length * (compresses ? 1.3 : 1)),
+    body: isCompressed ? await compressBody(body) : body,
+    isCompressed,
   };
 }
 
-function sendResponse(response, { headers }, reply) {
-  reply.header('etag', response.etag);
-  if (headers['if-none-match']?.includes(response.etag)) {
+/** Copies the body, because a small Buffer retains a whole 8 or 16 kB slab. */
+const toCacheValue = ({ etag, body, isCompressed }) => ({
+  etag,
+  body: Buffer.alloc(body.length, body),
+  isCompressed,
+  byteLength: body.length,
+});
+
+function sendResponse({ etag, body, isCompressed }, { headers }, reply) {
+  reply.header('etag', etag);
+  if (headers['if-none-match']?.includes(etag)) {
     return reply.code(304).send();
   }
-  if (response.compresses && headers['accept-encoding']?.includes('gzip')) {
-    // Copied because zlib's buffer retains a whole 16 kB chunk.
-    response.gzip ??= Buffer.from(gzipSync(response.body));
-    return reply.header('content-encoding', 'gzip').send(response.gzip);
+  if (isCompressed) {
+    reply.header('content-encoding', 'gzip');
   }
-  return reply.send(response.body);
+  return reply.send(body);
 }
 
 // Uses the validated query, which omits tracking parameters such as fbclid.
@@ -47,8 +52,9 @@ const getLocalizedKey = ({ routeOptions, params, query }, language) =>
 
 /**
  * Returns `createCachedHandler(build, options)` for public GET routes. `build`
- * receives `{params, query}` (never the caller) and a cache scope. The response
- * is cached by URL unless `shouldCache(query)` returns false.
+ * receives `{params, query}` (never the caller) and a cache scope. A string
+ * result is sent as it is. The response is cached by URL and content encoding,
+ * unless `shouldCache(query)` returns false.
  *
  * With `negotiateLanguage(request)`, `build` also receives `language`, and the
  * response is cached per language.
@@ -72,17 +78,22 @@ export const createCachedHandlerFactory =
         ? 'accept-encoding, accept-language'
         : 'accept-encoding',
     };
+    const isCompressible = !type.startsWith('image/');
 
     return (request, reply) => {
       const { url, params, query } = request;
       const language = negotiateLanguage?.(request);
-      const key = language ? getLocalizedKey(request, language) : url;
+      const acceptsGzip =
+        isCompressible && /gzip/.test(request.headers['accept-encoding']);
+      const resourceKey = language ? getLocalizedKey(request, language) : url;
+      const key = acceptsGzip ? `gzip:${resourceKey}` : resourceKey;
       const respond = response =>
         sendResponse(response, request, reply.headers(headers));
       const buildResponse = async scope =>
-        serializeResponse(
+        encodeResponse(
           await build({ params, query, language }, scope),
           type,
+          acceptsGzip,
         );
 
       if (shouldCache && !shouldCache(query)) {
@@ -91,7 +102,7 @@ export const createCachedHandlerFactory =
       const cached = cache.peek(key);
       if (!cached) {
         return cache
-          .load(key, buildResponse)
+          .load(key, scope => buildResponse(scope).then(toCacheValue))
           .then(({ value }) => respond(value));
       }
       respond(cached.value);
