@@ -13,14 +13,19 @@ import {
 
 const MORE_FROM_AUTHOR_COUNT = 3;
 
-const listPublishedPlaces = (db, ids) =>
-  selectCards(db)
-    .where(sql`places.id = ANY(${ids})`)
-    .orderBy(sql`array_position(${ids}::uuid[], places.id)`)
-    .execute();
+async function listPublishedPlaces(db, ids) {
+  if (ids.length === 0) {
+    return [];
+  }
+  const cards = await selectCards(db).where('places.id', 'in', ids).execute();
+  return cards.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
 
 /** Maps each image path to `{width, height}`, so readers can reserve its space. */
 async function getImageSizes(db, paths) {
+  if (paths.length === 0) {
+    return {};
+  }
   const images = await db
     .selectFrom('images')
     .select(['id', 'width', 'height'])
@@ -31,14 +36,22 @@ async function getImageSizes(db, paths) {
   );
 }
 
-const listMoreFromAuthor = (db, article, now) =>
-  selectArticleCards(db)
-    .where(isPublicAt(now))
-    .where('author_id', '=', article.author_id)
-    .where('id', '<>', article.id)
-    .$call(orderNewestFirst)
-    .limit(MORE_FROM_AUTHOR_COUNT)
-    .execute();
+/** Loads the data that all articles of one author share. */
+const loadAuthorSection = (db, scope, authorId) =>
+  scope.loadPart(`author-section:${authorId}`, async part => {
+    const [author, latestArticles] = await Promise.all([
+      findAuthor(db, authorId),
+      selectArticleCards(db)
+        .where(isPublicAt(part.now))
+        .where('author_id', '=', authorId)
+        .$call(orderNewestFirst)
+        // One of them may be the article that is being read.
+        .limit(MORE_FROM_AUTHOR_COUNT + 1)
+        .execute(),
+      trackNewsChanges(db, part),
+    ]);
+    return { author, latestArticles };
+  });
 
 /** Loads a public article with all that its page shows, or throws a 404. */
 export async function loadPublicArticle(db, scope, id) {
@@ -49,13 +62,14 @@ export async function loadPublicArticle(db, scope, id) {
       .where('id', '=', id)
       .executeTakeFirst(),
   );
-  scope.addTags(...place_ids.map(placeId => `places.id:${placeId}`));
-  const [author, places, image_sizes, more_from_author] = await Promise.all([
-    findAuthor(db, article.author_id),
+  scope.addTags(
+    'articles',
+    ...place_ids.map(placeId => `places.id:${placeId}`),
+  );
+  const [{ author, latestArticles }, places, image_sizes] = await Promise.all([
+    loadAuthorSection(db, scope, article.author_id),
     listPublishedPlaces(db, place_ids),
     getImageSizes(db, body_image_urls),
-    listMoreFromAuthor(db, article, scope.now),
-    trackNewsChanges(db, scope),
   ]);
   return {
     ...article,
@@ -63,6 +77,8 @@ export async function loadPublicArticle(db, scope, id) {
     place_ids: places.map(place => place.id),
     places,
     image_sizes,
-    more_from_author,
+    more_from_author: latestArticles
+      .filter(card => card.id !== article.id)
+      .slice(0, MORE_FROM_AUTHOR_COUNT),
   };
 }
