@@ -83,17 +83,25 @@ CREATE TRIGGER announce_review_author
 
 -- Emits 'place_details.category_id:<id>' unless only the rating changed, so
 -- that a review does not invalidate the other columns of a category's cards.
+-- Always emits 'place_ratings:<category id>:<first character of the place id>'.
 CREATE FUNCTION announce_place_details() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   rating_columns text[] := '{rating_avg, rating_count}';
+  is_rating_only boolean := TG_OP = 'UPDATE'
+    AND to_jsonb(OLD) - rating_columns = to_jsonb(NEW) - rating_columns;
+  id_prefix text := left(coalesce(NEW.id, OLD.id)::text, 1);
+  category_id uuid;
 BEGIN
-  IF to_jsonb(OLD) - rating_columns IS DISTINCT FROM to_jsonb(NEW) - rating_columns THEN
-    PERFORM pg_notify('changes', 'place_details.category_id:' || category_id)
-    FROM unnest(ARRAY[OLD.category_id, NEW.category_id]) AS category_id
-    WHERE category_id IS NOT NULL;
-  END IF;
+  FOREACH category_id IN ARRAY ARRAY[OLD.category_id, NEW.category_id] LOOP
+    CONTINUE WHEN category_id IS NULL;
+    PERFORM pg_notify('changes', format('place_ratings:%s:%s', category_id, id_prefix));
+    CONTINUE WHEN is_rating_only;
+    PERFORM pg_notify('changes', 'place_details.category_id:' || category_id);
+  END LOOP;
   RETURN NULL;
 END $$;
+
+CREATE INDEX ON places (category_id, left(id::text, 1));
 
 CREATE TRIGGER announce_details AFTER INSERT OR UPDATE OR DELETE ON places
   FOR EACH ROW EXECUTE FUNCTION announce_place_details();

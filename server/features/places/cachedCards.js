@@ -23,7 +23,10 @@ export const loadCategoryRows = (db, parentScope) =>
     return listCategories(db);
   });
 
-/** Returns `cards` with possibly stale ratings, and a `digest` without them. */
+/**
+ * Returns `cards` with possibly stale ratings, a `digest` without them, and the
+ * distinct first characters of their ids as `idPrefixes`.
+ */
 const loadDetails = (db, parentScope, { id }) =>
   parentScope.loadPart(`cardDetails:${id}`, async scope => {
     scope.addTags(`place_details.category_id:${id}`);
@@ -33,27 +36,36 @@ const loadDetails = (db, parentScope, { id }) =>
     const json = JSON.stringify(
       cards.map(card => ({ ...card, rating_avg: 0, rating_count: 0 })),
     );
-    return { cards, digest: computeDigest(json), byteLength: json.length };
+    return {
+      cards,
+      idPrefixes: [...new Set(cards.map(card => card.id[0]))],
+      digest: computeDigest(json),
+      byteLength: json.length,
+    };
   });
 
-const loadRatings = (db, parentScope, { id }) =>
-  parentScope.loadPart(`ratings:${id}`, async scope => {
-    scope.addTags(`places.category_id:${id}`);
-    const json = await readRatingsJson(db, id);
+/** Ratings are sharded by id prefix, so a review reloads a sixteenth of them. */
+const loadRatingShard = (db, parentScope, { id }, idPrefix) =>
+  parentScope.loadPart(`ratings:${id}:${idPrefix}`, async scope => {
+    scope.addTags(`place_ratings:${id}:${idPrefix}`);
+    const json = await readRatingsJson(db, id, idPrefix);
     return { json, digest: computeDigest(json), byteLength: json.length };
   });
 
-const loadDetailsAndRatings = (db, scope, category) =>
-  Promise.all([
-    loadDetails(db, scope, category),
-    loadRatings(db, scope, category),
-  ]);
+async function loadDetailsAndRatings(db, scope, category) {
+  const details = await loadDetails(db, scope, category);
+  const ratingShards = await Promise.all(
+    details.idPrefixes.map(idPrefix =>
+      loadRatingShard(db, scope, category, idPrefix),
+    ),
+  );
+  return { details, ratingShards };
+}
 
 /** Unchanged cards keep their identity, so their memoized values stay valid. */
-function mergeRatings(cards, ratingsJson) {
-  const entriesById = new Map(
-    JSON.parse(ratingsJson).map(entry => [entry[0], entry]),
-  );
+function mergeRatings(cards, ratingShards) {
+  const entries = ratingShards.flatMap(({ json }) => JSON.parse(json));
+  const entriesById = new Map(entries.map(entry => [entry[0], entry]));
   return cards.map(card => {
     const [, rating_avg = 0, rating_count = 0] = entriesById.get(card.id) ?? [];
     return card.rating_avg === rating_avg && card.rating_count === rating_count
@@ -64,21 +76,35 @@ function mergeRatings(cards, ratingsJson) {
 
 const loadCategoryCards = (db, parentScope, category) =>
   parentScope.loadPart(`cards:${category.id}`, async scope => {
-    const [details, ratings] = await loadDetailsAndRatings(db, scope, category);
-    return createCardList(mergeRatings(details.cards, ratings.json));
+    const { details, ratingShards } = await loadDetailsAndRatings(
+      db,
+      scope,
+      category,
+    );
+    return createCardList(mergeRatings(details.cards, ratingShards));
+  });
+
+const loadCategorySummary = (db, parentScope, category) =>
+  parentScope.loadPart(`categorySummary:${category.id}`, async scope => {
+    const { details, ratingShards } = await loadDetailsAndRatings(
+      db,
+      scope,
+      category,
+    );
+    const digests = [details, ...ratingShards].map(({ digest }) => digest);
+    return {
+      place_count: details.cards.length,
+      version: computeDigest(digests.join('')),
+    };
   });
 
 export async function loadPublicCategories(db, scope) {
   const rows = await loadCategoryRows(db, scope);
   return Promise.all(
-    rows.map(async row => {
-      const [details, ratings] = await loadDetailsAndRatings(db, scope, row);
-      return {
-        ...row,
-        place_count: details.cards.length,
-        version: computeDigest(details.digest + ratings.digest),
-      };
-    }),
+    rows.map(async row => ({
+      ...row,
+      ...(await loadCategorySummary(db, scope, row)),
+    })),
   );
 }
 

@@ -35,14 +35,16 @@ export const selectCards = db =>
   ]);
 
 /**
- * Returns a category's ratings as the JSON text of `[[id, average, count]]`.
- * One text value is much cheaper to transfer and digest than thousands of rows.
+ * Returns the JSON text `[[id, average, count]]` for the places of a category
+ * whose id starts with `idPrefix`. One text value is much cheaper to transfer
+ * and digest than many rows.
  */
-export async function readRatingsJson(db, categoryId) {
+export async function readRatingsJson(db, categoryId, idPrefix) {
   const entry = sql`json_build_array(id, rating_avg, rating_count)`;
   const { json } = await selectPublished(db)
     .select(sql`json_agg(${entry} ORDER BY id)::text`.as('json'))
     .where('category_id', '=', categoryId)
+    .where(sql`left(id::text, 1)`, '=', idPrefix)
     .executeTakeFirst();
   return json ?? '[]';
 }

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-import { distanceBetween } from '@civar/domain/distance';
-import { PLACE_SORTS, filterAndSortPlaces } from '@civar/domain/places';
+import { PLACE_SORTS } from '@civar/domain/places';
 import { latitude, line, longitude } from '@civar/domain/schemas/fields';
 import { allowAnyone } from '../../platform/access.js';
 import { requireFound } from '../../platform/errors.js';
@@ -8,9 +7,9 @@ import {
   idParamsSchema,
   createListQuerySchema,
   createNumericParamSchema,
-  slicePage,
 } from '../../platform/requests.js';
 import { loadPublicCards } from './cachedCards.js';
+import { serializePlacesPage } from './placesPage.js';
 import { findPublishedPlace } from './queries.js';
 
 const requireForNearestSort = field =>
@@ -33,24 +32,6 @@ const placesQuerySchema = v.pipe(
   requireForNearestSort('lng'),
 );
 
-function buildPlacesPage(cards, { q, sort, lat, lng, page, per_page }) {
-  const origin = { lat, lng };
-  const { items, total } = filterAndSortPlaces(cards, {
-    sort,
-    origin,
-    query: q,
-    limit: page * per_page,
-  });
-  const list = slicePage(items, { page, per_page }, total);
-  if (sort === 'nearest') {
-    list.items = list.items.map(card => ({
-      ...card,
-      distance_m: Math.round(distanceBetween(origin, card)),
-    }));
-  }
-  return list;
-}
-
 export function registerPlaceRoutes(app, { db, createCachedHandler }) {
   app.get(
     '/places',
@@ -59,7 +40,7 @@ export function registerPlaceRoutes(app, { db, createCachedHandler }) {
     }),
     createCachedHandler(
       async ({ query }, scope) =>
-        buildPlacesPage(
+        serializePlacesPage(
           await loadPublicCards(db, scope, query.category),
           query,
         ),
