@@ -59,7 +59,7 @@ const listFieldRows = ({ properties = {}, required = [] }, prefix = '') =>
 
 /** Renders a JSON schema as a Markdown table, or '' if it has no fields. */
 export function renderFieldTable(heading, schema = {}) {
-  const rows = listFieldRows(schema);
+  const rows = listFieldRows(unwrapNullable(schema));
   if (rows.length === 0) {
     return '';
   }

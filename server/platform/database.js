@@ -93,8 +93,10 @@ export async function migrate(connectionString) {
       log: ignoreEvent,
     });
   } catch (cause) {
+    // node-pg-migrate appends a stack trace to some of its messages.
+    const [firstLine] = cause.message.split('\n');
     throw new CommandError(
-      `The database at DATABASE_URL cannot be migrated: ${cause.message}.`,
+      `The database at DATABASE_URL cannot be migrated: ${firstLine}.`,
       { cause },
     );
   } finally {

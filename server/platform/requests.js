@@ -14,6 +14,9 @@ export function registerJsonParser(app) {
   );
 }
 
+const omitEmptyValues = query =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 /** Fastify validator compiler for valibot. Invalid path parameters give a 404. */
 export const compileValibotValidator =
   ({ schema, httpPart }) =>
@@ -22,7 +25,10 @@ export const compileValibotValidator =
     if (Array.isArray(input)) {
       return { error: createValidationError({ body: 'invalid' }) };
     }
-    const { value, fields } = validate(schema, input);
+    const { value, fields } = validate(
+      schema,
+      httpPart === 'querystring' ? omitEmptyValues(input) : input,
+    );
     if (!fields) {
       return { value };
     }

@@ -75,6 +75,14 @@ test('a JSON content type is accepted on a request without a body', async () => 
   assert.equal(response.statusCode, 204);
 });
 
+test('an empty query parameter counts as absent', async () => {
+  const withEmptyValues = await server.api.get(
+    '/places?q&category=&sort=&lat=&page=',
+  );
+  const withoutQuery = await server.api.get('/places');
+  assert.deepEqual(withEmptyValues.body, withoutQuery.body);
+});
+
 test('RATE_LIMIT_PER_MINUTE limits writes and search, but not other reads', async t => {
   const { api, stop } = await startTestServer({
     env: { RATE_LIMIT_PER_MINUTE: '1' },

@@ -12,16 +12,21 @@ const OWNERS = ['otherOwner', ...PLACE_MANAGERS];
 const MEMBERS = ['member', ...OWNERS];
 export const CALLERS = ['visitor', ...MEMBERS];
 
-const withoutInput = () => ({});
-const withBody = body => () => ({ body });
-const withId = (name, body) => async get => ({
+const sendNothing = () => ({});
+const sendBody = body => () => ({ body });
+const sendId = (name, body) => async get => ({
   id: (await get(name)).id,
   body,
 });
-const withEmail = () => ({ body: { email: generateEmail() } });
-const withImage = async () => ({
+const sendEmail = () => ({ body: { email: generateEmail() } });
+const sendImage = async () => ({
   body: createImageForm(await createImage().png().toBuffer()),
 });
+const sendOwnReview = body => async (get, caller) => {
+  const { id } = await get('sight');
+  await caller?.api.put(`/places/${id}/review`, { stars: 4 });
+  return { id, body };
+};
 const buildNewShift = async get =>
   buildShift(await get('pharmacy'), '11-01 09:00', '11-02 09:00');
 
@@ -38,31 +43,31 @@ const defineCases = (allowedCallers, buildersByRoute) =>
  */
 export const ROUTE_CASES = [
   ...defineCases(CALLERS, {
-    'GET /': withoutInput,
-    'GET /duty': withoutInput,
-    'GET /places/:id': withId('hotel'),
-    'GET /events/:id': withId('event'),
-    'GET /articles/:id': withId('article'),
-    'GET /authors/:id': withId('author'),
-    'GET /privacy': withoutInput,
-    'GET /feed.xml': withoutInput,
+    'GET /': sendNothing,
+    'GET /duty': sendNothing,
+    'GET /places/:id': sendId('hotel'),
+    'GET /events/:id': sendId('event'),
+    'GET /articles/:id': sendId('article'),
+    'GET /authors/:id': sendId('author'),
+    'GET /privacy': sendNothing,
+    'GET /feed.xml': sendNothing,
     'GET /assets/:name': () => ({ id: 'mark.svg' }),
-    'GET /api/health': withoutInput,
-    'HEAD /api/ping': withoutInput,
-    'GET /api/home': withoutInput,
-    'GET /api/categories': withoutInput,
+    'GET /api/health': sendNothing,
+    'HEAD /api/ping': sendNothing,
+    'GET /api/home': sendNothing,
+    'GET /api/categories': sendNothing,
     'GET /api/places': () => ({ query: { sort: 'nearest', ...CENTER } }),
-    'GET /api/places/:id': withId('hotel'),
-    'GET /api/places/:id/reviews': withId('hotel'),
+    'GET /api/places/:id': sendId('hotel'),
+    'GET /api/places/:id/reviews': sendId('hotel'),
     'GET /api/search': () => ({ query: { q: 'kaplica' } }),
-    'GET /api/duty-shifts': withoutInput,
-    'GET /api/events': withoutInput,
-    'GET /api/events/:id': withId('event'),
-    'GET /api/events/:id/calendar.ics': withId('event'),
-    'GET /api/articles': withoutInput,
-    'GET /api/articles/:id': withId('article'),
-    'GET /api/authors': withoutInput,
-    'GET /api/authors/:id': withId('author'),
+    'GET /api/duty-shifts': sendNothing,
+    'GET /api/events': sendNothing,
+    'GET /api/events/:id': sendId('event'),
+    'GET /api/events/:id/calendar.ics': sendId('event'),
+    'GET /api/articles': sendNothing,
+    'GET /api/articles/:id': sendId('article'),
+    'GET /api/authors': sendNothing,
+    'GET /api/authors/:id': sendId('author'),
     'GET /api/images/:id': async get => ({
       id: parseImageId(await get('image')),
     }),
@@ -73,8 +78,8 @@ export const ROUTE_CASES = [
         display_name: 'Deniz',
       },
     }),
-    'POST /api/auth/request-code': withEmail,
-    'POST /api/auth/request-reset': withEmail,
+    'POST /api/auth/request-code': sendEmail,
+    'POST /api/auth/request-reset': sendEmail,
     'POST /api/auth/verify-code': async get => ({
       body: await get('signInChallenge'),
     }),
@@ -87,63 +92,59 @@ export const ROUTE_CASES = [
     'POST /api/auth/refresh': async get => ({
       body: { refresh_token: (await get('resident')).tokens.refresh_token },
     }),
-    'POST /api/push/tokens': withoutInput,
-    'GET /api/push/socket': withoutInput,
+    'POST /api/push/tokens': sendNothing,
+    'GET /api/push/socket': sendNothing,
   }),
 
   ...defineCases(MEMBERS, {
-    'POST /api/auth/sign-out': withoutInput,
-    'GET /api/me': withoutInput,
-    'PUT /api/me': withBody({ display_name: 'Deniz' }),
-    'DELETE /api/me': withoutInput,
-    'PUT /api/me/avatar': withImage,
-    'DELETE /api/me/avatar': withoutInput,
+    'POST /api/auth/sign-out': sendNothing,
+    'GET /api/me': sendNothing,
+    'PUT /api/me': sendBody({ display_name: 'Deniz' }),
+    'DELETE /api/me': sendNothing,
+    'PUT /api/me/avatar': sendImage,
+    'DELETE /api/me/avatar': sendNothing,
     'PUT /api/me/device': () => ({
       body: { token: generateToken(), topics: ['news'], language: 'tr' },
     }),
-    'GET /api/me/reviews': withoutInput,
-    'GET /api/me/places/:id/review-status': withId('hotel'),
-    'GET /api/me/events': withoutInput,
-    'GET /api/me/notifications': withoutInput,
-    'GET /api/me/notifications/unread': withoutInput,
-    'PUT /api/me/notifications/read': withoutInput,
-    'PUT /api/me/notifications/:id/read': withId('broadcast'),
-    'GET /api/me/blocks': withoutInput,
+    'GET /api/me/reviews': sendNothing,
+    'GET /api/me/places/:id/review-status': sendId('hotel'),
+    'GET /api/me/events': sendNothing,
+    'GET /api/me/notifications': sendNothing,
+    'GET /api/me/notifications/unread': sendNothing,
+    'PUT /api/me/notifications/read': sendNothing,
+    'PUT /api/me/notifications/:id/read': sendId('broadcast'),
+    'GET /api/me/blocks': sendNothing,
     'POST /api/me/blocks': async get => ({
       body: { user_id: (await get('resident')).id },
     }),
-    'DELETE /api/me/blocks/:id': withId('resident'),
-    'PUT /api/places/:id/review': withId('sight', { stars: 4 }),
-    'DELETE /api/places/:id/review': async (get, caller) => {
-      const { id } = await get('sight');
-      await caller?.api.put(`/places/${id}/review`, { stars: 4 });
-      return { id };
-    },
-    'POST /api/reviews/:id/reports': withId('review', {}),
-    'PUT /api/events/:id/attendance': withId('event', { state: 'going' }),
+    'DELETE /api/me/blocks/:id': sendId('resident'),
+    'PUT /api/places/:id/review': sendOwnReview({ stars: 5 }),
+    'DELETE /api/places/:id/review': sendOwnReview(),
+    'POST /api/reviews/:id/reports': sendId('review', {}),
+    'PUT /api/events/:id/attendance': sendId('event', { state: 'going' }),
   }),
 
   ...defineCases(OWNERS, {
-    'GET /api/manage/summary': withoutInput,
-    'GET /api/manage/places': withoutInput,
-    'GET /api/manage/events': withoutInput,
-    'GET /api/manage/pending-edits': withoutInput,
-    'GET /api/manage/owner-reviews': withoutInput,
-    'POST /api/geocode': withBody({ address: 'Atatürk Caddesi 12' }),
-    'POST /api/images': withImage,
+    'GET /api/manage/summary': sendNothing,
+    'GET /api/manage/places': sendNothing,
+    'GET /api/manage/events': sendNothing,
+    'GET /api/manage/pending-edits': sendNothing,
+    'GET /api/manage/owner-reviews': sendNothing,
+    'POST /api/geocode': sendBody({ address: 'Atatürk Caddesi 12' }),
+    'POST /api/images': sendImage,
   }),
 
   ...defineCases(PLACE_MANAGERS, {
-    'GET /api/manage/places/:id': withId('hotel'),
-    'GET /api/manage/events/:id': withId('event'),
-    'GET /api/manage/pending-edits/:id': withId('edit'),
+    'GET /api/manage/places/:id': sendId('hotel'),
+    'GET /api/manage/events/:id': sendId('event'),
+    'GET /api/manage/pending-edits/:id': sendId('edit'),
     'POST /api/pending-edits': async get => ({
       body: {
         place_id: (await get('hotel')).id,
         changes: { name: 'Yeni Otel' },
       },
     }),
-    'DELETE /api/pending-edits/:id': withId('edit'),
+    'DELETE /api/pending-edits/:id': sendId('edit'),
     'POST /api/events': async get => ({
       body: {
         title: 'Saz night',
@@ -152,21 +153,21 @@ export const ROUTE_CASES = [
         ends_at: '2026-11-01T22:00:00+03:00',
       },
     }),
-    'PUT /api/events/:id': withId('event', { status: 'cancelled' }),
-    'PUT /api/reviews/:id/reply': withId('review', { owner_reply: 'Thanks.' }),
+    'PUT /api/events/:id': sendId('event', { status: 'cancelled' }),
+    'PUT /api/reviews/:id/reply': sendId('review', { owner_reply: 'Thanks.' }),
   }),
 
   ...defineCases(ADMINS, {
-    'GET /api/manage/categories': withoutInput,
-    'GET /api/manage/categories/:id': withId('category'),
+    'GET /api/manage/categories': sendNothing,
+    'GET /api/manage/categories/:id': sendId('category'),
     'POST /api/categories': () => ({
       body: { name: randomUUID(), kind: 'sight' },
     }),
     'PUT /api/categories/order': async get => ({
       body: { ids: [(await get('category')).id] },
     }),
-    'PUT /api/categories/:id': withId('category', { name: 'Parks' }),
-    'DELETE /api/categories/:id': withId('category'),
+    'PUT /api/categories/:id': sendId('category', { name: 'Parks' }),
+    'DELETE /api/categories/:id': sendId('category'),
     'POST /api/places': async get => ({
       body: {
         category_id: (await get('category')).id,
@@ -174,39 +175,39 @@ export const ROUTE_CASES = [
         ...CENTER,
       },
     }),
-    'PUT /api/places/:id': withId('hotel', {
+    'PUT /api/places/:id': sendId('hotel', {
       hours: { mon: [{ open: '09:00', close: '18:00' }], sun: [] },
     }),
-    'DELETE /api/places/:id': withId('hotel'),
-    'PUT /api/places/:id/owners': withId('hotel', { emails: [] }),
-    'PUT /api/pending-edits/:id': withId('edit', { status: 'approved' }),
+    'DELETE /api/places/:id': sendId('hotel'),
+    'PUT /api/places/:id/owners': sendId('hotel', { emails: [] }),
+    'PUT /api/pending-edits/:id': sendId('edit', { status: 'approved' }),
     'POST /api/duty-shifts': async get => ({ body: await buildNewShift(get) }),
-    'PUT /api/duty-shifts/:id': withId('shift', { note: 'Ring the bell.' }),
-    'DELETE /api/duty-shifts/:id': withId('shift'),
-    'POST /api/duty-shifts/preview': withBody({
+    'PUT /api/duty-shifts/:id': sendId('shift', { note: 'Ring the bell.' }),
+    'DELETE /api/duty-shifts/:id': sendId('shift'),
+    'POST /api/duty-shifts/preview': sendBody({
       text: '01.11.2026 Şifa Eczanesi',
     }),
     'POST /api/duty-shifts/batch': async get => ({
       body: { shifts: [await buildNewShift(get)] },
     }),
-    'DELETE /api/events/:id': withId('event'),
-    'GET /api/manage/authors': withoutInput,
-    'GET /api/manage/authors/:id': withId('author'),
-    'POST /api/authors': withBody({ name: 'Elif Karaca' }),
-    'PUT /api/authors/:id': withId('author', { bio: 'Reporter.' }),
-    'DELETE /api/authors/:id': withId('author'),
-    'GET /api/manage/articles': withoutInput,
-    'GET /api/manage/articles/:id': withId('article'),
+    'DELETE /api/events/:id': sendId('event'),
+    'GET /api/manage/authors': sendNothing,
+    'GET /api/manage/authors/:id': sendId('author'),
+    'POST /api/authors': sendBody({ name: 'Elif Karaca' }),
+    'PUT /api/authors/:id': sendId('author', { bio: 'Reporter.' }),
+    'DELETE /api/authors/:id': sendId('author'),
+    'GET /api/manage/articles': sendNothing,
+    'GET /api/manage/articles/:id': sendId('article'),
     'POST /api/articles': async get => ({
       body: { title: 'Market day', author_id: (await get('author')).id },
     }),
-    'PUT /api/articles/:id': withId('article', { title: 'Market day' }),
-    'DELETE /api/articles/:id': withId('article'),
-    'GET /api/manage/reviews': withoutInput,
-    'PUT /api/reviews/:id/hidden': withId('review', { hidden: true }),
-    'DELETE /api/reviews/:id/reports': withId('review'),
-    'GET /api/manage/broadcasts': withoutInput,
-    'POST /api/broadcasts': withBody({
+    'PUT /api/articles/:id': sendId('article', { title: 'Market day' }),
+    'DELETE /api/articles/:id': sendId('article'),
+    'GET /api/manage/reviews': sendNothing,
+    'PUT /api/reviews/:id/hidden': sendId('review', { hidden: true }),
+    'DELETE /api/reviews/:id/reports': sendId('review'),
+    'GET /api/manage/broadcasts': sendNothing,
+    'POST /api/broadcasts': sendBody({
       topic: 'system',
       title: 'Water cut',
       body: 'From 10:00.',
