@@ -1,11 +1,11 @@
 import { userInfo } from 'node:os';
-import { connect } from '../server/platform/database.js';
+import { openConnection } from '../server/platform/database.js';
 import { CommandError } from '../server/platform/errors.js';
 import { environment, readSettings } from '../server/platform/settings.js';
 
 const DEFAULT_URL = 'postgres://localhost:5432/civar_dev';
 const NO_SUCH_DATABASE = '3D000';
-const NOT_ALLOWED = '42501';
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 const LOGIN_ADVICE =
   'Make a role with `sudo -u postgres createuser --createdb --pwprompt civar`, then put ' +
@@ -24,7 +24,7 @@ export function getDatabaseUrl(name) {
   return url.href;
 }
 
-function withAdvice({ cause }) {
+function throwConnectionError({ cause }) {
   const { host, username } = new URL(getDatabaseUrl());
   const refused = /^28/.test(cause.code) || /password/.test(cause.message);
   throw new CommandError(
@@ -36,15 +36,17 @@ function withAdvice({ cause }) {
 }
 
 /** Runs `statement`, with the database's quoted name in place of %I. */
-async function administer(statement, url) {
-  const client = await connect(getDatabaseUrl('postgres')).catch(withAdvice);
+async function runAdminStatement(statement, url) {
+  const client = await openConnection(getDatabaseUrl('postgres')).catch(
+    throwConnectionError,
+  );
   const name = client.escapeIdentifier(
     decodeURIComponent(new URL(url).pathname.slice(1)),
   );
   try {
     await client.query(statement.replace('%I', () => name));
   } catch (error) {
-    throw error.code === NOT_ALLOWED
+    throw error.code === INSUFFICIENT_PRIVILEGE
       ? new CommandError(
           `The role "${client.user}" may not create the database ${name}.\n` +
             `Allow it with: sudo -u postgres psql -c 'ALTER ROLE "${client.user}" CREATEDB'`,
@@ -57,12 +59,12 @@ async function administer(statement, url) {
 
 export async function ensureDatabase(url) {
   try {
-    await (await connect(url)).end();
+    await (await openConnection(url)).end();
   } catch (error) {
     if (error.cause.code !== NO_SUCH_DATABASE) {
-      withAdvice(error);
+      throwConnectionError(error);
     }
-    await administer(
+    await runAdminStatement(
       "CREATE DATABASE %I TEMPLATE template0 ENCODING 'UTF8'",
       url,
     );
@@ -70,4 +72,4 @@ export async function ensureDatabase(url) {
 }
 
 export const dropDatabase = url =>
-  administer('DROP DATABASE IF EXISTS %I WITH (FORCE)', url);
+  runAdminStatement('DROP DATABASE IF EXISTS %I WITH (FORCE)', url);

@@ -1,4 +1,4 @@
-import { connect } from '../../server/platform/database.js';
+import { openConnection } from '../../server/platform/database.js';
 
 export const CREATE_STEPS_TABLE =
   'CREATE TABLE IF NOT EXISTS demo_steps (name text PRIMARY KEY)';
@@ -8,7 +8,7 @@ export const CREATE_STEPS_TABLE =
  * if that table exists; only such a database is seeded.
  */
 export async function markEmptyDatabaseAsDemo(databaseUrl) {
-  const client = await connect(databaseUrl);
+  const client = await openConnection(databaseUrl);
   try {
     const { rows } = await client.query(
       "SELECT tablename FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')",

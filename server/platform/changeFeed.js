@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { connect } from './database.js';
+import { openConnection } from './database.js';
 
 const HEARTBEAT_MS = 300;
 const MAX_STALENESS_MS = 1000;
@@ -59,7 +59,7 @@ export class ChangeFeed extends EventEmitter {
   }
 
   async #listen() {
-    const client = await connect(this.#url, {
+    const client = await openConnection(this.#url, {
       query_timeout: QUERY_TIMEOUT_MS,
     }).catch(() => null);
     try {

@@ -61,7 +61,7 @@ export const openDatabase = (connectionString, poolOptions) =>
   createQueryBuilder(createPool(connectionString, poolOptions));
 
 /** Opens a connection outside the pool. Throws a `CommandError` on failure. */
-export async function connect(connectionString, options) {
+export async function openConnection(connectionString, options) {
   const client = new pg.Client({
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -81,7 +81,7 @@ export async function connect(connectionString, options) {
 
 /** Runs pending migrations under an advisory lock, so each runs once. */
 export async function migrate(connectionString) {
-  const dbClient = await connect(connectionString);
+  const dbClient = await openConnection(connectionString);
   try {
     await runner({
       dbClient,
