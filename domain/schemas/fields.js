@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 import { IMAGE_PATH } from '../images.js';
 
+// Zero-width spaces, soft hyphens and direction marks, which come with pasted
+// text. Joiners are kept, because emoji need them.
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const isStorable = input =>
   !input.includes('\0') && !/[\ud800-\udfff]/u.test(input);
@@ -24,7 +29,9 @@ export const text = (max, min = 0) =>
 export const line = (max, min = 0) =>
   v.pipe(
     text(max),
-    v.transform(input => input.replace(/\s+/g, ' ')),
+    v.transform(input =>
+      input.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim(),
+    ),
     v.minLength(min),
   );
 
@@ -60,6 +67,8 @@ const isRealDay = input =>
 /** ISO 8601 text with a zone, given back in UTC. */
 export const instant = v.pipe(
   v.string(),
+  // ISO 8601 allows a time without seconds, which `isoTimestamp` rejects.
+  v.transform(input => input.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')),
   v.isoTimestamp(),
   v.check(
     input =>

@@ -61,6 +61,7 @@ const createImagePath = () => buildImagePath(randomUUID());
 
 for (const [description, field, value, expectedCode] of [
   ['an 81-character name', 'name', 'a'.repeat(81), 'too_long:80'],
+  ['an invisible name', 'name', '\u200b', 'required'],
   ['a missing latitude', 'lat', undefined, 'required'],
   ['a latitude over 90', 'lat', 91, 'too_big:90'],
   ['a script link', 'website', 'javascript:alert(1)', 'bad_website'],
