@@ -2,7 +2,6 @@ import { api } from './api';
 import { defineSaveMutation } from './manage';
 
 const RECENT_BROADCAST_COUNT = 3;
-const MAX_TARGET_COUNT = 200;
 
 const broadcastsApi = api
   .enhanceEndpoints({ addTagTypes: ['Notification'] })
@@ -15,10 +14,16 @@ const broadcastsApi = api
         query: () => `/manage/broadcasts?per_page=${RECENT_BROADCAST_COUNT}`,
         transformResponse: ({ items }) => items,
       }),
-      /** Returns the upcoming events, the latest articles or the authors. */
+      /** Returns the first page of upcoming events, articles or authors. */
       broadcastTargets: build.query({
-        query: targetType => `/${targetType}s?per_page=${MAX_TARGET_COUNT}`,
+        query: ({ targetType, q }) => ({
+          url: `/${targetType}s`,
+          params: { q },
+        }),
         transformResponse: ({ items }) => items,
+      }),
+      broadcastTarget: build.query({
+        query: ({ targetType, id }) => `/${targetType}s/${id}`,
       }),
     }),
   });
@@ -27,4 +32,5 @@ export const {
   useSendBroadcastMutation,
   useRecentBroadcastsQuery,
   useBroadcastTargetsQuery,
+  useBroadcastTargetQuery,
 } = broadcastsApi;

@@ -1,5 +1,6 @@
 import { addEvent } from '../support/factories/events.js';
 import { addAdmin, addMember } from '../support/factories/members.js';
+import { addArticles } from '../support/factories/news.js';
 import { listNotifications } from '../support/factories/notifications.js';
 import { expect, test } from './support/test.js';
 
@@ -56,4 +57,19 @@ test('a retry after a lost response sends one broadcast', async ({
 
   await expect(app.getText('Broadcast sent')).toBeVisible();
   expect(await listNotifications(member)).toHaveLength(1);
+});
+
+test('the link picker finds an old article', async ({ app, server }) => {
+  await addArticles(server, [
+    ...Array(200).fill({}),
+    { title: 'The old mill' },
+  ]);
+  await writeBroadcast(app, server);
+  await app.getButton('Link (optional)').click();
+  await app.getRadio('Article').click();
+  await app.getButton('Article').click();
+  await app.getSearchBox('Search by name').fill('mill');
+  await app.getRadio(/^The old mill/).click();
+
+  await expect(app.getButton(/: The old mill$/)).toBeVisible();
 });

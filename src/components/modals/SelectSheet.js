@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { matchesQuery } from '@civar/domain/text';
@@ -17,11 +17,16 @@ function OptionList({
   findOptions = query =>
     options.filter(({ label }) => matchesQuery(label, query)),
   value: selectedValue,
+  isLoading,
+  onSearch,
   onSelect,
 }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = findOptions(query);
+  useEffect(() => {
+    onSearch?.(query);
+  }, [onSearch, query]);
   return (
     <>
       {searchable && (
@@ -41,7 +46,7 @@ function OptionList({
           />
         ))}
       </View>
-      {matches.length === 0 && (
+      {matches.length === 0 && !isLoading && (
         <ThemedText color="muted" center>
           {t('select.noMatch')}
         </ThemedText>
@@ -59,7 +64,8 @@ function OptionList({
 
 /**
  * A sheet that calls `onSelect(value)` and closes. Pass `options`, each `{value,
- * label, hint?, icon?}`, or `searchable` with `findOptions(query)`.
+ * label, hint?, icon?}`, or `searchable` with `findOptions(query)`. For a search
+ * on the server, `onSearch(query)` reports the text.
  */
 export default function SelectSheet({
   visible,

@@ -1,22 +1,38 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useBroadcastTargetsQuery } from '../../../api/broadcasts';
+import {
+  useBroadcastTargetQuery,
+  useBroadcastTargetsQuery,
+} from '../../../api/broadcasts';
 import Button from '../../../components/Button';
 import { useDates } from '../../../hooks/useDates';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import PlaceField from '../kit/PlaceField';
 import SelectField from '../kit/SelectField';
 
 const TARGET_TYPES = ['event', 'article', 'place', 'author', 'duty'];
+const SEARCH_DEBOUNCE_MS = 300;
+
+const getRecordLabel = record => record?.title ?? record?.name;
 
 function RecordField({ targetType, ...fieldProps }) {
   const { t } = useTranslation();
   const { formatRelativeDay, getDay } = useDates();
-  const query = useBroadcastTargetsQuery(targetType);
-  const options = (query.currentData ?? []).map(record => {
+  const [searchText, setSearchText] = useState('');
+  const q =
+    useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
+  const query = useBroadcastTargetsQuery({ targetType, q });
+  const id = useWatch({ control: fieldProps.form.control, name: 'target_id' });
+  const { currentData: target } = useBroadcastTargetQuery(
+    id ? { targetType, id } : skipToken,
+  );
+  const options = (query.data ?? []).map(record => {
     const instant = record.starts_at ?? record.published_at;
     return {
       value: record.id,
-      label: record.title ?? record.name,
+      label: getRecordLabel(record),
       hint: instant && formatRelativeDay(getDay(instant), 'short'),
     };
   });
@@ -31,8 +47,12 @@ function RecordField({ targetType, ...fieldProps }) {
   return (
     <SelectField
       {...fieldProps}
-      options={options}
-      footer={!query.currentData && retryButton}
+      searchable
+      findOptions={() => options}
+      getLabel={() => getRecordLabel(target)}
+      isLoading={query.isFetching}
+      onSearch={setSearchText}
+      footer={(query.isError || !query.data) && retryButton}
     />
   );
 }
@@ -61,7 +81,11 @@ export default function TargetFields({ form }) {
       />
       {targetType === 'place' && <PlaceField {...idFieldProps} />}
       {['event', 'article', 'author'].includes(targetType) && (
-        <RecordField {...idFieldProps} targetType={targetType} />
+        <RecordField
+          key={targetType}
+          {...idFieldProps}
+          targetType={targetType}
+        />
       )}
     </>
   );
