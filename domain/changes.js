@@ -18,3 +18,14 @@ export const getChangedFields = (original, values) =>
       ([field, value]) => !isEqual(value, original[field]),
     ),
   );
+
+/**
+ * Returns the fields of `changes` that `current` has also changed since
+ * `original`, to a different value.
+ */
+export const findConflictingFields = (original, changes, current) =>
+  Object.keys(changes).filter(
+    field =>
+      !isEqual(current[field], original[field]) &&
+      !isEqual(current[field], changes[field]),
+  );

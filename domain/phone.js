@@ -49,6 +49,9 @@ export function formatPhone(phone) {
     return phone.replace(/^444(\d)/, '444 $1 ');
   }
   const number = parsePhoneNumberFromString(phone);
+  if (!number) {
+    return phone;
+  }
   return number.country === COUNTRY
     ? number.formatNational().replace(/[()]/g, '')
     : number.formatInternational();

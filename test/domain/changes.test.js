@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { getChangedFields } from '@civar/domain/changes';
+import { findConflictingFields, getChangedFields } from '@civar/domain/changes';
 import { getPlaceChanges } from '@civar/domain/placeEdits';
 import { typedPinSchema } from '@civar/domain/schemas/place';
 import { validate } from '@civar/domain/schemas/validate';
@@ -56,4 +56,11 @@ test('a typed coordinate may have a decimal comma', () => {
 test('an empty coordinate is required, not zero', () => {
   const { fields } = validate(typedPinSchema, { lat: ' ', lng: '29' });
   assert.deepEqual(fields, { lat: 'required' });
+});
+
+test('a field conflicts only if both sides changed it to different values', () => {
+  const original = { name: 'Ada', phone: '1', address: 'Ova 1' };
+  const changes = { name: 'Ada Otel', phone: '2', address: 'Ova 2' };
+  const current = { name: 'Ada Palas', phone: '2', address: 'Ova 1' };
+  assert.deepEqual(findConflictingFields(original, changes, current), ['name']);
 });

@@ -68,3 +68,22 @@ test('a conflict keeps both the typed and the concurrent change', async ({
   const { body } = await server.api.get(`/places/${hotel.id}`);
   expect(body).toMatchObject({ name: TYPED_NAME, landmark: 'By the bridge' });
 });
+
+test('a field that both users changed can take the other value', async ({
+  server,
+  app,
+}) => {
+  const { hotel, admin } = await startDraft(server, app);
+  await app.getField('Phone').fill('555 01 99');
+  await admin.api.put(`/places/${hotel.id}`, { name: 'Ada Palas' });
+  await app.getButton('Save').click();
+  await app.getButton('Compare').click();
+  await expect(app.getText('Ada Palas')).toBeVisible();
+
+  await app.getRadio('Theirs').click();
+  await app.getButton('Done').click();
+  await app.getButton('Save').click();
+  await expect(app.getText('Saved')).toBeVisible();
+  const { body } = await server.api.get(`/places/${hotel.id}`);
+  expect(body).toMatchObject({ name: 'Ada Palas', phone: '+902585550199' });
+});

@@ -4,15 +4,16 @@ import { signedOut } from './session';
 const initialState = { byKey: {} };
 
 /**
- * Unsent form input. A draft is `{changes, updatedAt}`: the edited fields, and
- * the record's `updated_at` at the first edit.
+ * Unsent form input. A draft is `{changes, original, updatedAt}`: the edited
+ * fields, their values before the edit, and the record's `updated_at` at the
+ * first edit.
  */
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    draftSaved({ byKey }, { payload: { key, changes, updatedAt } }) {
-      byKey[key] = { updatedAt, ...byKey[key], changes };
+    draftSaved({ byKey }, { payload: { key, changes, original, updatedAt } }) {
+      byKey[key] = { updatedAt, ...byKey[key], changes, original };
     },
     draftRebased({ byKey }, { payload: { key, updatedAt } }) {
       if (byKey[key]) {

@@ -2,18 +2,20 @@ import { useSelector } from 'react-redux';
 import { filterAndSortPlaces } from '@civar/domain/places';
 import { selectCards, selectCardsById } from '../../../redux/guide';
 import SelectField from './SelectField';
+import { useLocationHint } from './useLocationHint';
 import SelectSheet from '../../../components/modals/SelectSheet';
 
 /** Returns `SelectSheet` props for the published places that pass `predicate`. */
 function usePlaceSearch(predicate) {
   const cards = useSelector(selectCards);
+  const getLocationHint = useLocationHint();
   return {
     searchable: true,
     findOptions: query =>
       filterAndSortPlaces(cards, { query, predicate }).items.map(place => ({
         value: place.id,
         label: place.name,
-        hint: place.address || place.landmark,
+        hint: getLocationHint(place),
       })),
   };
 }

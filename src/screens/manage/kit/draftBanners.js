@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Banner from '../../../components/Banner';
 import ConfirmSheet from '../../../components/modals/ConfirmSheet';
+import ConflictSheet from './comparison/ConflictSheet';
 
 function DiscardBanner({ form, visible, ...bannerProps }) {
   const { t } = useTranslation();
@@ -47,16 +48,39 @@ export function RestoredBanner({ form }) {
 
 export function ConflictBanner({ form }) {
   const { t } = useTranslation();
+  const [isComparing, setComparing] = useState(false);
+  const hasFieldConflict =
+    form.hasConflict && form.conflictingFields.length > 0;
+  const bannerProps = {
+    tone: 'warn',
+    icon: 'account-alert-outline',
+    title: t('manage.form.conflict'),
+    style: styles.conflict,
+  };
   return (
-    <DiscardBanner
-      form={form}
-      visible={form.hasConflict}
-      tone="warn"
-      icon="account-alert-outline"
-      title={t('manage.form.conflict')}
-      hint={t('manage.form.conflictHint')}
-      style={styles.conflict}
-    />
+    <>
+      <DiscardBanner
+        {...bannerProps}
+        form={form}
+        visible={form.hasConflict && !hasFieldConflict}
+        hint={t('manage.form.conflictHint')}
+      />
+      {hasFieldConflict && (
+        <Banner
+          {...bannerProps}
+          hint={t('manage.conflict.hint')}
+          action={{
+            label: t('manage.conflict.compare'),
+            onPress: () => setComparing(true),
+          }}
+        />
+      )}
+      <ConflictSheet
+        form={form}
+        visible={isComparing}
+        onClose={() => setComparing(false)}
+      />
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
-import { getChangedFields } from '@civar/domain/changes';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
+import { findConflictingFields, getChangedFields } from '@civar/domain/changes';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import {
   draftRebased,
@@ -19,6 +19,9 @@ const getFormValues = (record, defaults) =>
       record[field] ?? defaultValue,
     ]),
   );
+
+const pickFields = (values, fields) =>
+  Object.fromEntries(fields.map(field => [field, values[field]]));
 
 /** Calls `listener` with a copy of the values whenever one of them changes. */
 function useValuesListener({ subscribe, getValues }, listener) {
@@ -60,6 +63,11 @@ export function useDraftForm({ name, schema, record = {}, defaults }) {
   const draftUpdatedAt = useSelector(
     state => selectDraft(state, key)?.updatedAt,
   );
+  const conflictingFields = useSelector(state => {
+    const { changes = {}, original = savedValues } =
+      selectDraft(state, key) ?? {};
+    return findConflictingFields(original, changes, savedValues);
+  }, shallowEqual);
   const [isRestored, setRestored] = useState(hasDraft);
 
   function removeDraft() {
@@ -70,7 +78,11 @@ export function useDraftForm({ name, schema, record = {}, defaults }) {
   useValuesListener(form, values => {
     const changes = getChangedFields(savedValues, values);
     if (Object.keys(changes).length > 0) {
-      store.dispatch(draftSaved({ key, changes, updatedAt }));
+      const original = pickFields(
+        { ...savedValues, ...selectDraft(store.getState(), key)?.original },
+        Object.keys(changes),
+      );
+      store.dispatch(draftSaved({ key, changes, original, updatedAt }));
     } else {
       removeDraft();
     }
@@ -97,6 +109,10 @@ export function useDraftForm({ name, schema, record = {}, defaults }) {
     form.reset(savedValues);
   }
 
+  /** Replaces the draft's `fields` with the record's values. */
+  const discardFields = fields =>
+    form.reset({ ...form.getValues(), ...pickFields(savedValues, fields) });
+
   /** Marks `version` as this user's own write, which is not a conflict. */
   const acceptVersion = version =>
     store.dispatch(draftRebased({ key, updatedAt: version }));
@@ -105,7 +121,10 @@ export function useDraftForm({ name, schema, record = {}, defaults }) {
     ...form,
     submit,
     discardDraft,
+    discardFields,
     acceptVersion,
+    savedValues,
+    conflictingFields,
     hasDraft,
     isRestored,
     hasConflict: hasDraft && draftUpdatedAt < updatedAt,

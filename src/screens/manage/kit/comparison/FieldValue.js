@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeDayHours, getWeekdayName } from '@civar/domain/format/hours';
 import { WEEKDAYS } from '@civar/domain/hours';
-import { formatPhone } from '@civar/domain/phone';
-import Badge from '../../../components/Badge';
-import PlaceMap from '../../../components/places/PlaceMap';
-import RemoteImage from '../../../components/RemoteImage';
-import ThemedText from '../../../components/ThemedText';
-import { useDates } from '../../../hooks/useDates';
-import { RADIUS } from '../../../styles/metrics';
+import { typedPinSchema } from '@civar/domain/schemas/place';
+import { validate } from '@civar/domain/schemas/validate';
+import Badge from '../../../../components/Badge';
+import PlaceMap from '../../../../components/places/PlaceMap';
+import RemoteImage from '../../../../components/RemoteImage';
+import ThemedText from '../../../../components/ThemedText';
+import { useDates } from '../../../../hooks/useDates';
+import { RADIUS } from '../../../../styles/metrics';
+import { useFieldText } from './useFieldText';
 
 function EmptyValue() {
   const { t } = useTranslation();
@@ -20,18 +22,32 @@ function EmptyValue() {
 }
 
 function TextValue({ field, values }) {
-  const text = values[field];
+  const text = useFieldText(field, values[field]);
   if (!text) {
     return <EmptyValue />;
   }
-  return (
-    <ThemedText selectable>
-      {field === 'phone' ? formatPhone(text) : text}
-    </ThemedText>
+  return <ThemedText selectable>{text}</ThemedText>;
+}
+
+function ImageValue({ field, values }) {
+  const path = values[field];
+  return path ? (
+    <RemoteImage path={path} style={styles.photo} />
+  ) : (
+    <EmptyValue />
   );
 }
 
-function PinValue({ values: { lat, lng }, placeName }) {
+/** A form holds its coordinates as text, which may be invalid. */
+function PinValue({ values, placeName }) {
+  const { value: pin } = validate(typedPinSchema, {
+    lat: String(values.lat),
+    lng: String(values.lng),
+  });
+  if (!pin) {
+    return <EmptyValue />;
+  }
+  const { lat, lng } = pin;
   return (
     <>
       <View style={styles.map}>
@@ -95,7 +111,14 @@ function HoursValue({ values: { hours }, otherValues: { hours: otherHours } }) {
   ));
 }
 
-const COMPONENTS = { pin: PinValue, photos: PhotosValue, hours: HoursValue };
+const COMPONENTS = {
+  pin: PinValue,
+  photos: PhotosValue,
+  hours: HoursValue,
+  cover_url: ImageValue,
+  image_url: ImageValue,
+  photo_url: ImageValue,
+};
 
 /** Renders `field` from one side's `values`, in contrast to `otherValues`. */
 export default function FieldValue(props) {
