@@ -42,6 +42,13 @@ export function getDutyState(shifts, now, area) {
   return { current, later, published };
 }
 
+/** Returns the active or next shift of the pharmacy `placeId`, if any. */
+export const findNextShift = (shifts, placeId, now) =>
+  shifts
+    .filter(shift => shift.pharmacy_place_id === placeId)
+    .filter(shift => toMs(shift.ends_at) > toMs(now))
+    .sort((a, b) => toMs(a.starts_at) - toMs(b.starts_at))[0];
+
 /** Returns the end of `shift`, extended by its pharmacy's adjacent shifts. */
 export function getDutyEnd(shift, shifts) {
   const next = shifts.find(

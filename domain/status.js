@@ -1,19 +1,37 @@
-import { isShiftActive, getDutyEnd } from './duty.js';
+import { toMs } from './areaTime.js';
+import { findNextShift, getDutyEnd, isShiftActive } from './duty.js';
 import { createOpeningStateGetter } from './hours.js';
 
 /**
- * Returns a function that maps a place to its opening state at `now`, or to
- * `{open, onDuty, changesAt}` for a pharmacy on duty.
+ * Returns a function that maps a place to its opening state at `now`, with duty
+ * shifts counted as opening hours. `onDuty` is set during a shift, and
+ * `staysOpenForDuty` if a shift starts by closing time and ends after it.
  */
 export function createPlaceStatusGetter(now, area, shifts) {
   const getOpeningState = createOpeningStateGetter(now, area);
-  const dutyEnds = new Map(
-    shifts
-      .filter(shift => isShiftActive(shift, now))
-      .map(shift => [shift.pharmacy_place_id, getDutyEnd(shift, shifts)]),
-  );
-  return place =>
-    dutyEnds.has(place.id)
-      ? { open: true, onDuty: true, changesAt: dutyEnds.get(place.id) }
-      : getOpeningState(place.hours);
+  const rosterPlaceIds = new Set(shifts.map(shift => shift.pharmacy_place_id));
+
+  return place => {
+    const state = getOpeningState(place.hours);
+    const shift =
+      rosterPlaceIds.has(place.id) && findNextShift(shifts, place.id, now);
+    if (!shift) {
+      return state;
+    }
+    const dutyStart = toMs(shift.starts_at);
+    const dutyEnd = getDutyEnd(shift, shifts);
+    if (isShiftActive(shift, now)) {
+      return { open: true, onDuty: true, changesAt: dutyEnd };
+    }
+    const changesAt = state?.changesAt ?? Infinity;
+    if (!state || changesAt < dutyStart) {
+      return state;
+    }
+    if (!state.open) {
+      return { ...state, changesAt: dutyStart };
+    }
+    return changesAt < dutyEnd
+      ? { open: true, staysOpenForDuty: true, changesAt: dutyEnd }
+      : state;
+  };
 }

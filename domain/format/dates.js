@@ -11,7 +11,14 @@ import {
   toMs,
 } from '../areaTime.js';
 
-const LOCALES = { en: enGB, tr };
+// date-fns abbreviates Cumartesi to Cts; Turkish phones and calendars use Cmt.
+const localizeTurkishDay = (...args) =>
+  tr.localize.day(...args).replace('Cts', 'Cmt');
+
+const LOCALES = {
+  en: enGB,
+  tr: { ...tr, localize: { ...tr.localize, day: localizeTurkishDay } },
+};
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** Creates formatters for days ('2026-10-15') and instants in the area's zone. */

@@ -16,7 +16,8 @@ export function getTimeParams(instant, dates) {
 }
 
 /** Converts a place status to Badge props `{tone, label}`. */
-export function describeStatus({ open, onDuty, allDay, changesAt }, t, dates) {
+export function describeStatus(status, t, dates) {
+  const { open, onDuty, staysOpenForDuty, allDay, changesAt } = status;
   if (changesAt === null) {
     return open
       ? { tone: 'ok', label: t('status.allDay') }
@@ -26,6 +27,9 @@ export function describeStatus({ open, onDuty, allDay, changesAt }, t, dates) {
   const count = Math.ceil((changesAt - dates.now) / MINUTE);
   if (onDuty) {
     return { tone: 'ok', label: t('status.onDuty', timeParams) };
+  }
+  if (staysOpenForDuty) {
+    return { tone: 'ok', label: t('status.openUntil', timeParams) };
   }
   if (!open) {
     return { tone: 'bad', label: t('status.opens', timeParams) };

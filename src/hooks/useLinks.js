@@ -36,9 +36,9 @@ export function useLinks() {
     share,
     open: url => openFirst([url], url),
     call: phone => openFirst([buildPhoneLink(phone)], formatPhone(phone)),
-    sharePlace: ({ id, name, landmark, address, phone }, note) =>
+    sharePlace: ({ id, name, landmark, address, phone }, ...notes) =>
       share(
-        [name, note, landmark ?? address, phone && formatPhone(phone)],
+        [name, ...notes, landmark || address, phone && formatPhone(phone)],
         'place',
         id,
       ),

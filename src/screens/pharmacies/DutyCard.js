@@ -93,7 +93,11 @@ export default function DutyCard({ shift, duty }) {
           icon="share-variant-outline"
           label={t('duty.shareNamed', { name })}
           onPress={() =>
-            sharePlace(pharmacy, formatShiftForSharing(shift, t, dates))
+            sharePlace(
+              pharmacy,
+              formatShiftForSharing(shift, t, dates),
+              shift.note,
+            )
           }
         />
       </View>

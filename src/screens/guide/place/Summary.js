@@ -14,6 +14,7 @@ import { GUTTER } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { CATEGORY_ICONS } from '../../../utils/categories';
 import Actions from './Actions';
+import DutyNotice from './DutyNotice';
 
 export default function Summary({ place }) {
   const { t } = useTranslation();
@@ -53,6 +54,7 @@ export default function Summary({ place }) {
         {status && <Badge {...status} />}
       </View>
       <Actions place={place} />
+      <DutyNotice place={place} />
       {Boolean(place.description) && (
         <ThemedText selectable>{place.description}</ThemedText>
       )}
