@@ -6,6 +6,7 @@ import { environment, readSettings } from '../server/platform/settings.js';
 import { startServer } from '../server/start.js';
 import { createAccountsPlugin } from './accountsPlugin.js';
 import { getDatabaseUrl, ensureDatabase } from './database.js';
+import { requireFreePort } from './ports.js';
 import { createPushPlugin } from './pushPlugin.js';
 import { fixedGeocoder } from './standIns/geocoder.js';
 import { createMailbox } from './standIns/mailbox.js';
@@ -69,8 +70,21 @@ async function startPreview(port, { url, services }, isDemo) {
 async function main() {
   const env = environment();
   const settings = readDevSettings(env);
+  const previewPort = Number(env.PREVIEW_PORT || 5173);
+  await requireFreePort('PORT', settings.PORT, HOST);
+  await requireFreePort('PREVIEW_PORT', previewPort, HOST);
   await ensureDatabase(settings.DATABASE_URL);
   const isDemo = await markEmptyDatabaseAsDemo(settings.DATABASE_URL);
+  console.log(
+    isDemo
+      ? 'Preparing the demo town…'
+      : 'This database is not the demo’s, so no demo data or logins are added.',
+  );
+  if (!isDemo && !env.AREA_CENTER) {
+    console.log(
+      'Set AREA_NAME, AREA_CENTER and AREA_PHONE_CODE in server/.env to replace the demo town’s.',
+    );
+  }
 
   const server = await startServer({
     settings,
@@ -82,11 +96,7 @@ async function main() {
   if (isDemo) {
     await seedDemoTown(server.services);
   }
-  const preview = await startPreview(
-    Number(env.PREVIEW_PORT || 5173),
-    server,
-    isDemo,
-  );
+  const preview = await startPreview(previewPort, server, isDemo);
 
   console.log(`Civar is running for ${settings.AREA_NAME}.`);
   console.log(`  App     ${preview}`);
