@@ -6,6 +6,7 @@ import {
   walkingMinutes,
 } from '@civar/domain/distance';
 import { selectOriginPlace } from '../redux/guide';
+import { useArea } from './useArea';
 
 // A larger accuracy radius means that only coarse location was granted.
 const COARSE_ACCURACY_M = 500;
@@ -17,7 +18,7 @@ export const useOriginPlace = () => useSelector(selectOriginPlace);
 export const useOrigin = () =>
   useSelector(state => selectOriginPlace(state) ?? state.location.position);
 
-/** Returns `{label, walkMinutes}`, or null if there is no origin. */
+/** Returns `{metres, label, walkMinutes}`, or null if there is no origin. */
 export function useDistance(place) {
   const { language } = useTranslation().i18n;
   const origin = useOrigin();
@@ -26,9 +27,27 @@ export function useDistance(place) {
   }
   const metres = distanceBetween(origin, place);
   return origin.accuracy > COARSE_ACCURACY_M
-    ? { label: `~${formatDistance(Math.max(metres, 1000), language)}` }
+    ? { metres, label: `~${formatDistance(Math.max(metres, 1000), language)}` }
     : {
+        metres,
         label: formatDistance(metres, language),
         walkMinutes: walkingMinutes(metres),
       };
+}
+
+/**
+ * Returns the distance of `place` from the area's centre in words, or null if
+ * there is an origin. It distinguishes namesakes that have no address.
+ */
+export function useCentreDistanceLabel(place) {
+  const { t, i18n } = useTranslation();
+  const { center } = useArea();
+  if (useOrigin()) {
+    return null;
+  }
+  const distance = formatDistance(
+    distanceBetween(center, place),
+    i18n.language,
+  );
+  return t('place.fromCentre', { distance });
 }

@@ -78,7 +78,6 @@ export async function startStore(device) {
   await new Promise(resolve => persistStore(store, null, resolve));
   const stopPersistence = await startCachePersistence(store, device.storage);
   store.dispatch(resumeSession());
-  store.dispatch(updatePosition({ ask: false }));
   return {
     store,
     stop() {

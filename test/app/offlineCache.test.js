@@ -6,6 +6,8 @@ import { clearSession } from '../../src/redux/slices/session';
 import { startStore } from '../../src/redux/store';
 import { createTestDevice } from './support/testDevice';
 
+jest.useFakeTimers({ advanceTimers: true });
+
 const HOME = { categories: [{ id: 'c' }], latest_articles: [{ id: 'a' }] };
 const PUBLIC_RESPONSES = [
   ['article', 'a', { id: 'a' }],
@@ -39,9 +41,7 @@ beforeEach(async () => {
   }
 });
 
-afterEach(async () => {
-  // The store batches its notifications until the next frame.
-  await new Promise(requestAnimationFrame);
+afterEach(() => {
   stopStore();
   server.close().closeAllConnections();
 });

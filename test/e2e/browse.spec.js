@@ -1,4 +1,5 @@
 import { parseAreaTime } from '../support/area.js';
+import { addPlace } from '../support/factories/guide.js';
 import { addHotels, expectHotelOrder } from './support/hotels.js';
 import { expect, expectAccessible, test } from './support/test.js';
 
@@ -98,6 +99,34 @@ test('"Open now" hides closed places and unknown hours', async ({
   await openHotelList(server, app);
   await app.getCheckbox('Open now').click();
   await expect(app.getButton(/ Otel/)).toHaveText([/Zafer/]);
+});
+
+test('"Open now" is not offered when no place has hours', async ({
+  server,
+  app,
+}) => {
+  await addPlace(server, 'hotel', { name: 'Ada Otel' });
+  await app.open();
+  await app.getButton('Hotels').click();
+  await expect(app.getButton(/^Ada Otel/)).toBeVisible();
+  await expect(app.getCheckbox('Open now')).toBeHidden();
+});
+
+test('a place with no address shows its distance from the centre', async ({
+  server,
+  app,
+}) => {
+  await openHotelList(server, app);
+  await expect(app.getButton(/^Cem/)).toContainText('800 m from the centre');
+});
+
+test('pulling to refresh updates the position', async ({ server, app }) => {
+  await openHotelList(server, app);
+  await app.getRadio('Nearest').click();
+  await expectHotelOrder(app, 'Zafer', 'Cem', 'Çınar');
+  await app.setControls({ spot: [0, 2000] });
+  await app.pullToRefresh();
+  await expectHotelOrder(app, 'Çınar', 'Cem', 'Zafer');
 });
 
 test('the opening status updates as time passes', async ({ server, app }) => {

@@ -28,7 +28,7 @@ test('Acceptance 7: duty now', async ({ server, app, page }) => {
   await expectAccessible(page);
   await app.getButton('Share Şifa Eczanesi').click();
   expect(await app.getLastOpened()).toContain(
-    'On duty 15 Oct 09:00 until 16 Oct 09:00\nOpposite the hospital\n0258 555 01 12',
+    'On duty 15 Oct 09:00 until 16 Oct 09:00\nRing twice\nOpposite the hospital\n0258 555 01 12',
   );
 });
 
@@ -42,6 +42,7 @@ test('Home shows the two nearest the centre, then the two nearest the user', asy
   await app.open({ spot: [0, 2000] });
   await expect(app.getButton(/On duty/)).toHaveText([/Şifa/, /Pınar/]);
   await expect(app.getText(/\d m$/)).toBeHidden();
+  await expect(app.getText('Sorted from the town centre.')).toBeVisible();
   await app.getButton('Nearest first').click();
   await expect(app.getButton(/On duty/)).toHaveText([/Güneş.*500 m/, /Pınar/]);
 });
@@ -115,4 +116,42 @@ test('the roster offers a taxi that can be called, and 112', async ({
     'tel:112',
     'tel:+902585550199',
   ]);
+});
+
+test('a pharmacy’s page shows its next shift and the shift note', async ({
+  server,
+  app,
+}) => {
+  const [sifa] = await addPharmacies(server);
+  await addShift(
+    server,
+    sifa,
+    '2026-10-17 18:30',
+    '2026-10-18 08:30',
+    'Ring twice',
+  );
+  await app.open({ link: `places/${sifa.id}` });
+  await expect(
+    app.getText('On duty 17 Oct 18:30 until 18 Oct 08:30'),
+  ).toBeVisible();
+  await expect(app.getText('Ring twice')).toBeVisible();
+});
+
+test('filtered pharmacies appear above the keyboard', async ({
+  server,
+  app,
+  page,
+}) => {
+  const pharmacies = await addPlaces(
+    server,
+    'pharmacy',
+    Array.from({ length: 12 }, (_, index) => ({ name: `Eczane ${index}` })),
+  );
+  for (const pharmacy of pharmacies.slice(0, 3)) {
+    await addShift(server, pharmacy, '2026-10-15 09:00', '2026-10-16 09:00');
+  }
+  await page.setViewportSize({ width: 390, height: 480 });
+  await app.open({ link: 'duty' });
+  await app.getSearchBox('Filter by name').fill('11');
+  await expect(app.getButton(/^Eczane 11/)).toBeInViewport({ ratio: 1 });
 });

@@ -137,3 +137,20 @@ test('a server error keeps cached data on screen with a retry bar', async ({
   await app.getButton('Retry').click();
   await expect(app.getText('Couldn’t refresh')).toBeHidden();
 });
+
+test('the duty pharmacy opens while every request hangs', async ({
+  server,
+  app,
+  page,
+}) => {
+  const [sifa] = await addPharmacies(server);
+  await addShift(server, sifa, '2026-10-17 08:30', '2026-10-18 08:30');
+  await app.open();
+  await app.waitForGuidePersisted();
+  await page.route('**/api/**', () => {});
+  await app.setTime(parseAreaTime('2026-10-18 03:00'));
+  await app.relaunch();
+  await app.getButton(/Şifa.*On duty/).click();
+  await app.getButton('Call').click();
+  expect(await app.getLastOpened()).toBe('tel:+902585550112');
+});

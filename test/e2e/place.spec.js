@@ -72,6 +72,19 @@ test('directions keep the decimal point in Turkish', async ({
   );
 });
 
+test('directions default to driving beyond walking distance', async ({
+  server,
+  app,
+}) => {
+  await addHotels(server);
+  await app.open({ spot: [0, 12_000] });
+  await app.getButton('Hotels').click();
+  await app.getRadio('Nearest').click();
+  await app.getButton(/^Cem/).click();
+  await app.getButton('Directions').click();
+  await expect(app.getRadio('Driving')).toBeChecked();
+});
+
 test('the address and Directions remain when the map fails', async ({
   server,
   app,

@@ -13,12 +13,19 @@ export default function SearchField({
   label,
   value,
   onChangeText,
+  onFocus,
   style,
   ...inputProps
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+
+  function handleFocus() {
+    setFocused(true);
+    onFocus?.();
+  }
+
   return (
     <View style={[styles.box, focused && styles.focused, style]}>
       <Icon name="magnify" size={20} color="muted" />
@@ -32,7 +39,7 @@ export default function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         onChangeText={onChangeText}
-        onFocus={() => setFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setFocused(false)}
         style={!value && styles.blank}
         {...inputProps}

@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { walkingMinutes } from '@civar/domain/distance';
 import { joinWithDot } from '@civar/domain/format/text';
 import { buildDirectionsLinks } from '@civar/domain/links';
 import { useDevice } from '../../device/DeviceContext';
@@ -22,13 +23,27 @@ const DirectionsContext = createContext(null);
 /** Returns a function that opens the directions sheet for a place. */
 export const useDirections = () => useContext(DirectionsContext);
 
+/** Defaults to driving beyond walking distance, else to the last selection. */
+function useTravelMode(distance) {
+  const dispatch = useDispatch();
+  const storedMode = useSelector(state => state.prefs.travelMode);
+  const [wasSelected, setWasSelected] = useState(false);
+  const isTooFarToWalk = distance && !walkingMinutes(distance.metres);
+
+  function selectMode(travelMode) {
+    setWasSelected(true);
+    dispatch(prefsChanged({ travelMode }));
+  }
+
+  return [isTooFarToWalk && !wasSelected ? 'driving' : storedMode, selectMode];
+}
+
 function DirectionsSheet({ place, visible, onClose }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const { platform } = useDevice();
   const { openFirst } = useLinks();
-  const mode = useSelector(state => state.prefs.travelMode);
   const distance = useDistance(place);
+  const [mode, selectMode] = useTravelMode(distance);
   const [primaryAddress, secondaryAddress] = [
     place.landmark,
     place.address,
@@ -75,7 +90,7 @@ function DirectionsSheet({ place, visible, onClose }) {
             icon={icon}
             label={t(`directions.${travelMode}`)}
             selected={travelMode === mode}
-            onPress={() => dispatch(prefsChanged({ travelMode }))}
+            onPress={() => selectMode(travelMode)}
             style={styles.mode}
           />
         ))}
@@ -92,6 +107,7 @@ export function DirectionsProvider({ children }) {
       {children}
       {sheet && (
         <DirectionsSheet
+          key={sheet.place.id}
           {...sheet}
           onClose={() => setSheet({ ...sheet, visible: false })}
         />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCentreDistanceLabel } from '../../hooks/useOrigin';
 import { useStatusLabel } from '../../hooks/useStatus';
 import { CARD_GAP } from '../../styles/metrics';
 import Badge from '../Badge';
@@ -47,7 +48,8 @@ function CoverCard({ place, where }) {
 
 /** A place list item: a cover card, or a compact row if it has no photo. */
 export default memo(function PlaceCard({ place }) {
-  const where = place.address || place.landmark;
+  const centreDistance = useCentreDistanceLabel(place);
+  const where = place.address || place.landmark || centreDistance;
   return place.photos.length > 0 ? (
     <CoverCard place={place} where={where} />
   ) : (

@@ -8,12 +8,14 @@ import EmptyState from './EmptyState';
 import { RowsSkeleton } from './skeletons';
 import StaleBar from './StaleBar';
 
+const CAUSE_BY_STATUS = { offline: 'noSignal', unreachable: 'unreachable' };
+
 function PendingState({ query, skeleton }) {
   const { t } = useTranslation();
   if (!query.isError) {
     return <Loading>{skeleton}</Loading>;
   }
-  const cause = query.error.status === 'offline' ? 'noSignal' : 'failed';
+  const cause = CAUSE_BY_STATUS[query.error.status] ?? 'failed';
   return (
     <ScreenScroll>
       <EmptyState

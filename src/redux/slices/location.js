@@ -1,6 +1,10 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import { MINUTE } from '@civar/domain/areaTime';
 import { selectOriginPlace } from '../guide';
 import { prefsChanged } from './prefs';
+
+// After a timeout, the previous position is used only up to this age.
+const MAX_POSITION_AGE_MS = 15 * MINUTE;
 
 /** Prompts only if `ask` is true; otherwise runs only after an earlier prompt. */
 export const updatePosition = createAsyncThunk(
@@ -8,13 +12,21 @@ export const updatePosition = createAsyncThunk(
   async ({ ask }, { dispatch, extra }) => {
     const result = await extra.device.location.locate({ ask });
     dispatch(prefsChanged({ locationAsked: true }));
-    return result;
+    return { ...result, finishedAt: Date.now() };
   },
   {
     condition: ({ ask }, { getState }) =>
       ask ? !getState().location.locating : getState().prefs.locationAsked,
   },
 );
+
+/** Selects the stored sort; 'name' if 'nearest' has lost its only origin. */
+export function selectSort(state) {
+  const { sort, locationAsked } = state.prefs;
+  const canSortByDistance =
+    locationAsked || state.location.locating || selectOriginPlace(state);
+  return sort === 'nearest' && !canSortByDistance ? 'name' : sort;
+}
 
 /** Stores `sort`. Only 'nearest' requests the location permission. */
 export const changeSort = sort => (dispatch, getState) => {
@@ -27,7 +39,7 @@ export const changeSort = sort => (dispatch, getState) => {
 /** The position is held in memory only: never persisted or sent to the server. */
 export const locationSlice = createSlice({
   name: 'location',
-  initialState: { position: null, error: null, locating: false },
+  initialState: { position: null, locatedAt: 0, error: null, locating: false },
   reducers: {},
   extraReducers: builder =>
     builder
@@ -39,10 +51,16 @@ export const locationSlice = createSlice({
       })
       .addCase(
         updatePosition.fulfilled,
-        (state, { payload: { status, position } }) => ({
-          position: position ?? (status === 'timeout' ? state.position : null),
-          error: position ? null : status,
-          locating: false,
-        }),
+        (state, { payload: { status, position, finishedAt } }) => {
+          const isExpired = finishedAt - state.locatedAt > MAX_POSITION_AGE_MS;
+          if (position) {
+            state.position = position;
+            state.locatedAt = finishedAt;
+          } else if (status !== 'timeout' || isExpired) {
+            state.position = null;
+          }
+          state.error = position ? null : status;
+          state.locating = false;
+        },
       ),
 });

@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   frame: { aspectRatio: 1.75 },
   wideFrame: { width: '56%', minHeight: 132 },
   illustration: { position: 'absolute', width: '100%', height: '100%' },
-  text: { paddingHorizontal: 12, paddingVertical: 8 },
+  text: { paddingLeft: 12, paddingRight: 6, paddingVertical: 8 },
   wideText: { flex: 1, justifyContent: 'center', gap: 2 },
 });

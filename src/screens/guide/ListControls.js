@@ -8,7 +8,7 @@ import SegmentedControl from '../../components/SegmentedControl';
 const SEGMENT_WIDTH = 70;
 
 /** Sort and filter controls. `list` is the result of `usePlaceFilters`. */
-export default function ListControls({ list }) {
+export default function ListControls({ list, onFilterFocus }) {
   const { t } = useTranslation();
   return (
     <View style={styles.controls}>
@@ -22,17 +22,20 @@ export default function ListControls({ list }) {
         onChange={list.setSort}
         style={[styles.sort, { flexBasis: list.sorts.length * SEGMENT_WIDTH }]}
       />
-      <Chip
-        icon="clock-outline"
-        label={t('guide.openNow')}
-        selected={list.openNow}
-        onPress={() => list.setOpenNow(!list.openNow)}
-      />
+      {list.hasOpenFilter && (
+        <Chip
+          icon="clock-outline"
+          label={t('guide.openNow')}
+          selected={list.openNow}
+          onPress={() => list.setOpenNow(!list.openNow)}
+        />
+      )}
       {list.hasTextFilter && (
         <SearchField
           label={t('guide.filter')}
           value={list.text}
           onChangeText={list.setText}
+          onFocus={onFilterFocus}
           style={styles.filter}
         />
       )}

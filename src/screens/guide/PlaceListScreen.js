@@ -8,6 +8,7 @@ import PlaceCard from '../../components/places/PlaceCard';
 import QueryView from '../../components/states/QueryView';
 import { CardsSkeleton } from '../../components/states/skeletons';
 import { useCardsQuery, useCategory } from '../../hooks/useGuide';
+import { usePositionRefresh } from '../../hooks/usePositionRefresh';
 import { openTab } from '../../navigation/openTab';
 import { useSearchAction } from '../../navigation/useSearchAction';
 import { CARD_GAP } from '../../styles/metrics';
@@ -52,6 +53,7 @@ export default function PlaceListScreen({ navigation, route }) {
   const { t } = useTranslation();
   const category = useCategory(route.params.id);
   const query = useCardsQuery(({ id }) => id === route.params.id);
+  const refresh = usePositionRefresh(query);
 
   return (
     <Screen
@@ -75,7 +77,7 @@ export default function PlaceListScreen({ navigation, route }) {
           <PlaceList
             cards={cards}
             rated={category.reviews_enabled}
-            onRefresh={query.refetch}
+            onRefresh={refresh}
           />
         )}
       </QueryView>

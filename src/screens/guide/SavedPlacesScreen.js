@@ -6,18 +6,20 @@ import { ScreenList } from '../../components/layout/scrollViews';
 import PlaceRow from '../../components/places/PlaceRow';
 import QueryView from '../../components/states/QueryView';
 import { useCardsQuery } from '../../hooks/useGuide';
+import { usePositionRefresh } from '../../hooks/usePositionRefresh';
 import { openTab } from '../../navigation/openTab';
 import { selectSavedPlaces } from '../../redux/guide';
 
 export default function SavedPlacesScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useCardsQuery(() => true);
+  const refresh = usePositionRefresh(query);
   const places = useSelector(selectSavedPlaces);
 
   return (
     <Screen title={t('saved.title')}>
       <QueryView
-        query={query}
+        query={places.length > 0 ? { ...query, currentData: places } : query}
         isEmpty={() => places.length === 0}
         empty={{
           title: t('saved.empty'),
@@ -31,7 +33,7 @@ export default function SavedPlacesScreen({ navigation }) {
         {() => (
           <ScreenList
             data={places}
-            onRefresh={query.refetch}
+            onRefresh={refresh}
             renderItem={({ item, index }) => (
               <CardListItem index={index} count={places.length}>
                 <PlaceRow place={item} />

@@ -33,11 +33,11 @@ export function PositionBanner({ sortedByName, style }) {
   const dispatch = useDispatch();
   const { links } = useDevice();
   const origin = useOrigin();
-  const { error, locating } = useSelector(state => state.location);
-  if (origin || !(error || locating)) {
+  const error = useSelector(state => state.location.error);
+  if (origin) {
     return null;
   }
-  if (locating) {
+  if (!error) {
     return (
       <Banner
         icon="crosshairs-gps"

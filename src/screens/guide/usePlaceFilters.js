@@ -3,14 +3,14 @@ import { useDispatch, useSelector } from 'react-redux';
 import { PLACE_SORTS, filterAndSortPlaces } from '@civar/domain/places';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useStatusGetter } from '../../hooks/useStatus';
-import { changeSort } from '../../redux/slices/location';
+import { changeSort, selectSort } from '../../redux/slices/location';
 
 const MIN_PLACES_FOR_TEXT_FILTER = 12;
 
 /** Returns sort and filter state and the resulting `places`. Sends no request. */
 export function usePlaceFilters(cards, { rated }) {
   const dispatch = useDispatch();
-  const preferredSort = useSelector(state => state.prefs.sort);
+  const preferredSort = useSelector(selectSort);
   const error = useSelector(state => state.location.error);
   const origin = useOrigin();
   const getStatus = useStatusGetter();
@@ -35,6 +35,7 @@ export function usePlaceFilters(cards, { rated }) {
     sorts,
     sort,
     needsPosition: preferredSort === 'nearest',
+    hasOpenFilter: openNow || cards.some(getStatus),
     hasTextFilter: cards.length >= MIN_PLACES_FOR_TEXT_FILTER,
     openNow,
     setOpenNow,

@@ -5,6 +5,7 @@ import Screen from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/scrollViews';
 import QueryView from '../../components/states/QueryView';
 import { CardsSkeleton } from '../../components/states/skeletons';
+import { usePositionRefresh } from '../../hooks/usePositionRefresh';
 import { useSearchAction } from '../../navigation/useSearchAction';
 import { useNotificationsAction } from '../notifications/useNotificationsAction';
 import CategoryGrid from './CategoryGrid';
@@ -14,6 +15,7 @@ import NextEvents from './NextEvents';
 
 export default function HomeScreen() {
   const query = useHomeQuery();
+  const refresh = usePositionRefresh(query);
   return (
     <Screen
       title={query.currentData?.area.name ?? 'Civar'}
@@ -22,7 +24,7 @@ export default function HomeScreen() {
     >
       <QueryView query={query} skeleton={<CardsSkeleton height={100} />}>
         {home => (
-          <ScreenScroll onRefresh={query.refetch}>
+          <ScreenScroll onRefresh={refresh}>
             <DutyToday />
             <CategoryGrid categories={home.categories} />
             <NextEvents events={home.events} />

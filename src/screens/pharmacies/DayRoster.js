@@ -39,6 +39,24 @@ function DutyCards({ shifts, duty }) {
   );
 }
 
+/** Duty cards with their distance origin, which precedes a collapsed list. */
+function DutyCardsWithOrigin({ shifts, duty }) {
+  const isCollapsed = shifts.length > COLLAPSED_CARD_COUNT;
+  const origin = (
+    <NearestFirst
+      shiftCount={shifts.length}
+      visibleCount={COLLAPSED_CARD_COUNT}
+    />
+  );
+  return (
+    <>
+      {isCollapsed && origin}
+      <DutyCards shifts={shifts} duty={duty} />
+      {!isCollapsed && origin}
+    </>
+  );
+}
+
 export function TodayRoster() {
   const { t } = useTranslation();
   const dates = useDates();
@@ -57,12 +75,12 @@ export function TodayRoster() {
         }
       >
         {published ? (
-          <>
-            <DutyCards shifts={isUpcomingOnly ? later : current} duty={duty} />
-            <NearestFirst />
-          </>
+          <DutyCardsWithOrigin
+            shifts={isUpcomingOnly ? later : current}
+            duty={duty}
+          />
         ) : (
-          <UnpublishedCard message={t('duty.unpublished')} />
+          <UnpublishedCard isToday />
         )}
         <UrgentContacts from={duty.from} />
       </Section>
@@ -86,9 +104,9 @@ export function DayRoster({ day }) {
       note={dates.formatDay(day, 'long')}
     >
       {shifts.length > 0 ? (
-        <DutyCards key={day} shifts={shifts} duty={duty} />
+        <DutyCardsWithOrigin key={day} shifts={shifts} duty={duty} />
       ) : (
-        <UnpublishedCard message={t('duty.unpublishedDay')} />
+        <UnpublishedCard />
       )}
     </Section>
   );

@@ -7,10 +7,12 @@ import DutyCard from './DutyCard';
 import NearestFirst from './NearestFirst';
 import UnpublishedCard from './UnpublishedCard';
 
-/** Picks the two nearest current shifts, then the nearest upcoming ones. */
+const VISIBLE_CARD_COUNT = 2;
+
+/** Picks the nearest current shifts, then the nearest upcoming ones. */
 const pickVisibleShifts = ({ current, later }) => [
-  ...current.slice(0, 2),
-  ...later.slice(0, current.length > 0 ? 1 : 2),
+  ...current.slice(0, VISIBLE_CARD_COUNT),
+  ...later.slice(0, current.length > 0 ? 1 : VISIBLE_CARD_COUNT),
 ];
 
 /** The nearest pharmacies on duty, with a link to the roster. */
@@ -23,7 +25,7 @@ export default function DutySummary() {
   return (
     <>
       {!duty.published && (
-        <UnpublishedCard message={t('duty.unpublished')}>
+        <UnpublishedCard isToday>
           <Button
             compact
             kind="tonal"
@@ -36,7 +38,10 @@ export default function DutySummary() {
         <DutyCard key={shift.id} shift={shift} duty={duty} />
       ))}
       {duty.published && (
-        <NearestFirst>
+        <NearestFirst
+          shiftCount={duty.current.length || duty.later.length}
+          visibleCount={VISIBLE_CARD_COUNT}
+        >
           <TextLink more label={t('duty.fullRoster')} onPress={openRoster} />
         </NearestFirst>
       )}

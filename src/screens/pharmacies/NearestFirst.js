@@ -2,38 +2,50 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import Banner from '../../components/Banner';
 import TextLink from '../../components/TextLink';
 import { useOrigin } from '../../hooks/useOrigin';
 import { changeSort } from '../../redux/slices/location';
 import { OriginPlaceBanner, PositionBanner } from '../guide/originBanners';
 
 /**
- * Shows the distance origin, or a link that requests the position while the
- * origin is unknown. `children` render beside the link.
+ * Shows the distance origin, or offers to request the position while the origin
+ * is unknown. The offer is a link beside `children`. If only `visibleCount` of
+ * `shiftCount` cards show, it is a banner, because a hidden one may be nearer.
  */
-export default function NearestFirst({ children }) {
+export default function NearestFirst({ shiftCount, visibleCount, children }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const origin = useOrigin();
   const [wasRequested, setWasRequested] = useState(false);
+  const isOffered = !origin && !wasRequested;
+  const showsBanner = isOffered && shiftCount > visibleCount;
+  const showsLink = isOffered && !showsBanner;
 
-  function requestPosition() {
-    setWasRequested(true);
-    dispatch(changeSort('nearest'));
-  }
+  const requestAction = {
+    label: t('location.nearestFirst'),
+    onPress() {
+      setWasRequested(true);
+      dispatch(changeSort('nearest'));
+    },
+  };
 
   return (
     <>
       <OriginPlaceBanner />
       {wasRequested && <PositionBanner />}
-      {(!origin || children) && (
+      {showsBanner && (
+        <Banner
+          icon="navigation-variant"
+          title={t('duty.total', { count: shiftCount })}
+          hint={t('duty.sortedFromCentre')}
+          action={requestAction}
+        />
+      )}
+      {(showsLink || children) && (
         <View style={styles.links}>
-          {!origin && (
-            <TextLink
-              icon="navigation-variant"
-              label={t('location.nearestFirst')}
-              onPress={requestPosition}
-            />
+          {showsLink && (
+            <TextLink icon="navigation-variant" {...requestAction} />
           )}
           {children}
         </View>

@@ -11,6 +11,7 @@ import QueryView from '../../components/states/QueryView';
 import ThemedText from '../../components/ThemedText';
 import { useDates } from '../../hooks/useDates';
 import { useCardsQuery } from '../../hooks/useGuide';
+import { usePositionRefresh } from '../../hooks/usePositionRefresh';
 import { useSearchAction } from '../../navigation/useSearchAction';
 import { selectShifts } from '../../redux/guide';
 import { CARD_GAP } from '../../styles/metrics';
@@ -21,8 +22,9 @@ import { DayRoster, TodayRoster } from './DayRoster';
 import DayStrip from './DayStrip';
 import LastChecked from './LastChecked';
 import PharmacyRow from './PharmacyRow';
+import { useScrollPastRoster } from './useScrollPastRoster';
 
-function AllPharmacies({ total, list }) {
+function AllPharmacies({ total, list, onFilterFocus }) {
   const { t } = useTranslation();
   const count = list.places.length;
   return (
@@ -31,7 +33,7 @@ function AllPharmacies({ total, list }) {
         <ThemedText color="muted">{t('guide.empty')}</ThemedText>
       ) : (
         <>
-          <ListControls list={list} />
+          <ListControls list={list} onFilterFocus={onFilterFocus} />
           {list.needsPosition && <PositionBanner sortedByName />}
           {count === 0 && <NoMatch list={list} />}
         </>
@@ -44,6 +46,8 @@ function Pharmacies({ cards, onRefresh }) {
   const { now, area, today } = useDates();
   const list = usePlaceFilters(cards ?? [], { rated: false });
   const listRef = useRef(null);
+  const { minContentHeight, onRosterLayout, onListLayout, scrollPastRoster } =
+    useScrollPastRoster(listRef);
   const [selectedDay, setSelectedDay] = useState(null);
   const days = listRosterDays(now, area);
   const day = days.includes(selectedDay) ? selectedDay : today;
@@ -62,12 +66,24 @@ function Pharmacies({ cards, onRefresh }) {
         ref={listRef}
         data={list.places}
         onRefresh={onRefresh}
-        contentStyle={styles.content}
+        onLayout={onListLayout}
+        contentStyle={[
+          styles.content,
+          list.hasTextFilter && { minHeight: minContentHeight },
+        ]}
         ListHeaderComponent={
           <View style={styles.header}>
-            {day === today ? <TodayRoster /> : <DayRoster day={day} />}
-            <LastChecked />
-            {cards && <AllPharmacies total={cards.length} list={list} />}
+            <View onLayout={onRosterLayout} style={styles.roster}>
+              {day === today ? <TodayRoster /> : <DayRoster day={day} />}
+              <LastChecked />
+            </View>
+            {cards && (
+              <AllPharmacies
+                total={cards.length}
+                list={list}
+                onFilterFocus={scrollPastRoster}
+              />
+            )}
           </View>
         }
         renderItem={({ item, index }) => (
@@ -83,14 +99,13 @@ function Pharmacies({ cards, onRefresh }) {
 export default function PharmaciesScreen() {
   const { t } = useTranslation();
   const query = useCardsQuery(({ kind }) => kind === 'pharmacy');
+  const refresh = usePositionRefresh(query);
   // The roster renders even if the pharmacy list has not loaded.
   const shifts = useSelector(selectShifts);
   return (
     <Screen title={t('categories.pharmacy.name')} actions={[useSearchAction()]}>
       <QueryView query={{ ...query, currentData: shifts }}>
-        {() => (
-          <Pharmacies cards={query.currentData} onRefresh={query.refetch} />
-        )}
+        {() => <Pharmacies cards={query.currentData} onRefresh={refresh} />}
       </QueryView>
     </Screen>
   );
@@ -98,5 +113,6 @@ export default function PharmaciesScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 6 },
+  roster: { gap: CARD_GAP },
   header: { gap: CARD_GAP, marginBottom: CARD_GAP },
 });

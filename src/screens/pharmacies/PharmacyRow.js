@@ -4,17 +4,21 @@ import { joinWithDot } from '@civar/domain/format/text';
 import IconButton from '../../components/IconButton';
 import { useDirections } from '../../components/places/Directions';
 import StatusLine from '../../components/places/StatusLine';
-import { useDistance } from '../../hooks/useOrigin';
+import { useCentreDistanceLabel, useDistance } from '../../hooks/useOrigin';
 import CallRow from './CallRow';
 
 export default memo(function PharmacyRow({ place }) {
   const { t } = useTranslation();
   const openDirections = useDirections();
   const distance = useDistance(place);
+  const centreDistance = useCentreDistanceLabel(place);
   return (
     <CallRow
       to={place}
-      hint={joinWithDot(distance?.label, place.landmark || place.address)}
+      hint={joinWithDot(
+        distance?.label,
+        place.landmark || place.address || centreDistance,
+      )}
       extra={
         <IconButton
           kind="tonal"

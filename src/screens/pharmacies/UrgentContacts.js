@@ -18,11 +18,16 @@ const selectTaxis = state =>
 
 function TaxiRow({ taxi }) {
   const { t } = useTranslation();
+  const distance = useDistance(taxi);
   return (
     <CallRow
       to={taxi}
       leading={<IconTile {...CATEGORY_ICONS.taxi} />}
-      hint={joinWithDot(t('duty.nearestTaxi'), useDistance(taxi)?.label)}
+      hint={
+        distance
+          ? joinWithDot(t('duty.nearestTaxi'), distance.label)
+          : t('categories.taxi.one')
+      }
     />
   );
 }

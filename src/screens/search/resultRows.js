@@ -9,9 +9,10 @@ import EventImage from '../../components/events/EventImage';
 import ListRow from '../../components/ListRow';
 import ArticleCover from '../../components/news/ArticleCover';
 import PlaceImage from '../../components/places/PlaceImage';
+import StatusLine from '../../components/places/StatusLine';
 import { useDates } from '../../hooks/useDates';
 import { useCategory } from '../../hooks/useGuide';
-import { useDistance } from '../../hooks/useOrigin';
+import { useCentreDistanceLabel, useDistance } from '../../hooks/useOrigin';
 import { selectCardsById } from '../../redux/guide';
 import { RADIUS } from '../../styles/metrics';
 
@@ -27,10 +28,11 @@ function ResultRow({ routeName, id, ...rowProps }) {
   );
 }
 
-export function PlaceResult({ item: place, ...rowProps }) {
+export function PlaceResult({ item: place, children, ...rowProps }) {
   const { t } = useTranslation();
   const category = useCategory(place.category_id);
   const distance = useDistance(place);
+  const centreDistance = useCentreDistanceLabel(place);
   return (
     <ResultRow
       routeName="Place"
@@ -40,10 +42,13 @@ export function PlaceResult({ item: place, ...rowProps }) {
       }
       hint={joinWithDot(
         category && getCategoryName(category, t, 'one'),
-        distance?.label ?? place.address,
+        distance?.label || place.address || centreDistance,
       )}
       {...rowProps}
-    />
+    >
+      <StatusLine place={place} />
+      {children}
+    </ResultRow>
   );
 }
 
