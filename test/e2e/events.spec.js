@@ -157,6 +157,25 @@ test('answering an event that was cancelled meanwhile shows its banner', async (
   await expect(app.getRadio('Going')).toBeDisabled();
 });
 
+test('the list shows the count that the event screen loaded', async ({
+  server,
+  app,
+}) => {
+  const event = await addEvent(server, { title: 'Saz night' });
+  await app.open();
+  await app.getTab('Events').click();
+  await expect(app.getText('0 going')).toBeVisible();
+  await addAttendance(server, event, [await addMember(server)], {
+    state: 'going',
+  });
+
+  await app.getButton(/Saz night/).click();
+  await expect(app.getText('1 going')).toBeVisible();
+  await app.getButton('Back').click();
+
+  await expect(app.getButton(/Saz night/)).toContainText('1 going');
+});
+
 test("events are grouped by the area's date", async ({ server, app, page }) => {
   await addSchedule(server);
   await app.open();

@@ -4,6 +4,8 @@ import { addAttendance, addEvent } from '../support/factories/events.js';
 import { addPlace } from '../support/factories/guide.js';
 import { addAdmin, addMember } from '../support/factories/members.js';
 import { addNotification } from '../support/factories/notifications.js';
+import { addReview } from '../support/factories/reviews.js';
+import { signOut } from './support/account.js';
 import {
   expectScheduledCount,
   listDisplayedTitles,
@@ -93,6 +95,54 @@ test('a cancellation is pushed and removes the scheduled reminder', async ({
   await expectScheduledCount(app, 0);
 });
 
+test('a pushed cancellation updates the open event list', async ({
+  page,
+  app,
+  server,
+}) => {
+  const event = await openAsFollower({ page, app, server });
+  const admin = await addAdmin(server);
+  await app.getTab('Events').click();
+  await expect(app.getText('Following')).toBeVisible();
+
+  await admin.api.put(`/events/${event.id}`, { status: 'cancelled' });
+
+  await expect(app.getText(/^Cancelled$/)).toBeVisible();
+});
+
+test("an owner's reply is pushed and opens the review", async ({
+  page,
+  app,
+  server,
+}) => {
+  const hotel = await addPlace(server, 'hotel', { name: 'Kaplıca Otel' });
+  const owner = await addMember(server, { owns: [hotel] });
+  const member = await addMember(server);
+  const { id } = await addReview(server, hotel, { member });
+  await openWithSocket({ page, app }, member, GRANTED);
+
+  await owner.api.put(`/reviews/${id}/reply`, { owner_reply: 'Come again.' });
+  await app.getButton('Push: Your review has a reply').click();
+
+  await expect(app.getText('Come again.')).toBeVisible();
+});
+
+test('a followed event offers to turn the muted events topic back on', async ({
+  page,
+  app,
+  server,
+}) => {
+  const event = await openAsFollower({ page, app, server });
+  await app.getTab('Profile').click();
+  await app.getSwitch('Events').click();
+  await expectScheduledCount(app, 0);
+
+  await app.openLink(`events/${event.id}`);
+  await app.getButton('Turn on').click();
+
+  await expectScheduledCount(app, 1);
+});
+
 test('turning the events topic off stops reminders on the phone and the server', async ({
   page,
   app,
@@ -137,9 +187,7 @@ test('signing out removes the device and its scheduled reminders', async ({
 }) => {
   await openAsFollower({ page, app, server });
 
-  await app.getTab('Profile').click();
-  await app.getButton('Sign out').click();
-  await page.getByRole('dialog').locator(app.getButton('Sign out')).click();
+  await signOut({ page, app });
 
   await expectScheduledCount(app, 0);
   await expect.poll(() => listDevices(server)).toEqual([]);

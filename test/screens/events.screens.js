@@ -40,8 +40,11 @@ test('browsing events', async ({ server, app, takeScreenshot, t }) => {
   await app.getSwitch(t('events.past')).click();
   await takeScreenshot('events-past');
   await app.getTab(t('tabs.profile')).click();
+  await app.getSwitch(t('notifications.topics.events')).click();
   await app.getButton(RegExp(`^${t('events.mine.title')}`)).click();
   await takeScreenshot('events-mine');
+  await app.getButton(/Saz night/).click();
+  await takeScreenshot('event-muted', { height: 1100 });
 });
 
 test('no events, then one without an image', async ({

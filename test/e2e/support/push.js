@@ -1,18 +1,17 @@
 import { expect } from './test.js';
 
-/** Launches the app as `member` and waits until its socket is authenticated. */
-export async function openWithSocket({ page, app }, member, options) {
-  const socketReady = page
-    .waitForEvent('websocket')
-    .then(socket =>
-      socket.waitForEvent(
-        'framereceived',
-        ({ payload }) => JSON.parse(payload).type === 'ready',
-      ),
-    );
-  await app.open({ as: member, ...options });
-  await socketReady;
+/** Resolves when the next socket that `page` opens is authenticated. */
+export async function waitForSocketReady(page) {
+  const socket = await page.waitForEvent('websocket');
+  await socket.waitForEvent(
+    'framereceived',
+    ({ payload }) => JSON.parse(payload).type === 'ready',
+  );
 }
+
+/** Launches the app as `member` and waits until its socket is authenticated. */
+export const openWithSocket = ({ page, app }, member, options) =>
+  Promise.all([waitForSocketReady(page), app.open({ as: member, ...options })]);
 
 export const expectScheduledCount = (app, count) =>
   expect
