@@ -14,6 +14,18 @@ export function distanceBetween(a, b) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/**
+ * Returns upper bounds for the difference in `lat` and in `lng` between `centre`
+ * and any point less than `metres` from it.
+ */
+export function getDegreeSpans(centre, metres) {
+  const lat = metres / (EARTH_RADIUS_M * RADIANS);
+  const polewardLat = Math.min(90, Math.abs(centre.lat) + lat);
+  const lng = lat / Math.cos(polewardLat * RADIANS);
+  const crossesAntimeridian = Math.abs(centre.lng) + lng >= 180;
+  return { lat, lng: crossesAntimeridian ? Infinity : lng };
+}
+
 export function formatDistance(metres, language) {
   if (Math.round(metres) < 1000) {
     return `${Math.round(metres)} m`;

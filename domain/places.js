@@ -1,4 +1,4 @@
-import { distanceBetween } from './distance.js';
+import { distanceBetween, getDegreeSpans } from './distance.js';
 import { memoizeByReference } from './memoize.js';
 import { compareNames, foldText, hasAllWords, tokenizeQuery } from './text.js';
 
@@ -6,8 +6,6 @@ export const PLACE_SORTS = ['nearest', 'rating', 'name'];
 
 const NEARBY_LIMIT = 4;
 const NEARBY_RADIUS_M = 2000;
-// A lower bound for one degree of latitude, used to skip distant places.
-const METRES_PER_DEGREE = 111_194;
 
 const sortByName = memoizeByReference(places =>
   [...places].sort(
@@ -25,24 +23,36 @@ const getFoldedText = memoizeByReference(({ name, address, landmark }) =>
   foldText([name, address, landmark].filter(Boolean).join(' ')),
 );
 
+// Scanning typed arrays is several times faster than reading each card.
+const getCoordinates = memoizeByReference(places => ({
+  latitudes: new Float64Array(places.map(place => place.lat)),
+  longitudes: new Float64Array(places.map(place => place.lng)),
+}));
+
 /**
  * Returns the `limit` nearest places, shrinking the search radius as it scans.
  */
 function findNearest(places, origin, limit, maxMetres = Infinity) {
   const takeClosest = rows =>
     rows.sort((a, b) => a.metres - b.metres).slice(0, limit);
+  const { latitudes, longitudes } = getCoordinates(places);
   let candidates = [];
-  let radiusMetres = maxMetres;
-  for (const place of places) {
-    if (Math.abs(place.lat - origin.lat) * METRES_PER_DEGREE <= radiusMetres) {
-      const metres = distanceBetween(origin, place);
-      if (
-        metres < radiusMetres &&
-        candidates.push({ place, metres }) === limit * 2
-      ) {
-        candidates = takeClosest(candidates);
-        radiusMetres = candidates.at(-1).metres;
-      }
+  let spans = getDegreeSpans(origin, maxMetres);
+  for (let index = 0; index < places.length; index++) {
+    if (
+      Math.abs(latitudes[index] - origin.lat) > spans.lat ||
+      Math.abs(longitudes[index] - origin.lng) > spans.lng
+    ) {
+      continue;
+    }
+    const place = places[index];
+    const metres = distanceBetween(origin, place);
+    if (metres < maxMetres) {
+      candidates.push({ place, metres });
+    }
+    if (candidates.length === limit * 2) {
+      candidates = takeClosest(candidates);
+      spans = getDegreeSpans(origin, candidates.at(-1).metres);
     }
   }
   return takeClosest(candidates);

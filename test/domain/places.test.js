@@ -70,3 +70,21 @@ test('a limit gives the start of the whole order, whatever the input order', () 
     }
   });
 });
+
+test('a limit keeps the nearest places at a pole and across the antimeridian', () => {
+  const point = fc.record({
+    lat: fc.integer({ min: -90, max: 90 }),
+    lng: fc.integer({ min: -180, max: 180 }),
+  });
+  const points = fc.array(point, { maxLength: 200, size: 'max' });
+  assertProperty(points, point, (positions, origin) => {
+    const places = positions.map((position, id) => ({
+      id,
+      name: 'Otel',
+      ...position,
+    }));
+    const listNearest = limit =>
+      filterAndSortPlaces(places, { sort: 'nearest', origin, limit }).items;
+    assert.deepEqual(listNearest(3), listNearest(Infinity).slice(0, 3));
+  });
+});

@@ -1,4 +1,3 @@
-import { generateRssFeed } from 'feedsmith';
 import { joinWithDot } from '@civar/domain/format/text';
 import { buildSharePath } from '@civar/domain/links';
 import { loadArticlePage } from '../news/articleLists.js';
@@ -33,6 +32,8 @@ export async function buildFeed(context, scope) {
     page: 1,
     per_page: FEED_ITEM_COUNT,
   });
+  // Loaded on first use, because importing it slows the server's start.
+  const { generateRssFeed } = await import('feedsmith');
   const feedUrl = `${settings.PUBLIC_URL}/feed.xml`;
   const xml = generateRssFeed({
     title: joinWithDot(area.name, 'Civar'),
