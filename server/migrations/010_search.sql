@@ -48,7 +48,15 @@ CREATE TABLE search_prefix_texts PARTITION OF search_texts
   FOR VALUES IN (true) WITH (toast_tuple_target = 8160);
 
 CREATE INDEX ON search_texts (id, field);
-CREATE INDEX ON search_texts (field, sort_key, id);
+-- For ordered scans. Titles are short enough to be read from the index alone.
+CREATE INDEX ON search_place_titles (field, sort_key, id)
+  INCLUDE (prefix_only, folded, body_position);
+CREATE INDEX ON search_event_titles (field, sort_key, id)
+  INCLUDE (prefix_only, folded, body_position);
+CREATE INDEX ON search_article_titles (field, sort_key, id)
+  INCLUDE (prefix_only, folded, body_position);
+CREATE INDEX ON search_place_bodies (field, sort_key, id);
+CREATE INDEX ON search_prefix_texts (field, sort_key, id);
 CREATE INDEX ON search_infix_texts (folded, sort_key)
   WHERE body_position IS NULL;
 -- fastupdate is off, because every search would scan the pending list.
@@ -56,6 +64,9 @@ CREATE INDEX search_infix_index ON search_infix_texts
   USING gin (folded gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX search_prefix_index ON search_prefix_texts
   USING gin (to_word_vector(field, folded)) WITH (fastupdate = off);
+
+-- Drafts are not in search_texts, so `find_article_ids` scans them.
+CREATE INDEX ON articles (id) WHERE status = 'draft';
 
 -- The vocabulary for "Did you mean". Rows are never deleted, so a suggestion
 -- must be confirmed by a search before it is shown.

@@ -139,6 +139,19 @@ test('q matches the title and body, ignoring case and Turkish letters', async ()
   assert.deepEqual(await listIds('q=kaplica'), [inTitle.id, inBody.id]);
 });
 
+test('q matches inside a title word, but only at the start of a body word', async () => {
+  const [inTitle] = await addArticles(server, [
+    { title: 'Kaplıca Sokak' },
+    { body: 'The kaplıca opens.' },
+  ]);
+  assert.deepEqual(await listIds('q=plica'), [inTitle.id]);
+});
+
+test('q with only punctuation matches nothing', async () => {
+  await addArticles(server, [{}]);
+  assert.deepEqual(await listIds('q=...'), []);
+});
+
 test('q treats SQL wildcards as text', async () => {
   const [discount] = await addArticles(server, [{ title: '%50 indirim' }, {}]);
   assert.deepEqual(await listIds('q=%25'), [discount.id]);

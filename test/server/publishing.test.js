@@ -189,6 +189,16 @@ test('the manage list filters by publication state', async () => {
   }
 });
 
+test('q finds both drafts and published articles in the manage list', async () => {
+  const draft = await createDraft({ body: 'Bağbozumu başladı.' });
+  const published = await publishArticle({ body: 'Bağbozumu bitti.' });
+  const { body } = await api.get('/manage/articles?q=bagbozumu');
+  assert.deepEqual(
+    body.items.map(item => item.id).sort(),
+    [draft.id, published.id].sort(),
+  );
+});
+
 test('readers are not notified unless the editor asks', async () => {
   assert.equal(await countNotifications(await publishArticle()), 0);
 });

@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { summarizeBody } from '@civar/domain/articles';
-import { foldText, tokenizeQuery } from '@civar/domain/text';
+import { parseTerms } from '@civar/domain/search';
+import { foldText } from '@civar/domain/text';
+import { selectMatchingArticleIds } from '../search/queries.js';
 
 const CARD_COLUMNS = [
   'id',
@@ -46,8 +48,12 @@ export const orderNewestFirst = select =>
     .orderBy('articles.published_at', 'desc')
     .orderBy('articles.id', 'desc');
 
-const containsWord = word =>
-  sql`(strpos(title_folded, ${word}) > 0 OR strpos(body_folded, ${word}) > 0)`;
+function matchesSearch(query) {
+  const terms = parseTerms(query);
+  return terms.length > 0
+    ? sql`articles.id IN (${selectMatchingArticleIds(terms)})`
+    : sql`false`;
+}
 
 const isLinkedToPlace = placeId =>
   sql`articles.id IN (
@@ -56,14 +62,14 @@ const isLinkedToPlace = placeId =>
 
 /** Returns a `where` callback for the filters of an article list. */
 export const matchesFilters =
-  ({ type, author_id, place_id, q = '' }) =>
+  ({ type, author_id, place_id, q }) =>
   eb =>
     eb.and(
       [
         type && eb('articles.type', '=', type),
         author_id && eb('articles.author_id', '=', author_id),
         place_id && isLinkedToPlace(place_id),
-        ...tokenizeQuery(q).map(containsWord),
+        q && matchesSearch(q),
       ].filter(Boolean),
     );
 

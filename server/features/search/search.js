@@ -31,12 +31,8 @@ async function listCorrections(db, terms) {
   const similarWords = await findSimilarWords(db, terms);
   const normalize = query => parseTerms(query).join(' ');
   const corrections = CORRECTION_RANKS.map(rank =>
-    terms
-      .map((term, index) => {
-        const [best = term] = similarWords[index];
-        const isKnown = normalize(best) === term;
-        return isKnown ? best : (similarWords[index][rank] ?? best);
-      })
+    similarWords
+      .map((words, index) => words[rank] ?? words[0] ?? terms[index])
       .join(' '),
   );
   return [...new Set(corrections)].filter(
