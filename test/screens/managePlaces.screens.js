@@ -80,10 +80,12 @@ test('managing places as an admin', async ({
   await takeScreenshot('manage-hours');
   await pressButton('common.done');
   await admin.api.put(`/places/${getDemoId('Kaplıca Otel')}`, {
-    website: null,
+    hours: null,
   });
   await pressButton('manage.form.save');
   await takeScreenshot('manage-conflict');
+  await pressButton('manage.conflict.compare');
+  await takeScreenshot('manage-conflict-values');
 });
 
 test('managing places as an owner', async ({

@@ -38,6 +38,18 @@ test('an edit with no differing field is a 422', async () => {
   assert.deepEqual(body.error.fields, { changes: 'no_changes' });
 });
 
+test('resubmitting the published value withdraws the pending one', async () => {
+  const { hotel, owner } = await addPendingEdit();
+  const { status } = await submitEdit(owner, hotel, { phone: hotel.phone });
+  assert.deepEqual([status, await listEdits(owner)], [204, []]);
+});
+
+test('resubmitting one coordinate withdraws the whole pending pin', async () => {
+  const { hotel, owner } = await addPendingEdit({ lat: 38, lng: 29 });
+  await submitEdit(owner, hotel, { lat: hotel.lat });
+  assert.deepEqual(await listEdits(owner), []);
+});
+
 for (const field of [
   'status',
   'category_id',

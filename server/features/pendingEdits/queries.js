@@ -56,11 +56,11 @@ export const updateEdit = (db, id, fields, now) =>
 
 /**
  * Removes `fields` from one member's pending edits of a place, and deletes the
- * edits that become empty.
+ * edits that become empty. Returns true if any edit had one of them.
  */
 export async function removePendingFields(trx, origin, fields, now) {
   const isPendingFromOrigin = eb => eb.and({ ...origin, status: 'pending' });
-  await trx
+  const { numUpdatedRows } = await trx
     .updateTable('pending_edits')
     .set({
       changes: sql`changes - ${fields}::text[]`,
@@ -68,12 +68,13 @@ export async function removePendingFields(trx, origin, fields, now) {
     })
     .where(isPendingFromOrigin)
     .where(sql`changes ?| ${fields}::text[]`)
-    .execute();
+    .executeTakeFirst();
   await trx
     .deleteFrom('pending_edits')
     .where(isPendingFromOrigin)
     .where('changes', '=', '{}')
     .execute();
+  return numUpdatedRows > 0;
 }
 
 export const deleteEditsOfFormerOwners = (trx, placeId) =>

@@ -39,12 +39,12 @@ export function registerPendingEditRoutes(app, services) {
   app.post(
     '/pending-edits',
     requireOwner(
-      'Submits changes to an owned place. Unchanged fields are dropped, and a resubmitted field replaces its pending value.',
+      'Submits changes to an owned place. Unchanged fields are dropped, and a resubmitted field replaces its pending value. A request that only restores published values withdraws the pending ones, with a 204.',
       { body: createPendingEditSchema(area.phone_code) },
     ),
     async ({ member, body }, reply) => {
       const edit = await submitEdit(services, member, body);
-      return reply.code(201).send(edit);
+      return edit ? reply.code(201).send(edit) : reply.code(204).send();
     },
   );
 

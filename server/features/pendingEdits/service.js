@@ -18,9 +18,17 @@ import {
   updateEdit,
 } from './queries.js';
 
+const PIN_FIELDS = ['lat', 'lng'];
+
+const listSubmittedFields = changes =>
+  Object.keys(changes).flatMap(field =>
+    PIN_FIELDS.includes(field) ? PIN_FIELDS : field,
+  );
+
 /**
  * Stores the fields that differ from the place. They supersede the same fields
  * in the member's earlier pending edits, so the approval order does not matter.
+ * Returns null if the request only sets pending fields back to the place's values.
  */
 export const submitEdit = ({ db, clock }, member, body) =>
   db.transaction().execute(async trx => {
@@ -33,13 +41,21 @@ export const submitEdit = ({ db, clock }, member, body) =>
     );
     await requireManagedPlace(trx, member, place.id);
     const changes = getPlaceChanges(place, body.changes);
-    if (Object.keys(changes).length === 0) {
-      throw createValidationError({ changes: 'no_changes' });
-    }
     await requireStoredPhotos(trx, changes.photos);
     const origin = { place_id: place.id, submitted_by: member.id };
-    const submittedFields = Object.keys({ ...body.changes, ...changes });
-    await removePendingFields(trx, origin, submittedFields, now);
+    const submittedFields = listSubmittedFields(body.changes);
+    const hadPendingFields = await removePendingFields(
+      trx,
+      origin,
+      submittedFields,
+      now,
+    );
+    if (Object.keys(changes).length === 0) {
+      if (hadPendingFields) {
+        return null;
+      }
+      throw createValidationError({ changes: 'no_changes' });
+    }
     const { id } = await insertEdit(trx, { ...origin, changes }, now);
     return findEdit(trx, member, id);
   });

@@ -7,10 +7,9 @@ import { WEEKDAYS } from '@civar/domain/hours';
 import Card from '../../../components/Card';
 import SwitchRow from '../../../components/form/SwitchRow';
 import ListRow from '../../../components/ListRow';
-import BottomSheet from '../../../components/modals/BottomSheet';
 import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
-import DayHoursEditor, { DEFAULT_PERIODS } from './DayHoursEditor';
+import DayHoursSheet, { DEFAULT_PERIODS } from './DayHoursSheet';
 
 const createHours = (weekdays, periods) =>
   Object.fromEntries(weekdays.map(weekday => [weekday, periods]));
@@ -23,10 +22,17 @@ export default function HoursField({ form, name }) {
     control: form.control,
     name,
   }).field;
-  const [sheet, setSheet] = useState({ weekday: WEEKDAYS[0], visible: false });
+  const [sheet, setSheet] = useState({
+    weekday: WEEKDAYS[0],
+    visible: false,
+    key: 0,
+  });
   const [hoursToRestore, setHoursToRestore] = useState(
     createHours(WEEKDAYS, DEFAULT_PERIODS),
   );
+  // A new key resets the sheet's state.
+  const openSheet = weekday =>
+    setSheet({ weekday, visible: true, key: sheet.key + 1 });
   const closeSheet = () => setSheet({ ...sheet, visible: false });
 
   function toggleHours(isShown) {
@@ -55,27 +61,22 @@ export default function HoursField({ form, name }) {
                   {describeDayHours(hours[weekday], t)}
                 </ThemedText>
               }
-              onPress={() => setSheet({ weekday, visible: true })}
+              onPress={() => openSheet(weekday)}
               style={styles.day}
             />
           ))}
         </Card>
       )}
-      <BottomSheet
+      <DayHoursSheet
+        key={sheet.key}
         visible={sheet.visible}
-        title={getWeekdayName(sheet.weekday, dates)}
+        weekday={sheet.weekday}
+        periods={hours?.[sheet.weekday] ?? []}
+        onChange={(weekdays, periods) =>
+          onChange({ ...hours, ...createHours(weekdays, periods) })
+        }
         onClose={closeSheet}
-      >
-        <DayHoursEditor
-          key={sheet.weekday}
-          weekday={sheet.weekday}
-          periods={hours?.[sheet.weekday] ?? []}
-          onChange={(weekdays, periods) =>
-            onChange({ ...hours, ...createHours(weekdays, periods) })
-          }
-          onDone={closeSheet}
-        />
-      </BottomSheet>
+      />
     </>
   );
 }

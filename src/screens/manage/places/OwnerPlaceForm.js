@@ -33,7 +33,10 @@ export default function OwnerPlaceForm({ place }) {
           updated_at,
           changes: getPlaceChanges(editedPlace, values),
         }),
-      () => closeWithToast(t('approvals.sent'), t('approvals.sentHint')),
+      edit =>
+        edit
+          ? closeWithToast(t('approvals.sent'), t('approvals.sentHint'))
+          : closeWithToast(t('approvals.withdrawn')),
     ),
   };
 

@@ -5,6 +5,7 @@ import { getWeekdayName } from '@civar/domain/format/hours';
 import { WEEKDAYS } from '@civar/domain/hours';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
+import BottomSheet from '../../../components/modals/BottomSheet';
 import SegmentedControl from '../../../components/SegmentedControl';
 import ThemedText from '../../../components/ThemedText';
 import { useDates } from '../../../hooks/useDates';
@@ -25,8 +26,17 @@ function getMode(periods) {
   return periods.every(({ open, close }) => open === close) ? 'allDay' : 'open';
 }
 
-/** Edits the `periods` of `weekday`, and calls `onChange(weekdays, periods)`. */
-export default function DayHoursEditor({ weekday, periods, onChange, onDone }) {
+/**
+ * Edits the `periods` of `weekday`, and calls `onChange(weekdays, periods)`. The
+ * copy to other days is applied however the sheet is closed.
+ */
+export default function DayHoursSheet({
+  visible,
+  weekday,
+  periods,
+  onChange,
+  onClose,
+}) {
   const { t } = useTranslation();
   const dates = useDates();
   // State, because the two times of a period can be equal between two picks.
@@ -54,11 +64,16 @@ export default function DayHoursEditor({ weekday, periods, onChange, onDone }) {
       otherWeekdays.filter(other => copyTargets[other]),
       periods,
     );
-    onDone();
+    onClose();
   }
 
   return (
-    <>
+    <BottomSheet
+      visible={visible}
+      title={getWeekdayName(weekday, dates)}
+      footer={<Button label={t('common.done')} onPress={copyAndClose} />}
+      onClose={copyAndClose}
+    >
       <SegmentedControl
         label={t('managePlaces.fields.hours')}
         options={Object.keys(PERIODS_BY_MODE).map(value => ({
@@ -96,8 +111,7 @@ export default function DayHoursEditor({ weekday, periods, onChange, onDone }) {
           />
         ))}
       </View>
-      <Button label={t('common.done')} onPress={copyAndClose} />
-    </>
+    </BottomSheet>
   );
 }
 
