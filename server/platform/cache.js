@@ -7,8 +7,9 @@ const MAX_REMEMBERED_TAGS = 20_000;
 
 /** Passed to each build function to record its invalidation conditions. */
 class Scope {
-  tags = new Set();
   expiresAt = Infinity;
+  #tags = [];
+  #partScopes = [];
   #cache;
 
   constructor(cache, now, revision) {
@@ -19,7 +20,15 @@ class Scope {
 
   /** Tags come from the `announce_change` trigger: 'places', 'places.id:…'. */
   addTags(...tags) {
-    tags.forEach(tag => this.tags.add(tag));
+    this.#tags.push(...tags);
+  }
+
+  /** Returns true if `predicate` holds for a tag of this scope or its parts. */
+  hasMatchingTag(predicate) {
+    return (
+      this.#tags.some(predicate) ||
+      this.#partScopes.some(scope => scope.hasMatchingTag(predicate))
+    );
   }
 
   /** Expires the result at `instant`. Null is ignored. */
@@ -30,7 +39,7 @@ class Scope {
   /** Loads a cached sub-result and inherits its tags and expiry. */
   async loadPart(key, build) {
     const { value, scope } = await this.#cache.load(key, build);
-    scope.tags.forEach(tag => this.tags.add(tag));
+    this.#partScopes.push(scope);
     this.expireAt(scope.expiresAt);
     return value;
   }
@@ -109,7 +118,8 @@ export class Cache {
 
   // Compares the revision at which the build started, so a slow read cannot
   // cache data that a later write invalidated.
-  #isValid({ now, expiresAt, revision, tags }, minRevision = this.#revision) {
+  #isValid(scope, minRevision = this.#revision) {
+    const { now, expiresAt, revision } = scope;
     const time = +this.#clock.now();
     if (!this.#feed.isCurrent || time < now || time >= expiresAt) {
       return false;
@@ -117,12 +127,10 @@ export class Cache {
     if (revision >= minRevision) {
       return true;
     }
-    for (const tag of tags) {
-      if (this.#changedAt.get(tag) > revision) {
-        return false;
-      }
-    }
-    return revision >= this.#resetAt;
+    return (
+      revision >= this.#resetAt &&
+      !scope.hasMatchingTag(tag => this.#changedAt.get(tag) > revision)
+    );
   }
 
   #reset() {

@@ -55,7 +55,16 @@ test('nothing kept is served while out of touch, or after it', async () => {
   assert.deepEqual([await read(), await read()], [4, 4]);
 });
 
-test('public replies are compressed, and 304 until they change', async () => {
+test('a client that does not accept gzip never gets the cached gzip body', async () => {
+  const { body: expected } = await server.api.get('/home');
+  const response = await fetch(`${server.url}/api/home`, {
+    headers: { 'accept-encoding': 'identity' },
+  });
+  assert.equal(response.headers.get('content-encoding'), null);
+  assert.deepEqual(await response.json(), expected);
+});
+
+test('public responses are compressed, and 304 until they change', async () => {
   const { headers } = await server.api.get('/home');
   assert.equal(headers.get('content-encoding'), 'gzip');
   assert.equal(headers.get('cache-control'), 'no-cache');
