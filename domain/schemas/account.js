@@ -20,13 +20,12 @@ export const email = v.pipe(
   v.check(isDeliverable, 'bad_email'),
 );
 
-// Spaces, zero-width and direction marks, fillers and the blank Braille cell.
-const INVISIBLE_CHARACTERS =
-  /[\s\u00ad\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]/g;
+// Blank characters that `line` keeps: spaces, joiners, fillers, blank Braille.
+const BLANK_CHARACTERS = /[\s\u115f\u1160\u2800\u3164\uffa0\u200c\u200d]/g;
 
 // PostgreSQL counts code points, so a single emoji has length 1.
 const countVisibleCharacters = input =>
-  Array.from(input.replace(INVISIBLE_CHARACTERS, '')).length;
+  Array.from(input.replace(BLANK_CHARACTERS, '')).length;
 
 const displayName = v.pipe(
   line(40, 2),

@@ -106,13 +106,15 @@ test('any sequence of saves, deletions, hides and restores leaves an exact ratin
       model.set(member, { ...review, id: body.id, stars });
     } else if (action === 'delete') {
       await member.api.delete(path);
-      model.delete(member);
-    } else if (review) {
+      model.set(member, { hidden: review?.hidden });
+    } else if (review?.id) {
       const hidden = action === 'hide';
       await admin.api.put(`/reviews/${review.id}/hidden`, { hidden });
       model.set(member, { ...review, hidden });
     }
-    const visible = [...model.values()].filter(({ hidden }) => !hidden);
+    const visible = [...model.values()].filter(
+      ({ id, hidden }) => id && !hidden,
+    );
     assert.deepEqual(
       await getRating(hotel),
       computeExpectedRating(visible.map(entry => entry.stars)),

@@ -98,7 +98,7 @@ const useStyles = createThemedStyles(colors =>
       columnGap: 8,
       rowGap: 2,
     },
-    names: { flexGrow: 1, flexBasis: 130 },
+    names: { flexGrow: 1, flexShrink: 1, minWidth: 130 },
     shrink: { flexShrink: 1 },
     action: { marginHorizontal: -12 },
     reply: {

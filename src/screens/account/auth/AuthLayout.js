@@ -13,7 +13,7 @@ import AuthHeader from './AuthHeader';
 import OfflineNotice from './OfflineNotice';
 
 const FORM_HEIGHT = 560;
-const COMPACT_BELOW_HEIGHT = 720;
+const COMPACT_BELOW_HEIGHT = 630;
 const MIN_HEADER_HEIGHT = 184;
 const MAX_HEADER_HEIGHT = 284;
 
@@ -24,8 +24,8 @@ const getHeaderHeight = availableHeight =>
   );
 
 /**
- * Layout of the sign-in steps. The header collapses on a short screen and
- * above the keyboard, which keeps the whole form visible.
+ * Layout of the sign-in steps. To keep the form visible, a short screen omits
+ * the wordmark, and the header collapses above the keyboard.
  */
 export default function AuthLayout({ title, hint, closable, children }) {
   const styles = useStyles();
@@ -44,7 +44,7 @@ export default function AuthLayout({ title, hint, closable, children }) {
         />
         <ScreenScroll contentStyle={styles.content}>
           <View style={styles.heading}>
-            {!isCompact && <Wordmark />}
+            {height >= FORM_HEIGHT + MIN_HEADER_HEIGHT && <Wordmark />}
             <ThemedText variant="display" heading={1} center>
               {title}
             </ThemedText>
