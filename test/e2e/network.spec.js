@@ -45,7 +45,13 @@ test('a relaunch with no changes downloads under 20 kB', async ({
 }) => {
   const requests = recordApiRequests(page);
   await app.relaunch();
-  await page.waitForLoadState('networkidle');
+  await expect(app.getHeading('Around town')).toBeVisible();
+  // The guide syncs after the response to /home, so wait for a second one.
+  await expect.poll(() => requests.length).toBeGreaterThan(0);
+  await Promise.all(requests.map(request => request.response()));
+  const homeResponse = page.waitForResponse('**/api/home');
+  await app.getButton('Companies').click();
+  await homeResponse;
   const bodies = await Promise.all(
     requests.map(async request => (await request.response()).body()),
   );

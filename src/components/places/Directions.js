@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { walkingMinutes } from '@civar/domain/distance';
 import { joinWithDot } from '@civar/domain/format/text';
@@ -17,6 +17,7 @@ import BottomSheet from '../modals/BottomSheet';
 import PlaceMap from './PlaceMap';
 
 const MODE_ICONS = { walking: 'walk', driving: 'car-outline' };
+const MODE_WIDTH = 158;
 
 const DirectionsContext = createContext(null);
 
@@ -41,6 +42,7 @@ function useTravelMode(distance) {
 function DirectionsSheet({ place, visible, onClose }) {
   const { t } = useTranslation();
   const { platform } = useDevice();
+  const { fontScale } = useWindowDimensions();
   const { openFirst } = useLinks();
   const distance = useDistance(place);
   const [mode, selectMode] = useTravelMode(distance);
@@ -91,7 +93,7 @@ function DirectionsSheet({ place, visible, onClose }) {
             label={t(`directions.${travelMode}`)}
             selected={travelMode === mode}
             onPress={() => selectMode(travelMode)}
-            style={styles.mode}
+            style={[styles.mode, { flexBasis: MODE_WIDTH * fontScale }]}
           />
         ))}
       </View>
@@ -118,5 +120,5 @@ export function DirectionsProvider({ children }) {
 
 const styles = StyleSheet.create({
   modes: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  mode: { flexGrow: 1, flexBasis: 158 },
+  mode: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Banner from '../../components/Banner';
 import Chip from '../../components/Chip';
 import SearchField from '../../components/form/SearchField';
@@ -10,6 +10,8 @@ const SEGMENT_WIDTH = 70;
 /** Sort and filter controls. `list` is the result of `usePlaceFilters`. */
 export default function ListControls({ list, onFilterFocus }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const sortWidth = list.sorts.length * SEGMENT_WIDTH * fontScale;
   return (
     <View style={styles.controls}>
       <SegmentedControl
@@ -20,7 +22,7 @@ export default function ListControls({ list, onFilterFocus }) {
         }))}
         value={list.sort}
         onChange={list.setSort}
-        style={[styles.sort, { flexBasis: list.sorts.length * SEGMENT_WIDTH }]}
+        style={[styles.sort, { flexBasis: sortWidth }]}
       />
       {list.hasOpenFilter && (
         <Chip
@@ -57,6 +59,6 @@ export function NoMatch({ list }) {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  sort: { flexGrow: 1 },
+  sort: { flexGrow: 1, flexShrink: 1 },
   filter: { flexGrow: 1, flexBasis: 160 },
 });

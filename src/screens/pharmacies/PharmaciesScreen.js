@@ -112,7 +112,7 @@ export default function PharmaciesScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 6 },
-  roster: { gap: CARD_GAP },
+  content: { paddingTop: 0 },
+  roster: { gap: CARD_GAP, paddingTop: 6 },
   header: { gap: CARD_GAP, marginBottom: CARD_GAP },
 });

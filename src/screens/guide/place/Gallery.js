@@ -41,7 +41,7 @@ export default function Gallery({ place }) {
           />
         ))}
       </ScrollView>
-      {total > 1 && (
+      {total > 1 && width > 0 && (
         <>
           <View style={styles.dots}>
             {place.photos.map((_, index) => (

@@ -22,11 +22,12 @@ export default function Summary({ place }) {
   const category = useCategory(place.category_id);
   const status = useStatusLabel(place);
   const walkMinutes = useDistance(place)?.walkMinutes;
+  const hasCover = place.photos.length > 0;
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, !hasCover && styles.withoutCover]}>
       <View style={styles.heading}>
-        {category && place.photos.length === 0 && (
+        {category && !hasCover && (
           <IconTile {...CATEGORY_ICONS[category.kind]} size={60} />
         )}
         <View style={styles.names}>
@@ -72,6 +73,7 @@ const useStyles = createThemedStyles(colors =>
       borderColor: colors.line,
       backgroundColor: colors.surface,
     },
+    withoutCover: { paddingTop: 12 },
     heading: { flexDirection: 'row', alignItems: 'center', gap: 14 },
     names: { flex: 1, gap: 2 },
     facts: {
