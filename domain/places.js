@@ -103,3 +103,13 @@ export const findCallableTaxi = (taxis, origin, getStatus) =>
     origin,
     1,
   )[0]?.place;
+
+/** Keeps the order of `places`, but groups equal names, nearest `origin` first. */
+export function sortNamesakesByDistance(places, origin) {
+  const names = places.map(({ name }) => name);
+  return [...places].sort(
+    (a, b) =>
+      names.indexOf(a.name) - names.indexOf(b.name) ||
+      distanceBetween(origin, a) - distanceBetween(origin, b),
+  );
+}

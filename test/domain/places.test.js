@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { distanceBetween } from '@civar/domain/distance';
-import { PLACE_SORTS, filterAndSortPlaces } from '@civar/domain/places';
+import {
+  PLACE_SORTS,
+  filterAndSortPlaces,
+  sortNamesakesByDistance,
+} from '@civar/domain/places';
 import { CENTER, getPointNorth } from '../support/area.js';
 import { assertProperty } from '../support/property.js';
 
@@ -87,4 +91,17 @@ test('a limit keeps the nearest places at a pole and across the antimeridian', (
       filterAndSortPlaces(places, { sort: 'nearest', origin, limit }).items;
     assert.deepEqual(listNearest(3), listNearest(Infinity).slice(0, 3));
   });
+});
+
+test('search results keep their rank, with the nearest namesake first', () => {
+  const results = [
+    { name: 'Şifa', ...getPointNorth(9000) },
+    { name: 'Şifa', ...getPointNorth(500) },
+    { name: 'Gönül Şifa', ...getPointNorth(100) },
+  ];
+  assert.deepEqual(sortNamesakesByDistance(results, getPointNorth(0)), [
+    results[1],
+    results[0],
+    results[2],
+  ]);
 });
