@@ -86,10 +86,9 @@ export async function buildApp(services, logging) {
   await app.register(multipart);
   await registerWebSockets(app);
 
-  const createCachedHandler = createCachedHandlerFactory(
-    new Cache(feed, clock),
-  );
-  const routeServices = { ...services, createCachedHandler };
+  const cache = new Cache(feed, clock);
+  const createCachedHandler = createCachedHandlerFactory(cache);
+  const routeServices = { ...services, cache, createCachedHandler };
   app.register(async scope => registerApi(scope, routeServices), {
     prefix: API_PREFIX,
   });

@@ -6,6 +6,7 @@ import { createCursorQuerySchema } from '../../platform/cursor.js';
 import { registerErrorHandlers } from '../../platform/errors.js';
 import { idParamsSchema } from '../../platform/requests.js';
 import { sendAsset } from './assets.js';
+import { createDutyRefreshHook } from './dutyRefresh.js';
 import { createErrorPageHandler } from './errorPage.js';
 import { RSS_TYPE, buildFeed } from './feed.js';
 import { negotiateLanguage } from './language.js';
@@ -54,15 +55,26 @@ export async function registerPageRoutes(app, services) {
       renderPage(context, await loadView(context, scope, input)),
     );
   const params = idParamsSchema;
+  const refreshWithDuty = createDutyRefreshHook(services);
 
   app.get(
     '/',
-    allowAnyone('Web page: duty pharmacies, next events and latest articles.'),
+    {
+      ...allowAnyone(
+        'Web page: duty pharmacies, next events and latest articles.',
+      ),
+      preHandler: refreshWithDuty,
+    },
     createPageHandler(loadHomeView),
   );
   app.get(
     '/duty',
-    allowAnyone('Web page: the pharmacies on duty now and in the coming week.'),
+    {
+      ...allowAnyone(
+        'Web page: the pharmacies on duty now and in the coming week.',
+      ),
+      preHandler: refreshWithDuty,
+    },
     createPageHandler(loadDutyView),
   );
   app.get(
