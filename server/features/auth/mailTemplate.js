@@ -1,3 +1,4 @@
+import { light } from '@civar/domain/palette';
 import { CODE_LIFETIME_MINUTES } from '@civar/domain/schemas/account';
 
 const TEXTS = {
@@ -30,10 +31,10 @@ export function renderCodeMail({ language, template, code }) {
     html: `<!doctype html>
 <html lang="${language}">
   <body style="font: 16px/1.5 Lato, Arial, sans-serif">
-    <div style="max-width: 440px; margin: auto; padding: 16px; border-top: 6px solid #F7941E">
+    <div style="max-width: 440px; margin: auto; padding: 16px; border-top: 6px solid ${light.brand}">
       <h1 style="font-size: 22px">Civar</h1>
       <p>${instruction}</p>
-      <p style="padding: 16px; border-radius: 12px; background: #FFF5ED; color: #2B2B2B; font-size: 32px; font-weight: bold; letter-spacing: 8px; text-align: center">${code}</p>
+      <p style="padding: 16px; border-radius: 12px; background: ${light.tint}; color: ${light.ink}; font-size: 32px; font-weight: bold; letter-spacing: 8px; text-align: center">${code}</p>
       <p style="font-size: 13px">${footer}</p>
     </div>
   </body>
