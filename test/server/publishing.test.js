@@ -152,6 +152,7 @@ test('each invalid field is a 422 that names it', async () => {
     ['place_ids', [randomUUID()], 'unknown_places'],
     ['cover_url', 'https://a.example/b.jpg', 'bad_image'],
     ['cover_url', buildImagePath(randomUUID()), 'bad_image'],
+    ['body', `![a](${buildImagePath(randomUUID())})`, 'bad_image'],
     ['published_at', '2026-02-31T00:00:00Z', 'invalid'],
   ];
   for (const [field, value, code] of cases) {

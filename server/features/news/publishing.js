@@ -1,4 +1,4 @@
-import { resolvePublicationDates } from '@civar/domain/articles';
+import { resolvePublicationDates, summarizeBody } from '@civar/domain/articles';
 import { hasRequiredBody } from '@civar/domain/schemas/article';
 import {
   createValidationError,
@@ -19,6 +19,11 @@ const rejectUnknownReferences = mapConstraintErrors({
   articles_author_id_fkey: { author_id: 'unknown_author' },
   article_places_place_id_fkey: { place_ids: 'unknown_places' },
 });
+
+async function requireArticleImages(db, { cover_url, body = '' }) {
+  await requireStoredImages(db, 'cover_url', [cover_url]);
+  await requireStoredImages(db, 'body', summarizeBody(body).imagePaths);
+}
 
 /** The update claims each row, so concurrent callers notify once per article. */
 async function notifyReaders(trx, now) {
@@ -45,7 +50,7 @@ export const createArticle = ({ db, clock }, fields) =>
     .transaction()
     .execute(async trx => {
       const now = clock.now();
-      await requireStoredImages(trx, 'cover_url', [fields.cover_url]);
+      await requireArticleImages(trx, fields);
       const dates = resolvePublicationDates({}, fields, now);
       const [{ id }] = await insertArticles(
         trx,
@@ -71,7 +76,7 @@ export const updateArticle = ({ db, clock }, id, { place_ids, ...changes }) =>
       if (!hasRequiredBody({ ...stored, ...changes })) {
         throw createValidationError({ body: 'required' });
       }
-      await requireStoredImages(trx, 'cover_url', [changes.cover_url]);
+      await requireArticleImages(trx, changes);
       await trx
         .updateTable('articles')
         .set({
