@@ -32,7 +32,9 @@ const FADE = {
 };
 
 // Routes are identified by `params.id`, so a double tap pushes only one.
-const getScreenId = ({ params }) => params?.id;
+// `usePushScreen` adds `sourceKey`.
+const getScreenId = ({ params }) =>
+  params?.sourceKey ? `${params.id}:${params.sourceKey}` : params?.id;
 
 const renderScreenLayout = ({ children }) => (
   <ErrorBoundary Layout={Screen}>{children}</ErrorBoundary>

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { usePushScreen } from '../../navigation/usePushScreen';
 
 /** Returns a handler that opens `card`, which is shown until the body loads. */
 export function useOpenArticle(card) {
-  const navigation = useNavigation();
-  return () => navigation.navigate('Article', { id: card.id, card });
+  const pushScreen = usePushScreen();
+  return () => pushScreen('Article', { id: card.id, card });
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinWithDot } from '@civar/domain/format/text';
@@ -10,6 +9,7 @@ import { useOpenArticle } from '../../components/news/useOpenArticle';
 import { useReadingStatus } from '../../components/news/useReadingStatus';
 import ThemedText from '../../components/ThemedText';
 import Touchable from '../../components/Touchable';
+import { usePushScreen } from '../../navigation/usePushScreen';
 import { RADIUS } from '../../styles/metrics';
 
 function ArticleTile({ article }) {
@@ -30,7 +30,7 @@ function ArticleTile({ article }) {
 
 export default function AuthorCard({ author, style }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { id, name, beat, photo_url, article_count, latest_articles } = author;
   return (
     <Card style={style}>
@@ -42,7 +42,7 @@ export default function AuthorCard({ author, style }) {
           beat,
           t('news.author.count', { count: article_count }),
         )}
-        onPress={() => navigation.navigate('Author', { id })}
+        onPress={() => pushScreen('Author', { id })}
       />
       {latest_articles.length > 0 && (
         <View style={styles.tiles}>

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useArticleQuery } from '../../../api/news';
 import ArticleReader from '../../../components/news/reader/ArticleReader';
+import { usePushScreen } from '../../../navigation/usePushScreen';
 import { articleOpened } from '../../../redux/slices/reading';
 import ArticleFooter from './ArticleFooter';
 import ArticleLayout from './ArticleLayout';
@@ -11,9 +12,10 @@ import { useArticleActions } from './useArticleActions';
 import { useReadingPosition } from './useReadingPosition';
 
 /** `route.params` is `{id, card?}`. The card is shown while the body loads. */
-export default function ArticleScreen({ route, navigation }) {
+export default function ArticleScreen({ route }) {
   const { id, card } = route.params;
   const dispatch = useDispatch();
+  const pushScreen = usePushScreen();
   const query = useArticleQuery(id);
   const isLoaded = Boolean(query.currentData);
   const article = !isLoaded && query.isFetching ? card : query.currentData;
@@ -28,8 +30,7 @@ export default function ArticleScreen({ route, navigation }) {
     }
   }, [dispatch, id, isLoaded]);
 
-  const openAuthor = () =>
-    navigation.navigate('Author', { id: article.author.id });
+  const openAuthor = () => pushScreen('Author', { id: article.author.id });
 
   return (
     <>
