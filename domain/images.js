@@ -5,6 +5,10 @@ const PREFIX = '/api/images/';
 /** Records hold this path, so that a town can move to another address. */
 export const buildImagePath = id => PREFIX + id;
 
+/** `size` is a key of IMAGE_WIDTHS. */
+export const buildImageUrl = (origin, path, size) =>
+  `${origin}${path}?size=${size}`;
+
 export const parseImageId = path => path.slice(PREFIX.length);
 
 export const IMAGE_PATH = new RegExp(

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { buildImageUrl } from '@civar/domain/images';
 import { selectOnline } from '../api/api';
 import { useDevice } from '../device/DeviceContext';
 import { getFillColor } from '../styles/colors';
@@ -43,7 +44,7 @@ export default function RemoteImage({
       {Boolean(path) && (
         <Image
           key={retryKey}
-          source={{ uri: `${serverUrl}${path}?size=${size}` }}
+          source={{ uri: buildImageUrl(serverUrl, path, size) }}
           aria-label={label}
           accessible={Boolean(label)}
           accessibilityIgnoresInvertColors

@@ -6,14 +6,17 @@ import {
   selectLatestArticles,
   syncArticles,
 } from '../redux/news';
+import { useSavedImagePrefetch } from './useSavedImagePrefetch';
 
-/** Keeps the News tab and its newest articles readable offline. */
+/** Keeps the News tab and its newest and saved articles readable offline. */
 export function useNewsSync() {
   const dispatch = useDispatch();
   const latestArticles = useSelector(selectLatestArticles);
   const homeFetchedAt = useSelector(
     state => selectHomeEntry(state).fulfilledTimeStamp,
   );
+
+  useSavedImagePrefetch();
 
   useEffect(() => {
     if (latestArticles) {

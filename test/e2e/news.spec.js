@@ -1,5 +1,5 @@
 import { getPointNorth } from '../support/area.js';
-import { addPlace } from '../support/factories/guide.js';
+import { addImage, addPlace } from '../support/factories/guide.js';
 import { addArticle, addArticles } from '../support/factories/news.js';
 import { expect, expectAccessible, test } from './support/test.js';
 
@@ -47,6 +47,20 @@ test('a reader goes from Home to an article, its author, another article and its
   await expect(app.getButton(/^The fire keeper/)).toBeVisible();
 });
 
+test('Back retraces an article that was reopened from its author', async ({
+  server,
+  app,
+}) => {
+  const { id } = await addArticle(server);
+  await app.open({ link: `articles/${id}` });
+  await app.getButton(/WRITTEN BY/).click();
+  await app.getButton(/^Article 1/).click();
+  await app.getButton('Back').click();
+  await expect(app.getText('1 news item')).toBeVisible();
+  await app.getButton('Back').click();
+  await expect(app.getButton(/WRITTEN BY/)).toBeVisible();
+});
+
 test('the news list pages to its end and keeps its position across segments', async ({
   server,
   app,
@@ -90,6 +104,24 @@ test('a saved article reads offline after a relaunch', async ({
   await app.getButton(/^Saved articles/).click();
   await app.getButton(/^From the archive/).click();
   await expect(app.getText('An old tale.')).toBeVisible();
+});
+
+test('the images of a saved article are fetched at launch, without opening it', async ({
+  server,
+  app,
+  page,
+}) => {
+  const image = await addImage(server);
+  const { id } = await addArticle(server, { body: `![The bath](${image})` });
+  await app.open({ link: `articles/${id}` });
+  await app.getButton('Save for later').click();
+  await app.getButton('Back').click();
+  const imageResponse = page.waitForResponse(response =>
+    response.url().endsWith(`${image}?size=large`),
+  );
+  await app.relaunch();
+  await expect(app.getTab('News')).toBeVisible();
+  expect((await imageResponse).ok()).toBe(true);
 });
 
 test('the 20 newest articles read offline without having been opened', async ({

@@ -12,7 +12,17 @@ const toCard = ({
   reading_minutes,
   published_at,
   author,
-}) => ({ id, type, title, cover_url, reading_minutes, published_at, author });
+  image_sizes = {},
+}) => ({
+  id,
+  type,
+  title,
+  cover_url,
+  reading_minutes,
+  published_at,
+  author,
+  image_paths: Object.keys(image_sizes),
+});
 
 const findById = (items, id) => items.find(item => item.id === id);
 

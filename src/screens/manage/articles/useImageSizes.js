@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Image } from 'react-native';
+import { buildImageUrl } from '@civar/domain/images';
 import { useDevice } from '../../../device/DeviceContext';
 
 /** Maps each of `paths` to `{width, height}` once loaded, or to null on failure. */
@@ -11,7 +12,7 @@ export function useImageSizes(paths) {
       const storeSize = size =>
         setSizes(current => ({ ...current, [path]: size }));
       Image.getSize(
-        `${serverUrl}${path}?size=small`,
+        buildImageUrl(serverUrl, path, 'small'),
         (width, height) => storeSize({ width, height }),
         () => storeSize(null),
       );
