@@ -1,5 +1,6 @@
 import { toMs } from './areaTime.js';
-import { joinSpans, parseMarkdown } from './markdown.js';
+import { parseMarkdown } from './markdown.js';
+import { joinSpans } from './spans.js';
 
 const WORDS_PER_MINUTE = 180;
 const MAX_EXCERPT_LENGTH = 200;
@@ -47,10 +48,20 @@ export function summarizeBody(body) {
 }
 
 /** Returns 'draft', 'scheduled' or 'published'. Only the last is public. */
-export const getPublicationState = ({ status, published_at }, now) =>
+const getPublicationState = ({ status, published_at }, now) =>
   status === 'published' && toMs(published_at) > toMs(now)
     ? 'scheduled'
     : status;
+
+/**
+ * The publication state for a client whose `now` lags the server's clock. The
+ * server's time is at least `article.updated_at`.
+ */
+export const estimatePublicationState = (article, now) =>
+  getPublicationState(
+    article,
+    Math.max(toMs(now), toMs(article.updated_at ?? now)),
+  );
 
 const isPublic = (article, now) =>
   getPublicationState(article, now) === 'published';

@@ -1,16 +1,20 @@
 import MarkdownIt from 'markdown-it';
 import { IMAGE_PATH } from './images.js';
-import { APP_SCHEME } from './links.js';
+import { isNumberedList, normalizeProse } from './prose.js';
+import {
+  LINE_BREAK,
+  buildSpans,
+  isAllowedLink,
+  joinSpans,
+  splitSpansIntoLines,
+} from './spans.js';
 
-const ALLOWED_LINK = new RegExp(
-  `^(https?://|tel:|mailto:|${APP_SCHEME})\\S+$`,
-  'i',
-);
 const ATTRIBUTION_PREFIX = /^(—|–|--)\s*/;
-const WORD_PROCESSOR_BREAKS = /[\v\u2028\u2029]/g;
-const LINE_BREAK = { text: '\n' };
-
-export const isAllowedLink = url => ALLOWED_LINK.test(url);
+// Verse, addresses and hard-wrapped text have shorter lines.
+const MIN_PARAGRAPH_LINE_LENGTH = 100;
+const MAX_URL_LENGTH = 500;
+// The parser does not limit nested emphasis, which would overflow the stack.
+const MAX_TREE_DEPTH = 30;
 
 // HTML, entities and code stay disabled, so that markup and the indented
 // paragraphs of pasted text remain plain text.
@@ -28,6 +32,16 @@ const parser = new MarkdownIt('zero', { linkify: true }).enable([
   'image',
 ]);
 parser.validateLink = url => isAllowedLink(url) || IMAGE_PATH.test(url);
+// The `fuzzyLink` option would also link a missing space, as in 'geldi.de'.
+parser.linkify.add('www.', {
+  validate(text, offset, linkify) {
+    const url = `//${text.slice(offset, offset + MAX_URL_LENGTH)}`;
+    return Math.max(linkify.testSchemaAt(url, 'https:', 0) - '//'.length, 0);
+  },
+  normalize(match) {
+    match.url = `https://${match.url}`;
+  },
+});
 
 /** Converts a flat token stream to a tree of `{token, children}` nodes. */
 function buildTree(tokens) {
@@ -35,6 +49,10 @@ function buildTree(tokens) {
   for (const token of tokens) {
     if (token.nesting < 0) {
       stack.pop();
+      continue;
+    }
+    if (token.nesting > 0 && stack.length > MAX_TREE_DEPTH) {
+      stack.push(stack.at(-1));
       continue;
     }
     const node = { token, children: buildTree(token.children ?? []) };
@@ -46,32 +64,6 @@ function buildTree(tokens) {
   return stack[0];
 }
 
-export const joinSpans = spans => spans.map(span => span.text).join('');
-
-const addLink = (format, href) =>
-  isAllowedLink(href) ? { ...format, href } : format;
-
-const buildSpans = (nodes, format = {}) =>
-  nodes.flatMap(({ token, children }) => {
-    switch (token.type) {
-      case 'inline':
-        return buildSpans(children, format);
-      case 'strong_open':
-        return buildSpans(children, { ...format, bold: true });
-      case 'em_open':
-        return buildSpans(children, { ...format, italic: true });
-      case 'link_open':
-        return buildSpans(children, addLink(format, token.attrGet('href')));
-      case 'image':
-        return buildSpans(children, addLink(format, token.attrGet('src')));
-      case 'softbreak':
-      case 'hardbreak':
-        return LINE_BREAK;
-      default:
-        return token.content ? { ...format, text: token.content } : [];
-    }
-  });
-
 /** Returns one paragraph with no outer line breaks, or none if it is blank. */
 function createParagraph(spans) {
   const hasText = span => span.text.trim() !== '';
@@ -80,6 +72,22 @@ function createParagraph(spans) {
   return start < 0
     ? []
     : [{ type: 'paragraph', spans: spans.slice(start, end) }];
+}
+
+/**
+ * Word processors end a paragraph with one line break, so each long line of
+ * `spans` becomes a paragraph. Adjacent short lines share one.
+ */
+function splitParagraphs(spans) {
+  const paragraphs = [[]];
+  for (const line of splitSpansIntoLines(spans)) {
+    if (joinSpans(line).length >= MIN_PARAGRAPH_LINE_LENGTH) {
+      paragraphs.push(line, []);
+    } else {
+      paragraphs.at(-1).push(LINE_BREAK, ...line);
+    }
+  }
+  return paragraphs.flatMap(createParagraph);
 }
 
 /** Splits a paragraph's inline `nodes` at each uploaded image. */
@@ -91,14 +99,14 @@ function buildParagraphs(nodes) {
     if (path && IMAGE_PATH.test(path)) {
       const caption =
         node.token.attrGet('title') ?? joinSpans(buildSpans(node.children));
-      blocks.push(...createParagraph(buildSpans(textNodes)));
+      blocks.push(...splitParagraphs(buildSpans(textNodes)));
       blocks.push({ type: 'image', path, caption });
       textNodes = [];
     } else {
       textNodes.push(node);
     }
   }
-  return [...blocks, ...createParagraph(buildSpans(textNodes))];
+  return [...blocks, ...splitParagraphs(buildSpans(textNodes))];
 }
 
 /** A last line that starts with a dash is the quote's attribution. */
@@ -117,33 +125,32 @@ function buildQuote(blocks) {
   return { type: 'quote', blocks: quoted, attribution };
 }
 
-const buildList = (items, start) => ({
+/** A hyphen also starts a line of dialogue, so it is shown as a dash. */
+const buildBulletList = (items, markup) => ({
   type: 'list',
-  start,
+  marker: markup === '-' ? 'dash' : 'bullet',
   items: items.map(item => buildBlocks(item.children)),
 });
 
-function buildOrdinalParagraph({ token, children }) {
-  const blocks = buildBlocks(children);
-  const spans = blocks[0]?.type === 'paragraph' ? blocks.shift().spans : [];
-  const ordinal = { text: `${token.info}${token.markup} ` };
-  return [...createParagraph([ordinal, ...spans]), ...blocks];
+/** Returns `blocks` with the number of the list item `token` as their first text. */
+function prependOrdinal({ info, markup }, blocks) {
+  const spans = blocks[0]?.type === 'paragraph' ? blocks[0].spans : [];
+  return [
+    ...createParagraph([{ text: `${info}${markup} ` }, ...spans]),
+    ...blocks.slice(spans.length > 0 ? 1 : 0),
+  ];
 }
 
-/**
- * Turkish writes ordinals like list markers ('19. yüzyılda'), so `items` form a
- * list only if there are several, numbered consecutively or all as 1.
- */
-function buildNumberedItems(items) {
-  const numbers = items.map(item => Number(item.token.info));
-  const [start] = numbers;
-  const isList =
-    numbers.length > 1 &&
-    (numbers.every((number, index) => number === start + index) ||
-      numbers.every(number => number === 1));
-  return isList
-    ? buildList(items, start)
-    : items.flatMap(buildOrdinalParagraph);
+/** Returns a list, or paragraphs if the numbers of `nodes` are ordinals. */
+function buildNumberedItems(nodes) {
+  const items = nodes.map(node => buildBlocks(node.children));
+  const proseItems = nodes.map(({ token }, index) =>
+    prependOrdinal(token, items[index]),
+  );
+  const start = Number(nodes[0].token.info);
+  return isNumberedList(proseItems.map(([{ spans }]) => joinSpans(spans)))
+    ? { type: 'list', marker: 'number', start, items }
+    : proseItems.flat();
 }
 
 const buildBlocks = nodes =>
@@ -158,7 +165,7 @@ const buildBlocks = nodes =>
       case 'blockquote_open':
         return buildQuote(buildBlocks(children));
       case 'bullet_list_open':
-        return buildList(children, null);
+        return buildBulletList(children, token.markup);
       case 'ordered_list_open':
         return buildNumberedItems(children);
       case 'hr':
@@ -173,7 +180,7 @@ const buildBlocks = nodes =>
  *
  *   {type: 'paragraph', spans}
  *   {type: 'heading', level: 2 | 3, spans}
- *   {type: 'list', start: number | null, items: [blocks]}
+ *   {type: 'list', marker: 'bullet' | 'dash' | 'number', start?, items: [blocks]}
  *   {type: 'quote', blocks, attribution: string | null}
  *   {type: 'image', path, caption}
  *   {type: 'rule'}
@@ -183,6 +190,4 @@ const buildBlocks = nodes =>
  * an uploaded image.
  */
 export const parseMarkdown = source =>
-  buildBlocks(
-    buildTree(parser.parse(source.replace(WORD_PROCESSOR_BREAKS, '\n'), {})),
-  );
+  buildBlocks(buildTree(parser.parse(normalizeProse(source), {})));

@@ -5,8 +5,8 @@ import {
   parseBlocks,
   splitText,
 } from './blocks.js';
-import { breakLineAfterSpan } from './emphasis.js';
-import { continueList } from './lineStyles.js';
+import { breakLineAfterSpan, listActiveEmphases } from './emphasis.js';
+import { continueList, getActiveLineStyle } from './lineStyles.js';
 import { createCursor } from './textEdits.js';
 
 /**
@@ -60,6 +60,13 @@ export function resolvePosition({ blocks }, { key, selection }) {
     key: block.key,
     selection: { start: Math.min(start, length), end: Math.min(end, length) },
   };
+}
+
+/** Returns the names of the emphases and the line style at a position. */
+export function listActiveFormats(document, { key, selection }) {
+  const { text } = document.blocks[findBlockIndex(document, key)];
+  const state = { text, selection };
+  return listActiveEmphases(state).concat(getActiveLineStyle(state) ?? []);
 }
 
 /** Applies `transform`, a function of `{text, selection}`, to one block. */

@@ -1,3 +1,4 @@
+import { WORD_CHARACTER } from '../prose.js';
 import { findLinks } from './link.js';
 import {
   applyEdits,
@@ -11,7 +12,6 @@ import {
 } from './textEdits.js';
 
 const MARKERS = { bold: '**', italic: '*' };
-const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
 
 const isWordCharacter = (character = '') => WORD_CHARACTER.test(character);
 
@@ -56,11 +56,14 @@ function expandToWords(text, { start, end }) {
   return range;
 }
 
-/** Markdown ignores a marker with punctuation inside it and a letter outside. */
-function expandPunctuationEdges(text, { start, end }) {
+/**
+ * A span opens at a word's start, and cannot close between punctuation and a letter.
+ * It can close before a suffix: '**Ilıca**dan'.
+ */
+function expandToValidEdges(text, { start, end }) {
   const words = expandToWords(text, { start, end });
   return {
-    start: isWordCharacter(text[start]) ? start : words.start,
+    start: words.start,
     end: isWordCharacter(text[end - 1]) ? end : words.end,
   };
 }
@@ -86,7 +89,7 @@ function wrapRange(text, range, marker) {
 function toggleInSelection(state, marker) {
   const { text } = state;
   const ranges = getInlineRanges(state).map(range =>
-    expandPunctuationEdges(text, range),
+    expandToValidEdges(text, range),
   );
   const spans = ranges.map(range => findEnclosingSpan(text, range, marker));
   const edits = spans.every(Boolean)
@@ -126,14 +129,20 @@ export function breakLineAfterSpan(state) {
   ]);
 }
 
+/** Returns the run of asterisks on both sides of `offset`, or '' if they differ. */
+function getEmptySpanRun(text, offset) {
+  const [runBefore] = /\**$/.exec(text.slice(0, offset).slice(-3));
+  const [runAfter] = /^\**/.exec(text.slice(offset));
+  return runBefore === runAfter ? runAfter : '';
+}
+
 function toggleAtCursor(state, marker) {
   const { text, selection } = state;
   const offset = selection.start;
   const before = text.slice(getLineAt(text, offset).start, offset);
-  const [runBefore] = /\**$/.exec(before.slice(-3));
   const [runAfter] = /^\**/.exec(text.slice(offset));
 
-  if (runBefore === runAfter && includesMarker(runAfter, marker)) {
+  if (includesMarker(getEmptySpanRun(text, offset), marker)) {
     return applyEdits(state, [
       createDeletion(offset - marker.length, offset + marker.length),
     ]);
@@ -165,6 +174,18 @@ function toggleAtCursor(state, marker) {
  */
 export const closeTrailingSpans = text =>
   text.replace(/(^|\s)(\*{1,3})([^\s*](?:[^*\n]*[^\s*])?) \2$/gm, '$1$2$3$2 ');
+
+function isInsideSpan({ text, selection }, marker) {
+  const { start, end } = selection;
+  const span = findEnclosingSpan(text, selection, marker);
+  return span
+    ? overlapsRange(span, selection)
+    : start === end && includesMarker(getEmptySpanRun(text, start), marker);
+}
+
+/** Returns the styles, 'bold' and 'italic', of the spans around the selection. */
+export const listActiveEmphases = state =>
+  Object.keys(MARKERS).filter(style => isInsideSpan(state, MARKERS[style]));
 
 /**
  * Toggles `style`, 'bold' or 'italic', on the selection. At a cursor it formats

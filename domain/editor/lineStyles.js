@@ -1,3 +1,4 @@
+import { isNumberedList } from '../prose.js';
 import {
   applyEdits,
   createInsertion,
@@ -8,9 +9,12 @@ import {
 const STYLES = {
   heading: { pattern: /^#{1,6} /, getPrefix: () => '## ' },
   quote: { pattern: /^> ?/, getPrefix: () => '> ' },
-  bulletList: { pattern: /^[-+*] /, getPrefix: () => '- ' },
-  numberedList: { pattern: /^\d+\. /, getPrefix: number => `${number}. ` },
+  bulletList: { pattern: /^[•*+][ \t]/, getPrefix: () => '• ' },
+  dashList: { pattern: /^- /, getPrefix: () => '- ' },
+  numberedList: { pattern: /^\d+\.[ \t]/, getPrefix: number => `${number}. ` },
 };
+
+const LIST_STYLES = ['bulletList', 'dashList', 'numberedList'];
 
 const isNumbered = lineText => STYLES.numberedList.pattern.test(lineText);
 
@@ -23,19 +27,21 @@ const getPreviousText = (text, { start }) =>
 const getNextText = (text, { end }) =>
   end < text.length ? getLineAt(text, end + 1).text : '';
 
-/** A number outside a sequence is a Turkish ordinal: '19. yüzyılda'. */
-function startsWithOrdinal(text, line) {
-  if (!isNumbered(line.text)) {
-    return false;
-  }
-  const before = text.slice(0, line.start).trimEnd();
-  const after = text.slice(line.end).trimStart();
-  const number = getItemNumber(line.text);
-  const followsItem =
-    number > 1 &&
-    getItemNumber(getLineAt(before, before.length).text) === number - 1;
-  return !followsItem && getItemNumber(after) !== number + 1;
+/** Returns the numbered lines at the start of `lineTexts`, skipping blank ones. */
+function takeNumberedLines(lineTexts) {
+  const lines = lineTexts.filter(lineText => lineText.trim());
+  const end = lines.findIndex(lineText => !isNumbered(lineText));
+  return end < 0 ? lines : lines.slice(0, end);
 }
+
+const startsWithOrdinal = (text, line) =>
+  isNumbered(line.text) &&
+  !isNumberedList([
+    ...takeNumberedLines(
+      text.slice(0, line.start).split('\n').reverse(),
+    ).reverse(),
+    ...takeNumberedLines(text.slice(line.start).split('\n')),
+  ]);
 
 /** Adds `style` and `prefix` to `line`. With `expectsList`, a lone '1. ' is a prefix. */
 function parseLine(text, line, expectsList) {
@@ -48,6 +54,21 @@ function parseLine(text, line, expectsList) {
     : { ...line, style: null, prefix: '' };
 }
 
+/** Blank lines are omitted, unless the selection has no other. */
+function parseSelectedLines(state, expectsList) {
+  const lines = getSelectedLines(state);
+  const textLines = lines.filter(line => line.text.trim());
+  return (textLines.length > 0 ? textLines : [lines[0]]).map(line =>
+    parseLine(state.text, line, expectsList),
+  );
+}
+
+/** Returns the style that every selected line has, or null. */
+export function getActiveLineStyle(state) {
+  const [{ style }, ...otherLines] = parseSelectedLines(state, true);
+  return otherLines.every(line => line.style === style) ? style : null;
+}
+
 const replacePrefix = ({ start, prefix }, text) => ({
   start,
   end: start + prefix.length,
@@ -58,10 +79,7 @@ const replacePrefix = ({ start, prefix }, text) => ({
 export function toggleLineStyle(state, style) {
   const { text } = state;
   const { pattern, getPrefix } = STYLES[style];
-  const selectedLines = getSelectedLines(state);
-  const lines = selectedLines
-    .filter(line => selectedLines.length === 1 || line.text.trim())
-    .map(line => parseLine(text, line, style === 'numberedList'));
+  const lines = parseSelectedLines(state, style === 'numberedList');
   if (lines.every(line => line.style === style)) {
     return applyEdits(
       state,
@@ -90,7 +108,7 @@ export function continueList(state) {
   const { text, selection } = state;
   const offset = selection.start;
   const line = parseLine(text, getLineAt(text, offset), true);
-  const isListItem = ['bulletList', 'numberedList'].includes(line.style);
+  const isListItem = LIST_STYLES.includes(line.style);
   if (!isListItem || offset < line.start + line.prefix.length) {
     return null;
   }

@@ -3,7 +3,7 @@
  * selection, like every range, is `{start, end}` in UTF-16 offsets.
  */
 
-const LINE_PREFIX = /^(?:#{1,6} |> ?|[-+*] |\d+[.)] )*/;
+const LINE_PREFIX = /^(?:#{1,6} |> ?|(?:[-+*•]|\d+[.)])[ \t])*/;
 const SPACE_OR_MARKER = /[\s*]/;
 
 export const createCursor = offset => ({ start: offset, end: offset });

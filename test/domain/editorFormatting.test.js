@@ -2,13 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { extractPlainText } from '@civar/domain/articles';
+import { listActiveFormats } from '@civar/domain/editor/document';
 import {
   breakLineAfterSpan,
   toggleEmphasis,
 } from '@civar/domain/editor/emphasis';
 import { continueList, toggleLineStyle } from '@civar/domain/editor/lineStyles';
 import { insertLink } from '@civar/domain/editor/link';
-import { joinSpans, parseMarkdown } from '@civar/domain/markdown';
+import { parseMarkdown } from '@civar/domain/markdown';
+import { joinSpans } from '@civar/domain/spans';
 import { assertProperty } from '../support/property.js';
 
 /** In `notation`, '|' is a cursor and a pair of them is a selection. */
@@ -23,6 +25,7 @@ const toggleItalic = state => toggleEmphasis(state, 'italic');
 const toggleHeading = state => toggleLineStyle(state, 'heading');
 const toggleQuote = state => toggleLineStyle(state, 'quote');
 const toggleNumbers = state => toggleLineStyle(state, 'numberedList');
+const toggleBullets = state => toggleLineStyle(state, 'bulletList');
 const addLink = state => insertLink(state, 'https://a.tr/x');
 
 const EXAMPLES = [
@@ -35,6 +38,8 @@ const EXAMPLES = [
   ['bold inside a span removes it', toggleBold, '**a |b| c**', 'a |b| c'],
   ['bold merges with an overlap', toggleBold, '|a **b| c**', '**|a b| c**'],
   ['bold skips list markers', toggleBold, '|- a\n- b|', '|- **a**\n- **b|**'],
+  ['bold starts at the word’s start', toggleBold, 'ça|rşı|', '**ça|rşı|**'],
+  ['a bullet replaces a dash', toggleBullets, '- a|', '• a|'],
   ['italic combines with bold', toggleItalic, '**|a|**', '***|a|***'],
   ['removing italic keeps bold', toggleItalic, '***|a|***', '**|a|**'],
   [
@@ -79,6 +84,29 @@ for (const [name, command, input, expected] of EXAMPLES) {
 test('Enter after an ordinal starts no list', () => {
   assert.equal(continueList(parseState('19. yüzyılda kuruldu.|')), null);
 });
+
+for (const [notation, expected] of [
+  ['a|', []],
+  ['**a|**', ['bold']],
+  ['**a**|', []],
+  ['a **|**', ['bold']],
+  ['***|a|***', ['bold', 'italic']],
+  ['> *a|b*', ['italic', 'quote']],
+  ['• |a\n• b|', ['bulletList']],
+  ['## |a\nb|', []],
+  ['1. |', ['numberedList']],
+  ['1. a\n2. b\n3. c|', ['numberedList']],
+  ['19. yüzyıl|\n20. yüzyıl', []],
+]) {
+  test(`the active formats of ${JSON.stringify(notation)} are [${expected}]`, () => {
+    const { text, selection } = parseState(notation);
+    const document = { blocks: [{ key: 0, text }] };
+    assert.deepEqual(
+      listActiveFormats(document, { key: 0, selection }),
+      expected,
+    );
+  });
+}
 
 const word = fc.constantFrom(
   'çarşı',

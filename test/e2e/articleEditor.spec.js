@@ -40,7 +40,7 @@ test('an admin writes and publishes a story', async ({ server, app, page }) => {
   await startStory(server, app);
   await app.getField('Text').fill('He opens at dawn.');
   await selectText(app.getField('Text'), 'dawn');
-  await app.getButton('Bold').click();
+  await app.getCheckbox('Bold').click();
   await page.keyboard.press('End');
   await pickImage(page, app.getButton('Insert a picture'));
   await app.getField('Caption').fill('The workshop');
@@ -101,18 +101,26 @@ test('typing continues at the right position after each formatting button', asyn
 }) => {
   await startStory(server, app);
   await page.keyboard.type('\nBring ');
-  await app.getButton('Bold').click();
+  await app.getCheckbox('Bold').click();
   await page.keyboard.type('these ');
-  await app.getButton('Bold').click();
+  await app.getCheckbox('Bold').click();
   await page.keyboard.type('things:\n');
-  await app.getButton('Bulleted list').click();
+  await app.getCheckbox('Bulleted list').click();
   await page.keyboard.type('tin\ncopper\n\nSee ');
   await app.getButton('Link').click();
   await app.getField('Web address').fill('example.com');
   await app.getButton('Add link').click();
   await expect(app.getField('Text')).toHaveValue(
-    'Bring **these** things:\n- tin\n- copper\n\nSee [example.com](https://example.com)',
+    'Bring **these** things:\n• tin\n• copper\n\nSee [example.com](https://example.com)',
   );
+});
+
+test('the formatting buttons follow the cursor', async ({ server, app }) => {
+  await openArticle(server, app, { body: 'It opens at **dawn** today.' });
+  await selectText(app.getField('Text'), 'dawn');
+  await expect(app.getCheckbox('Bold')).toBeChecked();
+  await app.getField('Text').press('End');
+  await expect(app.getCheckbox('Bold')).not.toBeChecked();
 });
 
 test('text typed just before leaving survives a restart', async ({
@@ -181,6 +189,17 @@ test('a scheduled article becomes public at its time', async ({
   expect((await server.api.get(`/articles/${id}`)).status).toBe(404);
   server.clock.set(new Date((await loadArticle()).published_at));
   expect((await server.api.get(`/articles/${id}`)).status).toBe(200);
+});
+
+test('an article published in the current minute is not shown as scheduled', async ({
+  server,
+  app,
+}) => {
+  await openArticle(server, app, { status: 'draft', published_at: null });
+  server.clock.set(new Date(+server.clock.now() + 30_000));
+  await app.getButton('Next').click();
+  await app.getButton('Publish').click();
+  await expect(app.getButton(/^Market day.*Published/)).toBeVisible();
 });
 
 test('unpublishing moves an article to the drafts', async ({ server, app }) => {

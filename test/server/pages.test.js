@@ -171,8 +171,8 @@ for (const [name, body, expected] of [
   ['a line break', 'one\ntwo', '<p>one<br>two</p>'],
   ['a heading', '# Title', '<h2>Title</h2>'],
   ['a link', '[Call](tel:112).', '<p><a href="tel:112">Call</a>.</p>'],
-  ['a bullet list', '- one', '<ul><li><p>one</p>'],
-  ['a numbered list', '3. one\n4. two', '<ol start="3"><li><p>one</p>'],
+  ['a dash list', '- one', '<ul class="dash"><li><p>one</p>'],
+  ['a numbered list', '3. One\n4. Two', '<ol start="3"><li><p>One</p>'],
   ['a quote', '> Water\n> — Nermin', '>Nermin</figcaption>'],
   ['an image', `![Pool](${image})`, 'width="40" height="30"'],
 ]) {

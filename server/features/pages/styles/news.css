@@ -64,6 +64,10 @@
   padding-left: 1.5em;
 }
 
+.prose .dash {
+  list-style-type: '–\2002';
+}
+
 .prose li + li {
   margin-top: 6px;
 }

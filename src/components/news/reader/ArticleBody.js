@@ -8,15 +8,17 @@ import RemoteImage from '../../RemoteImage';
 import RichText from './RichText';
 
 const HEADING_VARIANTS = { 2: 'headline', 3: 'section' };
+const LIST_MARKERS = { bullet: '•', dash: '–' };
 const DEFAULT_IMAGE_SIZE = { width: 4, height: 3 };
 
 function Paragraph({ block, variant }) {
-  return <RichText spans={block.spans} variant={variant} />;
+  return <RichText selectable spans={block.spans} variant={variant} />;
 }
 
 function Heading({ block: { spans, level } }) {
   return (
     <RichText
+      selectable
       spans={spans}
       variant={HEADING_VARIANTS[level]}
       heading={level}
@@ -25,14 +27,14 @@ function Heading({ block: { spans, level } }) {
   );
 }
 
-function List({ block: { items, start }, ...context }) {
+function List({ block: { items, marker, start }, ...context }) {
   const styles = useStyles();
   return (
     <View role="list" style={styles.list}>
       {items.map((blocks, index) => (
         <View key={index} role="listitem" style={styles.listItem}>
           <RichText
-            spans={[{ text: start === null ? '•' : `${start + index}.` }]}
+            spans={[{ text: LIST_MARKERS[marker] ?? `${start + index}.` }]}
             variant={context.variant}
             font="black"
             color="link"
@@ -74,7 +76,12 @@ function Figure({ block: { path, caption }, imageSizes }) {
         style={[styles.image, { aspectRatio: width / height }]}
       />
       {Boolean(caption) && (
-        <RichText spans={[{ text: caption }]} variant="meta" color="muted" />
+        <RichText
+          selectable
+          spans={[{ text: caption }]}
+          variant="meta"
+          color="muted"
+        />
       )}
     </View>
   );

@@ -42,6 +42,7 @@ export default function ArticleReader({ article, onAuthorPress, onLayout }) {
         <ThemedText
           variant={title.length > LONG_TITLE_LENGTH ? 'headline' : 'display'}
           heading={1}
+          selectable
         >
           {title}
         </ThemedText>

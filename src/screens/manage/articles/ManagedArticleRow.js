@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getPublicationState } from '@civar/domain/articles';
+import { estimatePublicationState } from '@civar/domain/articles';
 import { joinWithDot } from '@civar/domain/format/text';
 import Badge from '../../../components/Badge';
 import ListRow from '../../../components/ListRow';
@@ -22,7 +22,7 @@ export default function ManagedArticleRow({ article }) {
   const hasDraft = useSelector(state =>
     Boolean(selectDraft(state, getDraftKey('article', id))),
   );
-  const status = getPublicationState(article, dates.now);
+  const status = estimatePublicationState(article, dates.now);
   const date =
     status === 'draft'
       ? dates.formatTimeAgo(updated_at)

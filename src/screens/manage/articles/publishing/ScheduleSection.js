@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { HOUR, toMs } from '@civar/domain/areaTime';
-import { getPublicationState } from '@civar/domain/articles';
+import { estimatePublicationState } from '@civar/domain/articles';
 import IconLabel from '../../../../components/IconLabel';
 import SegmentedControl from '../../../../components/SegmentedControl';
 import { useDates } from '../../../../hooks/useDates';
@@ -25,7 +25,7 @@ export default function ScheduleSection() {
     control: form.control,
     name: 'published_at',
   });
-  const isPublic = getPublicationState(article, dates.now) === 'published';
+  const isPublic = estimatePublicationState(article, dates.now) === 'published';
   const isBackdated =
     !isPublic && Boolean(field.value) && toMs(field.value) <= dates.now;
   const changeTiming = timing =>

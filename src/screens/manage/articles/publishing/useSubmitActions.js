@@ -1,13 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toMs } from '@civar/domain/areaTime';
-import { getPublicationState } from '@civar/domain/articles';
+import { estimatePublicationState } from '@civar/domain/articles';
 import { useSaveArticleMutation } from '../../../../api/managedNews';
 import { useNow } from '../../../../hooks/useNow';
 import { useArticleEditor } from '../EditorContext';
 
 function getPrimaryActionName(article, publishedAt, now) {
-  const isPublic = getPublicationState(article, now) === 'published';
+  const isPublic = estimatePublicationState(article, now) === 'published';
   if (isPublic && publishedAt === article.published_at) {
     return 'save';
   }

@@ -1,6 +1,11 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { toggleEmphasis } from '@civar/domain/editor/emphasis';
 import { toggleLineStyle } from '@civar/domain/editor/lineStyles';
 import { insertLink } from '@civar/domain/editor/link';
@@ -8,10 +13,12 @@ import IconButton from '../../../../components/IconButton';
 import ThemedText from '../../../../components/ThemedText';
 import { useImageUpload } from '../../../../hooks/useImageUpload';
 import { useBottomInset } from '../../../../hooks/useKeyboard';
+import { RADIUS } from '../../../../styles/metrics';
 import { createThemedStyles } from '../../../../styles/theme';
 import LinkSheet from './LinkSheet';
 
 const MAX_IMAGES_PER_PICK = 10;
+const BUTTONS_WIDTH = 360;
 
 const FORMATS = [
   { name: 'bold', icon: 'format-bold', toggle: toggleEmphasis },
@@ -26,13 +33,34 @@ const FORMATS = [
   },
 ];
 
+const FormatToggle = memo(({ format, isActive, disabled, commands }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { name, icon, toggle } = format;
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={isActive}
+      icon={icon}
+      color={isActive ? 'onBrand' : 'ink'}
+      label={t(`manageArticles.format.${name}`)}
+      disabled={disabled}
+      onPress={() => commands.formatText(state => toggle(state, name))}
+      style={isActive && styles.active}
+    />
+  );
+});
+
 /** The formatting buttons, pinned above the keyboard. */
-function FormatBar({ canFormat, commands }) {
+export default function FormatBar({
+  editor: { canFormat, activeFormats, commands },
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const [isLinkSheetOpen, setLinkSheetOpen] = useState(false);
   const { pickAndUpload, progress } = useImageUpload();
+  const isScrollable = useWindowDimensions().width < BUTTONS_WIDTH;
   const isUploading = progress !== null;
 
   async function addImages() {
@@ -54,12 +82,13 @@ function FormatBar({ canFormat, commands }) {
         role="toolbar"
         aria-label={t('manageArticles.format.title')}
         keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.buttons}
+        contentContainerStyle={[
+          styles.buttons,
+          isScrollable && styles.scrollable,
+        ]}
       >
         <IconButton
-          kind="tonal"
           icon="image-plus-outline"
-          size={24}
           label={t('manageArticles.format.image')}
           disabled={isUploading}
           onPress={addImages}
@@ -70,13 +99,13 @@ function FormatBar({ canFormat, commands }) {
           disabled={!canFormat}
           onPress={() => setLinkSheetOpen(true)}
         />
-        {FORMATS.map(({ name, icon, toggle }) => (
-          <IconButton
-            key={name}
-            icon={icon}
-            label={t(`manageArticles.format.${name}`)}
+        {FORMATS.map(format => (
+          <FormatToggle
+            key={format.name}
+            format={format}
+            isActive={activeFormats.includes(format.name)}
             disabled={!canFormat}
-            onPress={() => commands.formatText(state => toggle(state, name))}
+            commands={commands}
           />
         ))}
       </ScrollView>
@@ -89,12 +118,13 @@ function FormatBar({ canFormat, commands }) {
   );
 }
 
-export default memo(FormatBar);
-
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     bar: { borderTopWidth: 1, borderColor: colors.line },
     progress: { padding: 6, backgroundColor: colors.tint },
     buttons: { flexGrow: 1, justifyContent: 'space-evenly', padding: 4 },
+    // The gap clips a button at the edge, which shows that the bar scrolls.
+    scrollable: { gap: 4 },
+    active: { borderRadius: RADIUS.control, backgroundColor: colors.action },
   }),
 );

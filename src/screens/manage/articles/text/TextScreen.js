@@ -94,7 +94,7 @@ export default function TextScreen({ navigation }) {
         <BodyBlocks editor={editor} />
       </ScreenScroll>
       <LengthNotice form={form} />
-      <FormatBar canFormat={editor.canFormat} commands={editor.commands} />
+      <FormatBar editor={editor} />
     </Screen>
   );
 }

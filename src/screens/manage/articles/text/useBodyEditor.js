@@ -7,6 +7,7 @@ import {
   focusStart,
   formatText,
   insertImages,
+  listActiveFormats,
   mergeWithPrevious,
   removeImage,
   resolvePosition,
@@ -18,8 +19,8 @@ import {
   undoChange,
 } from '@civar/domain/editor/history';
 
-/** Selections are kept outside React state, so moving the cursor renders nothing. */
-function createCommands(setHistory, setCanFormat) {
+/** Commands track selections themselves, because input events can precede a render. */
+function createCommands(setHistory, setCursor) {
   const selectionsByKey = new Map();
   let activeKey;
 
@@ -46,16 +47,21 @@ function createCommands(setHistory, setCanFormat) {
       }),
     );
 
+  function activateBlock(key) {
+    activeKey = key;
+    setCursor({ key, selection: selectionsByKey.get(key) });
+  }
+
   return {
-    activateBlock(key) {
-      activeKey = key;
-      setCanFormat(true);
-    },
-    disableFormatting: () => setCanFormat(false),
-    trackSelection: (key, selection) => selectionsByKey.set(key, selection),
-    confirmFocus({ key, selection }) {
-      activeKey = key;
+    activateBlock,
+    disableFormatting: () => setCursor(null),
+    trackSelection(key, selection) {
       selectionsByKey.set(key, selection);
+      setCursor(cursor => (cursor?.key === key ? { key, selection } : cursor));
+    },
+    confirmFocus({ key, selection }) {
+      selectionsByKey.set(key, selection);
+      activateBlock(key);
       updateDocument(clearFocus);
     },
     focusStart: () => updateDocument(focusStart),
@@ -82,11 +88,16 @@ export function useBodyEditor(initialBody) {
   const [history, setHistory] = useState(() =>
     createHistory(createDocument(initialBody)),
   );
-  const [canFormat, setCanFormat] = useState(false);
-  const [commands] = useState(() => createCommands(setHistory, setCanFormat));
+  // Null while the title or a caption has the focus.
+  const [cursor, setCursor] = useState(null);
+  const [commands] = useState(() => createCommands(setHistory, setCursor));
+  const { document } = history;
   return {
-    ...history.document,
-    canFormat,
+    ...document,
+    canFormat: cursor !== null,
+    activeFormats: cursor
+      ? listActiveFormats(document, resolvePosition(document, cursor))
+      : [],
     canUndo: history.past.length > 0,
     canRedo: history.future.length > 0,
     commands,
