@@ -1,22 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { addPeriod } from '@civar/domain/hoursEdits';
 import { MAX_PERIODS_PER_DAY } from '@civar/domain/schemas/place';
 import Button from '../../../components/Button';
 import HelperText from '../../../components/form/HelperText';
 import IconButton from '../../../components/IconButton';
 import { WallClockInput } from '../kit/DateTimeField';
-
-function addHoursToTime(time, hourCount) {
-  const [hour, minute] = time.split(':');
-  const newHour = (Number(hour) + hourCount) % 24;
-  return `${String(newHour).padStart(2, '0')}:${minute}`;
-}
-
-/** Returns a three-hour period that starts an hour after `close`. */
-const createNextPeriod = ({ close }) => ({
-  open: addHoursToTime(close, 1),
-  close: addHoursToTime(close, 4),
-});
 
 function PeriodRow({ period, number, onChange, onRemove }) {
   const { t } = useTranslation();
@@ -77,9 +66,7 @@ export default function PeriodList({ periods, onChange }) {
           kind="tonal"
           icon="plus"
           label={t('managePlaces.hours.addPeriod')}
-          onPress={() =>
-            onChange([...periods, createNextPeriod(periods.at(-1))])
-          }
+          onPress={() => onChange(addPeriod(periods))}
         />
       )}
     </>
