@@ -8,10 +8,20 @@ const UNCOMPILED = [
   'react-redux',
 ];
 
-module.exports = {
+/** Runs the tests in `directory` with the module variants of `platform`. */
+const createProject = (platform, directory) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/test/app'],
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  roots: [`<rootDir>/${directory}`],
   setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
   clearMocks: true,
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+});
+
+module.exports = {
+  projects: [
+    createProject('ios', 'test/app'),
+    createProject('android', 'test/app/phone'),
+  ],
 };
