@@ -5,3 +5,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's version calls `jest.now()`, which fails the run if the store's
+// last batched notification fires after a test file's teardown.
+global.requestAnimationFrame = callback =>
+  setTimeout(() => callback(Date.now()), 0);
