@@ -34,7 +34,10 @@ export default function ArticleReader({ article, onAuthorPress, onLayout }) {
   const { t } = useTranslation();
   const { type, title, body, reading_minutes, image_sizes } = article;
   return (
-    <View onLayout={onLayout} style={styles.reader}>
+    <View
+      onLayout={onLayout}
+      style={[styles.reader, !article.cover_url && styles.withoutCover]}
+    >
       <View style={styles.heading}>
         <ThemedText variant="overline" color="link">
           {t(`news.types.${type}`)}
@@ -63,6 +66,7 @@ export default function ArticleReader({ article, onAuthorPress, onLayout }) {
 
 const styles = StyleSheet.create({
   reader: { gap: 14, paddingHorizontal: ARTICLE_GUTTER, paddingTop: 2 },
+  withoutCover: { paddingTop: 16 },
   heading: { gap: 8 },
   skeleton: { height: 200, marginHorizontal: -GUTTER, marginTop: -8 },
 });
