@@ -144,7 +144,7 @@ test('an unsent story is resumed from the list', async ({ server, app }) => {
   await expect(app.getField('Text')).toHaveValue('He opens at dawn.');
 });
 
-test('discarding after a conflict loads the concurrent text', async ({
+test('choosing the other editor’s value in a conflict loads the concurrent text', async ({
   server,
   app,
 }) => {
@@ -153,8 +153,9 @@ test('discarding after a conflict loads the concurrent text', async ({
   await admin.api.put(`/articles/${id}`, { body: 'The market is closed.' });
   await app.getButton('Next').click();
   await app.getButton('Save').click();
-  await app.getButton('Discard').click();
-  await app.getButton('Discard changes').click();
+  await app.getButton('Compare').click();
+  await app.getRadio('Theirs').click();
+  await app.getButton('Done').click();
   await app.getButton('Back').click();
   await expect(app.getField('Text')).toHaveValue('The market is closed.');
 });
