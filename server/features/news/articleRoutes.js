@@ -33,7 +33,7 @@ export function registerArticleRoutes(app, services) {
   app.get(
     '/articles',
     allowAnyone(
-      'Published articles, newest first, with `excerpt` and `reading_minutes` in place of the body.',
+      'Published articles, newest first, with `excerpt` and `reading_minutes` in place of the body. `q` matches as in `GET /search`.',
       { query: createCursorQuerySchema(FILTERS) },
     ),
     createCachedHandler(({ query }, scope) =>
