@@ -121,3 +121,17 @@ test('"Measure from here" needs no location permission', async ({
   await expectHotelOrder(app, 'Cem', 'Çınar', 'Zafer');
   expect((await app.getControls()).locationPrompts).toBe(0);
 });
+
+test('Back retraces a round trip through nearby places', async ({
+  server,
+  app,
+}) => {
+  const [zafer] = await addHotels(server);
+  await app.open({ link: `places/${zafer.id}` });
+  await app.getButton(/^Cem/).click();
+  await app.getButton(/^Zafer/).click();
+  for (const name of ['Cem Otel', 'Zafer Otel']) {
+    await app.getButton('Back').click();
+    await expect(app.getHeading(name).first()).toBeVisible();
+  }
+});

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getCategoryName } from '@civar/domain/format/categories';
 import { joinWithDot } from '@civar/domain/format/text';
 import { useCategory } from '../../hooks/useGuide';
+import { usePushScreen } from '../../navigation/usePushScreen';
 import { RADIUS } from '../../styles/metrics';
 import ListRow from '../ListRow';
 import Distance from './Distance';
@@ -17,7 +17,7 @@ import StatusLine from './StatusLine';
  */
 export default function PlaceRow({ place, detail, ...row }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const category = useCategory(place.category_id);
   return (
     <ListRow
@@ -36,7 +36,7 @@ export default function PlaceRow({ place, detail, ...row }) {
           <Distance place={place} />
         </View>
       }
-      onPress={() => navigation.navigate('Place', { id: place.id })}
+      onPress={() => pushScreen('Place', { id: place.id })}
       {...row}
     >
       <StatusLine place={place} />
