@@ -19,6 +19,7 @@ export async function startAppDriver(page, server) {
     page.getByRole(role, { name, exact: typeof name === 'string' });
 
   const app = {
+    url,
     getButton: createRoleGetter('button'),
     getCheckbox: createRoleGetter('checkbox'),
     getField: createRoleGetter('textbox'),
