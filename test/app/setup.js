@@ -10,3 +10,8 @@ jest.mock(
 // last batched notification fires after a test file's teardown.
 global.requestAnimationFrame = callback =>
   setTimeout(() => callback(Date.now()), 0);
+
+// The preset's version calls Jest, which fails the run if a frame that Redux
+// requested fires after the test file has ended.
+global.requestAnimationFrame = callback =>
+  setTimeout(() => callback(Date.now()));
