@@ -56,6 +56,8 @@ export function ScreenList(props) {
   return (
     <FlatList
       initialNumToRender={6}
+      // A batch blocks the JavaScript thread, and so delays presses.
+      maxToRenderPerBatch={4}
       windowSize={7}
       // On Android, clipping a row dismisses its open sheet and blurs its input.
       removeClippedSubviews={false}

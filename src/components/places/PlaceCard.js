@@ -12,6 +12,21 @@ import PlaceImage from './PlaceImage';
 import PlaceRow from './PlaceRow';
 import Rating from './Rating';
 
+const MIN_COVER_CARD_HEIGHT = 236;
+const MIN_ROW_HEIGHT = 76;
+
+const hasCover = place => place.photos.length > 0;
+
+/** Returns how many of the first `places` are enough to fill `height` points. */
+export function countCardsToFill(places, height) {
+  let count = 0;
+  for (let filled = 0; filled < height; count += 1) {
+    const isCoverCard = count < places.length && hasCover(places[count]);
+    filled += (isCoverCard ? MIN_COVER_CARD_HEIGHT : MIN_ROW_HEIGHT) + CARD_GAP;
+  }
+  return count;
+}
+
 function CoverCard({ place, where }) {
   const navigation = useNavigation();
   const status = useStatusLabel(place);
@@ -50,7 +65,7 @@ function CoverCard({ place, where }) {
 export default memo(function PlaceCard({ place }) {
   const centreDistance = useCentreDistanceLabel(place);
   const where = place.address || place.landmark || centreDistance;
-  return place.photos.length > 0 ? (
+  return hasCover(place) ? (
     <CoverCard place={place} where={where} />
   ) : (
     <Card style={styles.card}>

@@ -1,29 +1,33 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getCategoryName } from '@civar/domain/format/categories';
 import Screen, { Toolbar } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/scrollViews';
-import PlaceCard from '../../components/places/PlaceCard';
+import PlaceCard, { countCardsToFill } from '../../components/places/PlaceCard';
 import QueryView from '../../components/states/QueryView';
 import { CardsSkeleton } from '../../components/states/skeletons';
 import { useCardsQuery, useCategory } from '../../hooks/useGuide';
 import { usePositionRefresh } from '../../hooks/usePositionRefresh';
 import { openTab } from '../../navigation/openTab';
 import { useSearchAction } from '../../navigation/useSearchAction';
-import { CARD_GAP } from '../../styles/metrics';
+import { CARD_GAP, HEADER_HEIGHT } from '../../styles/metrics';
 import ListControls, { NoMatch } from './ListControls';
 import { OriginPlaceBanner, PositionBanner } from './originBanners';
 import { usePlaceFilters } from './usePlaceFilters';
+
+const MIN_TOOLBAR_HEIGHT = 63;
 
 const renderCard = ({ item }) => <PlaceCard place={item} />;
 
 function PlaceList({ cards, rated, onRefresh }) {
   const list = usePlaceFilters(cards, { rated });
+  const maxListHeight =
+    useWindowDimensions().height - HEADER_HEIGHT - MIN_TOOLBAR_HEIGHT;
   const listRef = useRef(null);
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [list.sort, list.openNow, list.text]);
+  }, [list.openNow, list.text]);
 
   return (
     <>
@@ -31,7 +35,10 @@ function PlaceList({ cards, rated, onRefresh }) {
         <ListControls list={list} />
       </Toolbar>
       <ScreenList
+        // A new order replaces every card, so it starts with one screenful.
+        key={list.sort}
         ref={listRef}
+        initialNumToRender={countCardsToFill(list.places, maxListHeight)}
         data={list.places}
         renderItem={renderCard}
         onRefresh={onRefresh}

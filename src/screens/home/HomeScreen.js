@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import logo from '../../../assets/art/mark.png';
 import { useHomeQuery } from '../../api/home';
+import BelowFold from '../../components/layout/BelowFold';
 import Screen from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/scrollViews';
 import QueryView from '../../components/states/QueryView';
@@ -12,6 +14,20 @@ import CategoryGrid from './CategoryGrid';
 import DutyToday from './DutyToday';
 import LatestNews from './LatestNews';
 import NextEvents from './NextEvents';
+
+// Memoised, because the home query's status changes under every open screen.
+const HomeSections = memo(function HomeSections({ home }) {
+  return (
+    <>
+      <DutyToday />
+      <CategoryGrid categories={home.categories} />
+      <BelowFold>
+        <NextEvents events={home.events} />
+        <LatestNews articles={home.news} />
+      </BelowFold>
+    </>
+  );
+});
 
 export default function HomeScreen() {
   const query = useHomeQuery();
@@ -25,10 +41,7 @@ export default function HomeScreen() {
       <QueryView query={query} skeleton={<CardsSkeleton height={100} />}>
         {home => (
           <ScreenScroll onRefresh={refresh}>
-            <DutyToday />
-            <CategoryGrid categories={home.categories} />
-            <NextEvents events={home.events} />
-            <LatestNews articles={home.news} />
+            <HomeSections home={home} />
           </ScreenScroll>
         )}
       </QueryView>

@@ -65,6 +65,8 @@ function Pharmacies({ cards, onRefresh }) {
       <ScreenList
         ref={listRef}
         data={list.places}
+        // The roster fills the first screen.
+        initialNumToRender={1}
         onRefresh={onRefresh}
         onLayout={onListLayout}
         contentStyle={[

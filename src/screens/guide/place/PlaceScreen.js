@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import BelowFold from '../../../components/layout/BelowFold';
 import DetailScreen from '../../../components/layout/DetailScreen';
 import { CARD_GAP, GUTTER } from '../../../styles/metrics';
 import PlaceEvents from '../../events/PlaceEvents';
@@ -29,11 +30,13 @@ export default function PlaceScreen({ route }) {
           <Summary place={place} />
           <View style={styles.sections}>
             {place.hours && <Hours hours={place.hours} />}
-            <Location place={place} />
-            <PlaceReviews place={place} />
-            <PlaceEvents place={place} />
-            <PlaceArticles place={place} />
-            <Nearby place={place} />
+            <BelowFold>
+              <Location place={place} />
+              <PlaceReviews place={place} />
+              <PlaceEvents place={place} />
+              <PlaceArticles place={place} />
+              <Nearby place={place} />
+            </BelowFold>
           </View>
         </>
       )}

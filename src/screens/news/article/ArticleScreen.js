@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useArticleQuery } from '../../../api/news';
+import BelowFold from '../../../components/layout/BelowFold';
 import ArticleReader from '../../../components/news/reader/ArticleReader';
 import { usePushScreen } from '../../../navigation/usePushScreen';
 import { articleOpened } from '../../../redux/slices/reading';
@@ -50,7 +51,9 @@ export default function ArticleScreen({ route }) {
                 onAuthorPress={openAuthor}
                 onLayout={onReaderLayout}
               />
-              <ArticleFooter article={article} onAuthorPress={openAuthor} />
+              <BelowFold>
+                <ArticleFooter article={article} onAuthorPress={openAuthor} />
+              </BelowFold>
             </>
           ) : (
             <ArticleReader article={card} />
