@@ -9,6 +9,7 @@ import { DirectionsProvider } from './src/components/places/Directions';
 import ErrorBoundary from './src/components/states/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import { DeviceContext } from './src/device/DeviceContext';
+import { DatesProvider } from './src/hooks/useDates';
 import { useGuideSync } from './src/hooks/useGuide';
 import { useNewsSync } from './src/hooks/useNewsSync';
 import { useProfileSync } from './src/hooks/useProfileSync';
@@ -50,9 +51,11 @@ export default function App({ device }) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>
               <ErrorBoundary>
-                <DirectionsProvider>
-                  <Navigation />
-                </DirectionsProvider>
+                <DatesProvider>
+                  <DirectionsProvider>
+                    <Navigation />
+                  </DirectionsProvider>
+                </DatesProvider>
                 <BackgroundTasks />
                 <NotificationSync />
               </ErrorBoundary>

@@ -7,9 +7,17 @@ import Touchable from './Touchable';
 
 const ICON_COLORS = { plain: 'ink', round: 'onCover', tonal: 'link' };
 
+function PoppingIcon({ active, ...iconProps }) {
+  return (
+    <Animated.View style={usePopStyle(active)}>
+      <Icon {...iconProps} />
+    </Animated.View>
+  );
+}
+
 /**
  * Use `kind="round"` over images. `dot` shows an unread indicator. The icon
- * pops when `active` becomes true.
+ * pops when `active` changes from false to true.
  */
 export default function IconButton({
   icon,
@@ -22,16 +30,15 @@ export default function IconButton({
   ...props
 }) {
   const styles = useStyles();
-  const popStyle = usePopStyle(active);
+  const IconComponent = active === undefined ? Icon : PoppingIcon;
   return (
     <Touchable {...props} style={[styles.button, styles[kind], style]}>
-      <Animated.View style={popStyle}>
-        <Icon
-          name={icon}
-          size={size}
-          color={props.disabled ? 'outline' : color}
-        />
-      </Animated.View>
+      <IconComponent
+        active={active}
+        name={icon}
+        size={size}
+        color={props.disabled ? 'outline' : color}
+      />
       {dot && <View style={styles.dot} />}
     </Touchable>
   );

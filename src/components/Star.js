@@ -9,17 +9,20 @@ const OUTLINE =
 export default function Star({ size = 15, share = 1 }) {
   const { colors } = useTheme();
   const id = useId();
+  const solidFill = { 0: 'none', 1: colors.brand }[share];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
-      <Defs>
-        <LinearGradient id={id}>
-          <Stop offset={share} stopColor={colors.brand} />
-          <Stop offset={share} stopColor={colors.brand} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
+      {!solidFill && (
+        <Defs>
+          <LinearGradient id={id}>
+            <Stop offset={share} stopColor={colors.brand} />
+            <Stop offset={share} stopColor={colors.brand} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+      )}
       <Path
         d={OUTLINE}
-        fill={{ 0: 'none', 1: colors.brand }[share] ?? `url(#${id})`}
+        fill={solidFill ?? `url(#${id})`}
         stroke={colors.star}
         strokeWidth={1.6}
         strokeLinejoin="round"

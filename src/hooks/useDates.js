@@ -1,15 +1,23 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createDates } from '@civar/domain/format/dates';
 import { useArea } from './useArea';
 import { useNow } from './useNow';
 
-const getMemoizedDates = lruMemoize((t, language, area, now) =>
-  createDates({ t, language, area, now }),
-);
+const DatesContext = createContext(null);
+
+/** Subscribes to the clock, area and language once, instead of once per row. */
+export function DatesProvider({ children }) {
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const area = useArea();
+  const now = useNow();
+  const dates = useMemo(
+    () => area && createDates({ t, language, area, now }),
+    [t, language, area, now],
+  );
+  return <DatesContext value={dates}>{children}</DatesContext>;
+}
 
 /** Returns date formatters for the area's time zone. Use inside `QueryView`. */
-export function useDates() {
-  const { i18n } = useTranslation();
-  return getMemoizedDates(i18n.t, i18n.language, useArea(), useNow());
-}
+export const useDates = () => useContext(DatesContext);

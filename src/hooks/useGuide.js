@@ -32,7 +32,6 @@ export const useCategory = id =>
  * Returns the cards of the categories matching `predicate`, as a query result.
  */
 export function useCardsQuery(predicate) {
-  const home = useHomeQuery();
   const categories = useSelector(selectCategories).filter(predicate);
   const selectEntries = state =>
     categories.map(category => selectCategoryPlaces(state, category));
@@ -43,10 +42,12 @@ export function useCardsQuery(predicate) {
   const failure = useSelector(
     state => selectEntries(state).find(({ isError }) => isError)?.error,
   );
-  return {
-    currentData: isComplete ? cards : undefined,
-    isError: !home.isFetching && (home.isError || Boolean(failure)),
-    error: home.error ?? failure,
-    refetch: home.refetch,
-  };
+  // Selecting only the error keeps a background refetch from rendering the list.
+  const home = useHomeQuery(undefined, {
+    selectFromResult: ({ isFetching, isError, error }) => ({
+      isError: !isFetching && (isError || Boolean(failure)),
+      error: error ?? failure,
+    }),
+  });
+  return { ...home, currentData: isComplete ? cards : undefined };
 }

@@ -1,8 +1,8 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { describeStatus } from '@civar/domain/format/status';
 import { createPlaceStatusGetter } from '@civar/domain/status';
+import i18n from '../i18n';
 import { selectShifts } from '../redux/guide';
 import { useDates } from './useDates';
 
@@ -16,8 +16,8 @@ export function useStatusGetter() {
 
 /** Returns `{tone, label}`, or null if the hours of `place` are unknown. */
 export function useStatusLabel(place) {
-  const { t } = useTranslation();
+  // `dates` changes with the language, so no other subscription is needed.
   const dates = useDates();
   const status = useStatusGetter()(place);
-  return status && describeStatus(status, t, dates);
+  return status && describeStatus(status, i18n.t, dates);
 }

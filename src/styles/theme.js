@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { memoizeByReference } from '@civar/domain/memoize';
 import { dark, light } from '@civar/domain/palette';
 
 export const THEMES = {
@@ -12,8 +13,8 @@ export const useTheme = () => useContext(ThemeContext);
 
 /** Returns a hook that provides `makeStyles(colors)` for the current theme. */
 export function createThemedStyles(makeStyles) {
-  const sheets = { light: makeStyles(light), dark: makeStyles(dark) };
+  const getStyles = memoizeByReference(makeStyles);
   return function useStyles() {
-    return useTheme().dark ? sheets.dark : sheets.light;
+    return getStyles(useTheme().colors);
   };
 }

@@ -16,6 +16,8 @@ export async function startCachePersistence(store, storage) {
   const chunkedStorage = createChunkedStorage(storage);
   const restored = await chunkedStorage.readAll(isEntry).catch(() => ({}));
   const saved = new Map(Object.entries(restored));
+  // Immer skips a frozen object, instead of freezing every card in it.
+  saved.forEach(entry => Object.freeze(entry.data));
   store.dispatch(entriesRestored(restored));
 
   async function removeAllExcept(entries) {

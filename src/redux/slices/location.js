@@ -1,4 +1,5 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { MINUTE } from '@civar/domain/areaTime';
 import { selectOriginPlace } from '../guide';
 import { prefsChanged } from './prefs';
@@ -54,7 +55,10 @@ export const locationSlice = createSlice({
         (state, { payload: { status, position, finishedAt } }) => {
           const isExpired = finishedAt - state.locatedAt > MAX_POSITION_AGE_MS;
           if (position) {
-            state.position = position;
+            // A new object would re-sort and render every mounted list.
+            if (!shallowEqual(state.position, position)) {
+              state.position = position;
+            }
             state.locatedAt = finishedAt;
           } else if (status !== 'timeout' || isExpired) {
             state.position = null;
