@@ -35,27 +35,35 @@ function throwConnectionError({ cause }) {
   );
 }
 
-/** Runs `statement`, with the database's quoted name in place of %I. */
-async function runAdminStatement(statement, url) {
+const getDatabaseName = url =>
+  decodeURIComponent(new URL(url).pathname.slice(1));
+
+/** Calls `callback` with a connection to the maintenance database. */
+async function runWithAdminClient(callback) {
   const client = await openConnection(getDatabaseUrl('postgres')).catch(
     throwConnectionError,
   );
-  const name = client.escapeIdentifier(
-    decodeURIComponent(new URL(url).pathname.slice(1)),
-  );
-  try {
-    await client.query(statement.replace('%I', () => name));
-  } catch (error) {
-    throw error.code === INSUFFICIENT_PRIVILEGE
-      ? new CommandError(
-          `The role "${client.user}" may not create the database ${name}.\n` +
-            `Allow it with: sudo -u postgres psql -c 'ALTER ROLE "${client.user}" CREATEDB'`,
-        )
-      : error;
-  } finally {
-    await client.end();
-  }
+  await callback(client).finally(() => client.end());
 }
+
+/** Creates the database at `url` as a copy of the database `templateName`. */
+export const copyDatabase = (templateName, url) =>
+  runWithAdminClient(async client => {
+    const name = client.escapeIdentifier(getDatabaseName(url));
+    const template = client.escapeIdentifier(templateName);
+    try {
+      await client.query(
+        `CREATE DATABASE ${name} TEMPLATE ${template} ENCODING 'UTF8'`,
+      );
+    } catch (error) {
+      throw error.code === INSUFFICIENT_PRIVILEGE
+        ? new CommandError(
+            `The role "${client.user}" may not create the database ${name}.\n` +
+              `Allow it with: sudo -u postgres psql -c 'ALTER ROLE "${client.user}" CREATEDB'`,
+          )
+        : error;
+    }
+  });
 
 export async function ensureDatabase(url) {
   try {
@@ -64,12 +72,23 @@ export async function ensureDatabase(url) {
     if (error.cause.code !== NO_SUCH_DATABASE) {
       throwConnectionError(error);
     }
-    await runAdminStatement(
-      "CREATE DATABASE %I TEMPLATE template0 ENCODING 'UTF8'",
-      url,
-    );
+    await copyDatabase('template0', url);
   }
 }
 
+/**
+ * Closes this role's connections to the database at `url` and drops it. Unless
+ * the role is a superuser, WITH (FORCE) would fail while autovacuum is running.
+ */
 export const dropDatabase = url =>
-  runAdminStatement('DROP DATABASE IF EXISTS %I WITH (FORCE)', url);
+  runWithAdminClient(async client => {
+    const name = getDatabaseName(url);
+    await client.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [name],
+    );
+    await client.query(
+      `DROP DATABASE IF EXISTS ${client.escapeIdentifier(name)}`,
+    );
+  });
