@@ -10,7 +10,7 @@ import {
 import { CENTER, getPointNorth } from '../support/area.js';
 import { assertProperty } from '../support/property.js';
 
-const card = (name, metres, rating_avg, rating_count) => ({
+const createCard = (name, metres, rating_avg, rating_count) => ({
   id: name,
   name,
   ...getPointNorth(metres),
@@ -18,70 +18,91 @@ const card = (name, metres, rating_avg, rating_count) => ({
   rating_count,
 });
 const cards = [
-  card('Zafer', 100, 4.5, 2),
-  card('Çınar', 900, 4.5, 30),
-  { ...card('Cem', 500, 0, 0), landmark: 'Hastane karşısı' },
+  createCard('Zafer', 100, 4.5, 2),
+  createCard('Çınar', 900, 4.5, 30),
+  { ...createCard('Cem', 500, 0, 0), landmark: 'Hastane karşısı' },
 ];
-const names = options =>
-  filterAndSortPlaces(cards, options).items.map(p => p.name);
+const listNames = options =>
+  filterAndSortPlaces(cards, options).items.map(place => place.name);
 
-test('each sort gives its order', () => {
-  assert.deepEqual(names({ sort: 'name' }), ['Cem', 'Çınar', 'Zafer']);
-  assert.deepEqual(names({ sort: 'rating' }), ['Çınar', 'Zafer', 'Cem']);
-  assert.deepEqual(names({ sort: 'nearest', origin: CENTER }), [
-    'Zafer',
-    'Cem',
-    'Çınar',
-  ]);
-  assert.deepEqual(names({ sort: 'nearest' }), ['Cem', 'Çınar', 'Zafer']);
+for (const [sort, expected] of [
+  ['name', ['Cem', 'Çınar', 'Zafer']],
+  ['rating', ['Çınar', 'Zafer', 'Cem']],
+  ['nearest', ['Zafer', 'Cem', 'Çınar']],
+]) {
+  test(`places are sorted by ${sort}`, () => {
+    assert.deepEqual(listNames({ sort, origin: CENTER }), expected);
+  });
+}
+
+test('the nearest sort falls back to name without an origin', () => {
+  assert.deepEqual(listNames({ sort: 'nearest' }), ['Cem', 'Çınar', 'Zafer']);
 });
 
-test('filters match the landmark too, and combine', () => {
-  assert.deepEqual(names({ query: 'KARSISI hastane' }), ['Cem']);
-  assert.deepEqual(names({ query: 'c', predicate: p => p.rating_count }), [
-    'Çınar',
-  ]);
+test('a query matches the landmark', () => {
+  assert.deepEqual(listNames({ query: 'KARSISI hastane' }), ['Cem']);
 });
 
-test('a limit gives the start of the whole order, whatever the input order', () => {
-  const step = fc.nat(8).map(steps => 38 + steps / 100);
-  const town = fc.uniqueArray(
+test('a place must match both the query and the predicate', () => {
+  assert.deepEqual(
+    listNames({ query: 'c', predicate: place => place.rating_count }),
+    ['Çınar'],
+  );
+});
+
+test('a limit returns a prefix of the sorted list, for any input order', () => {
+  const coordinateArbitrary = fc.nat(8).map(steps => 38 + steps / 100);
+  const placesArbitrary = fc.uniqueArray(
     fc.record({
       id: fc.uuid(),
       name: fc.constantFrom('Şifa', 'Sağlık'),
-      lat: step,
-      lng: step,
+      lat: coordinateArbitrary,
+      lng: coordinateArbitrary,
       rating_avg: fc.constantFrom(0, 4.5),
       rating_count: fc.nat(1),
     }),
     { selector: place => place.id, maxLength: 60, size: 'max' },
   );
-  const sorts = fc.constantFrom(...PLACE_SORTS);
-  const point = fc.record({ lat: step, lng: step });
-  const limits = fc.integer({ min: 1, max: 10 });
-  assertProperty(town, sorts, point, limits, (places, sort, origin, limit) => {
-    const whole = filterAndSortPlaces(places, { sort, origin }).items;
-    assert.deepEqual(
-      filterAndSortPlaces(places.toReversed(), { sort, origin, limit }),
-      { items: whole.slice(0, limit), total: places.length },
-    );
-    if (sort === 'nearest') {
-      const metres = whole.map(place => distanceBetween(origin, place));
-      assert.deepEqual(
-        metres,
-        metres.toSorted((x, y) => x - y),
-      );
-    }
+  const sortArbitrary = fc.constantFrom(...PLACE_SORTS);
+  const pointArbitrary = fc.record({
+    lat: coordinateArbitrary,
+    lng: coordinateArbitrary,
   });
+  const limitArbitrary = fc.integer({ min: 1, max: 10 });
+  assertProperty(
+    placesArbitrary,
+    sortArbitrary,
+    pointArbitrary,
+    limitArbitrary,
+    (places, sort, origin, limit) => {
+      const sortedPlaces = filterAndSortPlaces(places, { sort, origin }).items;
+      assert.deepEqual(
+        filterAndSortPlaces(places.toReversed(), { sort, origin, limit }),
+        { items: sortedPlaces.slice(0, limit), total: places.length },
+      );
+      if (sort === 'nearest') {
+        const metres = sortedPlaces.map(place =>
+          distanceBetween(origin, place),
+        );
+        assert.deepEqual(
+          metres,
+          metres.toSorted((x, y) => x - y),
+        );
+      }
+    },
+  );
 });
 
 test('a limit keeps the nearest places at a pole and across the antimeridian', () => {
-  const point = fc.record({
+  const pointArbitrary = fc.record({
     lat: fc.integer({ min: -90, max: 90 }),
     lng: fc.integer({ min: -180, max: 180 }),
   });
-  const points = fc.array(point, { maxLength: 200, size: 'max' });
-  assertProperty(points, point, (positions, origin) => {
+  const pointsArbitrary = fc.array(pointArbitrary, {
+    maxLength: 200,
+    size: 'max',
+  });
+  assertProperty(pointsArbitrary, pointArbitrary, (positions, origin) => {
     const places = positions.map((position, id) => ({
       id,
       name: 'Otel',

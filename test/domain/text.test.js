@@ -10,7 +10,7 @@ import {
 } from '@civar/domain/text';
 import { assertProperty } from '../support/property.js';
 
-test('queries match whatever the case, letter forms and word order', () => {
+test('matching ignores case, diacritics, punctuation and word order', () => {
   for (const [name, ...queries] of [
     ['Kaplıca Otel', 'kaplica', 'KAPLICA', 'KAPLİCA', 'plica', 'otel kaplica'],
     ['Şifa', 'sifa', 'S\u0327ifa'],
@@ -21,15 +21,17 @@ test('queries match whatever the case, letter forms and word order', () => {
   }
 });
 
-test('wildcards are text', () => {
+test('wildcard characters are matched literally', () => {
   for (const query of ['%%', '__', '\\', '.*']) {
     assert.equal(matchesQuery('Kaplıca Otel', query), false);
   }
 });
 
-test('Turkish text folds alike in either case, to plain letters', () => {
-  const letters = fc.constantFrom(...'abcçdefgğhıijklmnoöprsştuüvyzâîû ');
-  assertProperty(fc.string({ unit: letters }), text => {
+test('Turkish text folds to the same ASCII string in either case', () => {
+  const letterArbitrary = fc.constantFrom(
+    ...'abcçdefgğhıijklmnoöprsştuüvyzâîû ',
+  );
+  assertProperty(fc.string({ unit: letterArbitrary }), text => {
     assert.equal(foldText(text.toLocaleUpperCase('tr')), foldText(text));
     assert.equal(foldText(text.toUpperCase()), foldText(text));
     assert.match(foldText(text), /^[a-z ]*$/);
@@ -43,8 +45,8 @@ test('A–Z follows the Turkish alphabet', () => {
   );
 });
 
-test('a name in capitals is recased by Turkish rules', () => {
-  for (const [given, expected] of [
+test('an uppercase name is converted to Turkish title case', () => {
+  for (const [input, expected] of [
     ['IŞIK ECZANESİ', 'Işık Eczanesi'],
     ['USTA’NIN YERİ', 'Usta’nın Yeri'],
     ['PTT TAKSİ DURAĞI', 'PTT Taksi Durağı'],
@@ -54,7 +56,7 @@ test('a name in capitals is recased by Turkish rules', () => {
     ['OVA CAD. NO:4/AB', 'Ova Cad. No:4/AB'],
     ['McKinley CAFE', 'McKinley CAFE'],
   ]) {
-    assert.equal(fromCapitals(given), expected);
+    assert.equal(fromCapitals(input), expected);
   }
 });
 

@@ -13,7 +13,8 @@ import { createTestClient } from '../support/client.js';
 
 let server;
 before(async () => {
-  server = await startAuthServer();
+  // One test fails a mail job on purpose, which the server logs as an error.
+  server = await startAuthServer({ logging: { level: 'silent' } });
 });
 after(() => server.stop());
 

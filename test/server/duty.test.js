@@ -14,35 +14,41 @@ await addShift(server, pinar, '2026-10-16 09:00', '2026-10-17 09:00');
 await addShift(server, sifa, '2026-10-29 09:00', '2026-10-30 09:00');
 await addShift(server, pinar, '2026-10-30 09:00', '2026-10-31 09:00');
 
-const starts = shifts => shifts.map(shift => shift.starts_at.slice(8, 10));
-const roster = async (query = '') =>
-  starts((await server.api.get(`/duty-shifts${query}`)).body.items);
+/** Returns the day of the month on which each listed shift starts. */
+async function listStartDays(query = '') {
+  const { body } = await server.api.get(`/duty-shifts${query}`);
+  return body.items.map(shift => shift.starts_at.slice(8, 10));
+}
 
-test('Home holds the area and the shifts up to the end of tomorrow', async () => {
+test("Home contains the area's UTC offsets", async () => {
   const { body } = await server.api.get('/home');
   assert.equal(body.area.offsets.at(-1).minutes, 180);
+});
+
+test('Home contains the shifts up to the end of tomorrow', async () => {
+  const { body } = await server.api.get('/home');
   assert.deepEqual(
     body.duty_shifts.map(shift => shift.pharmacy.name),
     ['Şifa', 'Pınar'],
   );
 });
 
-test('a range gives the shifts that touch it', async () => {
+test('a range returns the shifts that overlap it', async () => {
   assert.deepEqual(
-    await roster('?from=2026-10-16T06:00:00Z&to=2026-10-29T06:01:00Z'),
+    await listStartDays('?from=2026-10-16T06:00:00Z&to=2026-10-29T06:01:00Z'),
     ['16', '29'],
   );
 });
 
 test('the default range follows the clock', async () => {
-  assert.deepEqual(await roster(), ['15', '16', '29']);
+  assert.deepEqual(await listStartDays(), ['15', '16', '29']);
   server.clock.set(parseAreaTime('2026-10-16 00:00'));
-  assert.deepEqual(await roster(), ['15', '16', '29', '30']);
+  assert.deepEqual(await listStartDays(), ['15', '16', '29', '30']);
   server.clock.set(parseAreaTime('2026-10-16 09:00'));
-  assert.deepEqual(await roster(), ['16', '29', '30']);
+  assert.deepEqual(await listStartDays(), ['16', '29', '30']);
 });
 
-test('the database refuses overlapping and empty shifts', async () => {
+test('the database rejects one of two concurrent overlapping shifts', async () => {
   const results = await Promise.allSettled([
     addShift(server, sifa, '2026-12-01 09:00', '2026-12-02 09:00'),
     addShift(server, sifa, '2026-12-01 18:00', '2026-12-02 09:00'),
@@ -51,7 +57,16 @@ test('the database refuses overlapping and empty shifts', async () => {
     'fulfilled',
     'rejected',
   ]);
-  await addShift(server, sifa, '2026-12-02 09:00', '2026-12-03 09:00');
+});
+
+test('the database accepts adjacent shifts', async () => {
+  await addShift(server, sifa, '2026-12-04 09:00', '2026-12-05 09:00');
+  await assert.doesNotReject(
+    addShift(server, sifa, '2026-12-05 09:00', '2026-12-06 09:00'),
+  );
+});
+
+test('the database rejects a shift of zero duration', async () => {
   await assert.rejects(
     addShift(server, sifa, '2026-12-09 09:00', '2026-12-09 09:00'),
     { constraint: 'shift_ends_after_start' },

@@ -7,15 +7,12 @@ import { startTestServer } from '../support/server.js';
 const server = await startTestServer();
 after(server.stop);
 
-const list = async query => (await server.api.get(`/places?${query}`)).body;
-const versions = async () =>
-  Object.fromEntries(
-    (await server.api.get('/categories')).body.items.map(c => [
-      c.slug,
-      c.version,
-    ]),
-  );
-const change = (place, fields) =>
+const listPlaces = async query =>
+  (await server.api.get(`/places?${query}`)).body;
+const listCategories = async () =>
+  (await server.api.get('/categories')).body.items;
+
+const updatePlace = (place, fields) =>
   server.awaitWrite(
     server.db
       .updateTable('places')
@@ -24,24 +21,45 @@ const change = (place, fields) =>
       .execute(),
   );
 
-test('a new town has the seven categories, four of them with reviews', async () => {
-  const { items } = (await server.api.get('/categories')).body;
-  assert.equal(items.length, 7);
-  assert.ok(items.every(c => c.slug === c.kind && c.place_count === 0));
+/** Returns the slugs of the categories whose version `write` changes. */
+async function listChangedCategories(write) {
+  const previousCategories = await listCategories();
+  await write();
+  return (await listCategories())
+    .filter(
+      ({ version }, index) => version !== previousCategories[index].version,
+    )
+    .map(({ slug }) => slug);
+}
+
+test('a new database has seven empty default categories', async () => {
+  const categories = await listCategories();
+  assert.equal(categories.length, 7);
+  assert.ok(
+    categories.every(
+      ({ slug, kind, place_count }) => slug === kind && place_count === 0,
+    ),
+  );
+});
+
+test('four default categories have reviews enabled', async () => {
+  const categories = await listCategories();
   assert.deepEqual(
-    items.filter(c => c.reviews_enabled).map(c => c.slug),
+    categories
+      .filter(category => category.reviews_enabled)
+      .map(({ slug }) => slug),
     ['hotel', 'restaurant', 'guesthouse', 'sight'],
   );
 });
 
-test('a list holds cards, and the detail the rest', async () => {
+test('the detail adds the description and all photos to the list item', async () => {
   const photos = [await addImage(server), await addImage(server)];
   const { id } = await addPlace(server, 'hotel', {
     name: 'Kaplıca Otel',
     description: 'Two pools.',
     photos,
   });
-  const [card] = (await list('category=hotel&q=KAPLICA')).items;
+  const [card] = (await listPlaces('category=hotel&q=KAPLICA')).items;
   const { body } = await server.api.get(`/places/${id}`);
   assert.deepEqual(card.photos, photos.slice(0, 1));
   assert.deepEqual(body, { ...card, description: 'Two pools.', photos });
@@ -53,29 +71,34 @@ test('only published places appear', async () => {
     const { id } = await addPlace(server, 'company', { name: status, status });
     assert.equal((await server.api.get(`/places/${id}`)).status, 404);
   }
-  assert.equal((await list('category=company')).total, 0);
+  assert.equal((await listPlaces('category=company')).total, 0);
 });
 
-test('nearest needs a position and gives distances', async () => {
+test('the nearest sort returns ascending distances', async () => {
   await addPlaces(server, 'taxi', [
     { name: 'Ada', ...getPointNorth(1250) },
     { name: 'Zafer', ...getPointNorth(300) },
   ]);
-  const near = 'category=taxi&sort=nearest';
-  const { items } = await list(`${near}&lat=${CENTER.lat}&lng=${CENTER.lng}`);
+  const { items } = await listPlaces(
+    `category=taxi&sort=nearest&lat=${CENTER.lat}&lng=${CENTER.lng}`,
+  );
   assert.deepEqual(
     items.map(place => place.distance_m),
     [300, 1250],
   );
-  assert.deepEqual((await list(near)).error.fields, { lat: 'required' });
 });
 
-test('30 places that tie fill three pages with no repeat', async () => {
+test('the nearest sort requires a position', async () => {
+  const { error } = await listPlaces('category=taxi&sort=nearest');
+  assert.deepEqual(error.fields, { lat: 'required' });
+});
+
+test('pages of places with equal sort keys contain no duplicates', async () => {
   await addPlaces(server, 'sight', Array(30).fill({ name: 'Çeşme' }));
   for (const sort of ['name', 'rating', 'nearest&lat=38&lng=29']) {
     const ids = new Set();
     for (const page of [1, 2, 3]) {
-      const { items } = await list(
+      const { items } = await listPlaces(
         `category=sight&per_page=10&page=${page}&sort=${sort}`,
       );
       items.forEach(place => ids.add(place.id));
@@ -84,7 +107,7 @@ test('30 places that tie fill three pages with no repeat', async () => {
   }
 });
 
-test('bad queries and ids get the error format', async () => {
+test('an invalid query returns a 422 with field errors', async () => {
   for (const [query, fields] of [
     ['per_page=501', { per_page: 'too_big:500' }],
     ['page=0', { page: 'too_small:1' }],
@@ -94,25 +117,34 @@ test('bad queries and ids get the error format', async () => {
     const { status, body } = await server.api.get(`/places?${query}`);
     assert.deepEqual([status, body.error.fields], [422, fields]);
   }
+});
+
+test('an invalid id or unknown path returns a 404', async () => {
   for (const path of ['/places/42', '/nothing']) {
     const { status, body } = await server.api.get(path);
     assert.deepEqual([status, body.error.code], [404, 'not_found']);
   }
-  assert.equal((await list('q=%25%25')).total, 0);
 });
 
-test('a rating changes its own category version, and a move changes both', async () => {
+test('wildcard characters in a query are matched literally', async () => {
+  assert.equal((await listPlaces('q=%25%25')).total, 0);
+});
+
+test("a rating changes only the version of the place's category", async () => {
   const place = await addPlace(server, 'restaurant', { name: 'Pideci' });
-  const other = await addPlace(server, 'guesthouse', { name: 'Konak' });
-  const changedBy = async fields => {
-    const before = await versions();
-    await change(place, fields);
-    const later = await versions();
-    return Object.keys(later).filter(slug => later[slug] !== before[slug]);
-  };
-  assert.deepEqual(await changedBy({ rating_count: 1 }), ['restaurant']);
-  assert.deepEqual(await changedBy({ category_id: other.category_id }), [
-    'restaurant',
-    'guesthouse',
-  ]);
+  assert.deepEqual(
+    await listChangedCategories(() => updatePlace(place, { rating_count: 1 })),
+    ['restaurant'],
+  );
+});
+
+test('moving a place changes the versions of both categories', async () => {
+  const place = await addPlace(server, 'restaurant', { name: 'Lokanta' });
+  const { category_id } = await addPlace(server, 'guesthouse', {
+    name: 'Konak',
+  });
+  assert.deepEqual(
+    await listChangedCategories(() => updatePlace(place, { category_id })),
+    ['restaurant', 'guesthouse'],
+  );
 });

@@ -11,8 +11,8 @@ test('optional settings have safe defaults', () => {
   assert.equal(settings.HOST, '127.0.0.1');
 });
 
-test('a missing or wrong setting is named in one line', () => {
-  for (const [name, value, fault] of [
+test('a missing or invalid setting throws a one-line error that names it', () => {
+  for (const [name, value, expectedReason] of [
     ['AREA_NAME', ' ', 'missing'],
     ['SMTP_URL', undefined, 'missing'],
     ['AREA_CENTER', '37,9,29,1', 'wrong'],
@@ -24,7 +24,7 @@ test('a missing or wrong setting is named in one line', () => {
     ['TRUST_PROXY', 'maybe', 'wrong'],
   ]) {
     assert.throws(() => readSettings({ ...TEST_ENV, [name]: value }), {
-      message: new RegExp(`^${name} is ${fault}: .+$`),
+      message: new RegExp(`^${name} is ${expectedReason}: .+$`),
     });
   }
 });
