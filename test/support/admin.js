@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { TEST_ENV } from './area.js';
+import { createChildEnv } from './area.js';
 
 const MAIN = fileURLToPath(
   new URL('../../server/cli/main.js', import.meta.url),
@@ -20,15 +20,10 @@ export async function runAdmin(server, args, files = {}) {
   for (const [name, contents] of Object.entries(files)) {
     await writeFile(join(directory, name), contents);
   }
-  const { AREA_NAME, AREA_CENTER, AREA_PHONE_CODE } = TEST_ENV;
-  const env = {
-    ...process.env,
-    AREA_NAME,
-    AREA_CENTER,
-    AREA_PHONE_CODE,
+  const env = createChildEnv({
     DATABASE_URL: server.settings.DATABASE_URL,
     INIT_CWD: directory,
-  };
+  });
   const running = promisify(execFile)(process.execPath, [MAIN, ...args], {
     env,
   });

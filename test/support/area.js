@@ -19,6 +19,20 @@ export const TEST_ENV = {
   PORT: '0',
 };
 
+/**
+ * Returns the environment for a child process. Settings absent from TEST_ENV
+ * and `overrides` are empty, so the shell and server/.env cannot supply them.
+ */
+export function createChildEnv(overrides) {
+  const settingNames = Object.keys(readSettings(TEST_ENV));
+  return {
+    ...process.env,
+    ...Object.fromEntries(settingNames.map(name => [name, ''])),
+    ...TEST_ENV,
+    ...overrides,
+  };
+}
+
 export const createArea = env =>
   describeArea(readSettings({ ...TEST_ENV, ...env }), new Date(NOW));
 

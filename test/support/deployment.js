@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { systemClock } from '../../server/platform/clock.js';
 import { openDatabase } from '../../server/platform/database.js';
-import { TEST_ENV } from './area.js';
+import { createChildEnv } from './area.js';
 import { createTestClient } from './client.js';
 import { createDatabase } from './database.js';
 import { startDatabaseProxy } from './databaseProxy.js';
@@ -14,7 +14,7 @@ const MAIN = fileURLToPath(new URL('../../server/main.js', import.meta.url));
 
 function spawnServer(env) {
   const child = spawn(process.execPath, [MAIN], {
-    env: { ...process.env, ...TEST_ENV, HOST: '127.0.0.1', ...env },
+    env: createChildEnv(env),
   });
   const exitCode = once(child, 'close').then(([code]) => code);
   let output = '';
