@@ -1,13 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import {
-  getDatabaseUrl,
+  copyDatabase,
   dropDatabase,
-  ensureDatabase,
+  getDatabaseUrl,
 } from '../../dev/database.js';
 
-/** An empty database of its own, on the server that DATABASE_URL names. */
-export async function createDatabase() {
-  const url = getDatabaseUrl(`civar_test_${randomBytes(6).toString('hex')}`);
-  await ensureDatabase(url);
-  return { url, drop: () => dropDatabase(url) };
+/**
+ * Creates a database with a random name on the server of DATABASE_URL, as a
+ * copy of `templateName`. The default template is empty.
+ */
+export async function createDatabase(templateName = 'template0') {
+  const name = `civar_test_${randomBytes(6).toString('hex')}`;
+  const url = getDatabaseUrl(name);
+  await copyDatabase(templateName, url);
+  return { name, url, drop: () => dropDatabase(url) };
 }

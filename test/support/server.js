@@ -18,12 +18,18 @@ function createFakeClock() {
 }
 
 /**
- * Starts the real server on a free port with a new database. `env` overrides
- * settings (DATABASE_URL reuses a database); other options override
- * dependencies.
+ * Starts the real server on a free port with a new database, copied from
+ * `templateName` if given. `env` overrides settings (DATABASE_URL reuses a
+ * database); other options override dependencies.
  */
-export async function startTestServer({ env, ...dependencies } = {}) {
-  const database = env?.DATABASE_URL ? null : await createDatabase();
+export async function startTestServer({
+  env,
+  templateName,
+  ...dependencies
+} = {}) {
+  const database = env?.DATABASE_URL
+    ? null
+    : await createDatabase(templateName);
   const server = await startServer({
     settings: readSettings({
       ...TEST_ENV,
@@ -54,4 +60,18 @@ export async function startTestServer({ env, ...dependencies } = {}) {
       await database?.drop();
     },
   };
+}
+
+/** Creates a database with the app's and the job queue's migrations applied. */
+export async function createMigratedDatabase() {
+  const database = await createDatabase();
+  try {
+    const env = { DATABASE_URL: database.url };
+    const server = await startTestServer({ env });
+    await server.stop();
+  } catch (error) {
+    await database.drop();
+    throw error;
+  }
+  return database;
 }

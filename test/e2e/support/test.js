@@ -1,8 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
-import { startTestServer } from '../../support/server.js';
+import {
+  createMigratedDatabase,
+  startTestServer,
+} from '../../support/server.js';
 import { startAppDriver } from './appDriver.js';
 
+export { expectAccessible } from './accessibility.js';
 export { expect };
 
 /**
@@ -12,8 +15,22 @@ export { expect };
 export const test = base.extend({
   serverOptions: [{}, { option: true }],
 
-  async server({ serverOptions }, provide) {
-    const server = await startTestServer(serverOptions);
+  // Copying a migrated database is cheaper than migrating an empty one.
+  templateDatabase: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern.
+    async ({}, provide) => {
+      const database = await createMigratedDatabase();
+      await provide(database);
+      await database.drop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ serverOptions, templateDatabase }, provide) {
+    const server = await startTestServer({
+      templateName: templateDatabase.name,
+      ...serverOptions,
+    });
     await provide(server);
     await server.stop();
   },
@@ -37,18 +54,3 @@ export const test = base.extend({
     expect(consoleErrors).toEqual([]);
   },
 });
-
-/** Asserts that axe finds no WCAG A or AA violation on the current screen. */
-export async function expectAccessible(page) {
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      .analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
-      ),
-    ).toEqual([]);
-  }).toPass({ timeout: 20_000 });
-}
