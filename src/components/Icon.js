@@ -1,8 +1,9 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from '../styles/theme';
 
 /** Hidden from screen readers: the parent control provides the label. */
-export default function Icon({ name, size = 22, color = 'ink', style }) {
+export default memo(function Icon({ name, size = 22, color = 'ink', style }) {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons
@@ -13,4 +14,4 @@ export default function Icon({ name, size = 22, color = 'ink', style }) {
       style={style}
     />
   );
-}
+});

@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 
 /**
  * Mounts `children` in an interruptible render after the screen's first frame.
- * Use it last in a scroll view, so that nothing moves when they appear.
+ * Anything after it moves when they appear, so it must be off screen too.
  */
 export default function BelowFold({ children }) {
   return useDeferredValue(true, false) && children;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinWithDot } from '@civar/domain/format/text';
@@ -12,7 +13,7 @@ import { useOpenArticle } from './useOpenArticle';
 import { useReadingStatus } from './useReadingStatus';
 
 /** The first item of a news list. `compact` omits the excerpt and the avatar. */
-export default function LeadArticle({ article, compact }) {
+export default memo(function LeadArticle({ article, compact }) {
   const { t } = useTranslation();
   const labels = useArticleLabels(article);
   const status = useReadingStatus(article);
@@ -69,7 +70,7 @@ export default function LeadArticle({ article, compact }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 4 / 3 },

@@ -27,7 +27,7 @@ function PlaceList({ cards, rated, onRefresh }) {
   const listRef = useRef(null);
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [list.openNow, list.text]);
+  }, [list.sort, list.openNow, list.text]);
 
   return (
     <>
@@ -36,7 +36,7 @@ function PlaceList({ cards, rated, onRefresh }) {
       </Toolbar>
       <ScreenList
         // A new order replaces every card, so it starts with one screenful.
-        key={list.sort}
+        key={list.appliedSort}
         ref={listRef}
         initialNumToRender={countCardsToFill(list.places, maxListHeight)}
         data={list.places}

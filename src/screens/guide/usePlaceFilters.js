@@ -34,6 +34,7 @@ export function usePlaceFilters(cards, { rated }) {
     places,
     sorts,
     sort,
+    appliedSort: sort === 'nearest' && !origin ? 'name' : sort,
     needsPosition: preferredSort === 'nearest',
     hasOpenFilter: openNow || cards.some(getStatus),
     hasTextFilter: cards.length >= MIN_PLACES_FOR_TEXT_FILTER,

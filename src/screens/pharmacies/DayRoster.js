@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterShiftsByDay } from '@civar/domain/duty';
 import Button from '../../components/Button';
@@ -57,7 +57,7 @@ function DutyCardsWithOrigin({ shifts, duty }) {
   );
 }
 
-export function TodayRoster() {
+export const TodayRoster = memo(function TodayRoster() {
   const { t } = useTranslation();
   const dates = useDates();
   const duty = useDuty();
@@ -91,7 +91,7 @@ export function TodayRoster() {
       )}
     </>
   );
-}
+});
 
 export function DayRoster({ day }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import GradientOverlay from '../../components/GradientOverlay';
@@ -39,7 +39,7 @@ function DayCell({ day, selected, onPress }) {
   );
 }
 
-export default function DayStrip({ days, value, onChange }) {
+export default memo(function DayStrip({ days, value, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -98,7 +98,7 @@ export default function DayStrip({ days, value, onChange }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({

@@ -1,9 +1,10 @@
-import { useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { listRosterDays } from '@civar/domain/duty';
 import { CardListItem } from '../../components/Card';
+import BelowFold from '../../components/layout/BelowFold';
 import Screen, { Toolbar } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/scrollViews';
 import Section from '../../components/layout/Section';
@@ -49,13 +50,13 @@ function Pharmacies({ cards, onRefresh }) {
   const { minContentHeight, onRosterLayout, onListLayout, scrollPastRoster } =
     useScrollPastRoster(listRef);
   const [selectedDay, setSelectedDay] = useState(null);
-  const days = listRosterDays(now, area);
+  const days = useMemo(() => listRosterDays(now, area), [now, area]);
   const day = days.includes(selectedDay) ? selectedDay : today;
 
-  function showDay(next) {
+  const showDay = useCallback(next => {
     setSelectedDay(next);
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }
+  }, []);
 
   return (
     <>
@@ -80,11 +81,13 @@ function Pharmacies({ cards, onRefresh }) {
               <LastChecked />
             </View>
             {cards && (
-              <AllPharmacies
-                total={cards.length}
-                list={list}
-                onFilterFocus={scrollPastRoster}
-              />
+              <BelowFold>
+                <AllPharmacies
+                  total={cards.length}
+                  list={list}
+                  onFilterFocus={scrollPastRoster}
+                />
+              </BelowFold>
             )}
           </View>
         }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Badge from '../../../components/Badge';
@@ -9,7 +9,7 @@ import { GUTTER } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
 /** A paged photo carousel. Pressing the counter advances it. */
-export default function Gallery({ place }) {
+export default memo(function Gallery({ place }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const pagerRef = useRef(null);
@@ -70,7 +70,7 @@ export default function Gallery({ place }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeDayHours, getWeekdayName } from '@civar/domain/format/hours';
@@ -10,7 +11,7 @@ import { useDates } from '../../../hooks/useDates';
 import { RADIUS } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
-export default function Hours({ hours }) {
+export default memo(function Hours({ hours }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
@@ -45,7 +46,7 @@ export default function Hours({ hours }) {
       </Card>
     </Section>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { formatPhone } from '@civar/domain/phone';
@@ -11,7 +12,7 @@ import { useLinks } from '../../../hooks/useLinks';
 import { useOriginPlace } from '../../../hooks/useOrigin';
 import { originPlaceChanged } from '../../../redux/slices/prefs';
 
-export default function Location({ place }) {
+export default memo(function Location({ place }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { call, open } = useLinks();
@@ -67,4 +68,4 @@ export default function Location({ place }) {
       </Card>
     </Section>
   );
-}
+});

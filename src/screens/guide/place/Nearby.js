@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { formatDistance } from '@civar/domain/distance';
@@ -8,7 +8,7 @@ import Section from '../../../components/layout/Section';
 import PlaceRow from '../../../components/places/PlaceRow';
 import { selectCards } from '../../../redux/guide';
 
-export default function Nearby({ place }) {
+export default memo(function Nearby({ place }) {
   const { t, i18n } = useTranslation();
   const cards = useSelector(selectCards);
   const neighbours = useMemo(
@@ -35,4 +35,4 @@ export default function Nearby({ place }) {
       </Card>
     </Section>
   );
-}
+});

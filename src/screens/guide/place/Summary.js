@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getCategoryName } from '@civar/domain/format/categories';
@@ -16,7 +17,7 @@ import { CATEGORY_ICONS } from '../../../utils/categories';
 import Actions from './Actions';
 import DutyNotice from './DutyNotice';
 
-export default function Summary({ place }) {
+export default memo(function Summary({ place }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const category = useCategory(place.category_id);
@@ -61,7 +62,7 @@ export default function Summary({ place }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
