@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 import { openConnection } from '../server/platform/database.js';
 import { CommandError } from '../server/platform/errors.js';
-import { environment, readSettings } from '../server/platform/settings.js';
+import { loadEnvironment, readSettings } from '../server/platform/settings.js';
 
 const DEFAULT_URL = 'postgres://localhost:5432/civar_dev';
 const NO_SUCH_DATABASE = '3D000';
@@ -14,7 +14,7 @@ const LOGIN_ADVICE =
 /** The dev database's address, or that of another database on its server. */
 export function getDatabaseUrl(name) {
   const { DATABASE_URL } = readSettings(
-    { DATABASE_URL: environment().DATABASE_URL || DEFAULT_URL },
+    { DATABASE_URL: loadEnvironment().DATABASE_URL || DEFAULT_URL },
     ['DATABASE_URL'],
   );
   const url = new URL(DATABASE_URL);

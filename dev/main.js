@@ -2,7 +2,7 @@ import { createServer, mergeConfig } from 'vite';
 import { addressGeocoder } from '../server/features/geocoding/geocoder.js';
 import { systemClock } from '../server/platform/clock.js';
 import { CommandError, exitWithError } from '../server/platform/errors.js';
-import { environment, readSettings } from '../server/platform/settings.js';
+import { loadEnvironment, readSettings } from '../server/platform/settings.js';
 import { startServer } from '../server/start.js';
 import { createAccountsPlugin } from './accountsPlugin.js';
 import { getDatabaseUrl, ensureDatabase } from './database.js';
@@ -68,7 +68,7 @@ async function startPreview(port, { url, services }, isDemo) {
 }
 
 async function main() {
-  const env = environment();
+  const env = loadEnvironment();
   const settings = readDevSettings(env);
   const previewPort = Number(env.PREVIEW_PORT || 5173);
   await requireFreePort('PORT', settings.PORT, HOST);

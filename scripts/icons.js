@@ -14,11 +14,11 @@ const [defs] = mark.match(/<defs>.*<\/defs>/s);
 const [tile] = mark.match(/<rect .*?\/>/s);
 const [pin] = mark.match(/<g .*<\/g>/s);
 
-const tileRounded = radius => tile.replace(/rx="\d+"/, `rx="${radius}"`);
-const pinIn = colour => pin.replaceAll(INK, colour);
+const buildTile = radius => tile.replace(/rx="\d+"/, `rx="${radius}"`);
+const buildPin = colour => pin.replaceAll(INK, colour);
 
 /** The mark's 100-unit square, `span` points wide, amid a canvas of `size`. */
-function draw({ shapes, size, span = size }, scale = 1) {
+function renderImage({ shapes, size, span = size }, scale = 1) {
   const view = (100 * size) / span;
   const corner = (100 - view) / 2;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg"
@@ -27,7 +27,7 @@ function draw({ shapes, size, span = size }, scale = 1) {
   return sharp(Buffer.from(svg));
 }
 
-async function save(name, image) {
+async function writePng(name, image) {
   const file = path.join(ROOT, `${name}.png`);
   await mkdir(path.dirname(file), { recursive: true });
   await image.png({ compressionLevel: 9 }).toFile(file);
@@ -36,12 +36,12 @@ async function save(name, image) {
 const ANDROID_IMAGES = {
   mipmap: {
     ic_launcher: { shapes: tile + pin, size: 48, span: 44 },
-    ic_launcher_round: { shapes: tileRounded(50) + pin, size: 48, span: 44 },
-    ic_launcher_background: { shapes: tileRounded(0), size: 108 },
+    ic_launcher_round: { shapes: buildTile(50) + pin, size: 48, span: 44 },
+    ic_launcher_background: { shapes: buildTile(0), size: 108 },
     ic_launcher_foreground: { shapes: pin, size: 108, span: 72 },
   },
   drawable: {
-    ic_notification: { shapes: pinIn('#FFFFFF'), size: 24, span: 32 },
+    ic_notification: { shapes: buildPin('#FFFFFF'), size: 24, span: 32 },
     launch_mark: { shapes: tile + pin, size: 288, span: 128 },
   },
 };
@@ -49,24 +49,27 @@ const ANDROID_IMAGES = {
 for (const [kind, images] of Object.entries(ANDROID_IMAGES)) {
   for (const [name, image] of Object.entries(images)) {
     for (const [density, scale] of Object.entries(DENSITIES)) {
-      await save(`${ANDROID}/${kind}-${density}/${name}`, draw(image, scale));
+      await writePng(
+        `${ANDROID}/${kind}-${density}/${name}`,
+        renderImage(image, scale),
+      );
     }
   }
 }
 
 // The App Store refuses an alpha channel in the main icon. The dark one keeps
 // it, since iOS supplies that background.
-const appIcon = shapes => draw({ shapes, size: 1024 });
+const appIcon = shapes => renderImage({ shapes, size: 1024 });
 const IOS_ICONS = {
-  light: appIcon(tileRounded(0) + pin).flatten(),
-  dark: appIcon(pinIn('#FF9A3E')),
-  tinted: appIcon(pinIn('#D9D9D9')).flatten(),
+  light: appIcon(buildTile(0) + pin).flatten(),
+  dark: appIcon(buildPin('#FF9A3E')),
+  tinted: appIcon(buildPin('#D9D9D9')).flatten(),
 };
 
 for (const [name, image] of Object.entries(IOS_ICONS)) {
-  await save(`${IOS}/AppIcon.appiconset/${name}`, image);
+  await writePng(`${IOS}/AppIcon.appiconset/${name}`, image);
 }
 for (const scale of [2, 3]) {
-  const image = draw({ shapes: tile + pin, size: 128 }, scale);
-  await save(`${IOS}/LaunchMark.imageset/mark@${scale}x`, image);
+  const image = renderImage({ shapes: tile + pin, size: 128 }, scale);
+  await writePng(`${IOS}/LaunchMark.imageset/mark@${scale}x`, image);
 }

@@ -2,12 +2,12 @@ import closeWithGrace from 'close-with-grace';
 import { addressGeocoder } from './features/geocoding/geocoder.js';
 import { systemClock } from './platform/clock.js';
 import { exitWithError } from './platform/errors.js';
-import { environment, readSettings } from './platform/settings.js';
+import { loadEnvironment, readSettings } from './platform/settings.js';
 import { createSmtpMailer } from './platform/smtpMailer.js';
 import { startServer } from './start.js';
 
 async function main() {
-  const settings = readSettings(environment());
+  const settings = readSettings(loadEnvironment());
   const { app, stop } = await startServer({
     settings,
     clock: systemClock,

@@ -5,7 +5,7 @@ import { ChangeFeed } from './platform/changeFeed.js';
 import {
   createPool,
   createQueryBuilder,
-  migrate,
+  runMigrations,
 } from './platform/database.js';
 import { CommandError } from './platform/errors.js';
 import { startJobs } from './platform/jobs.js';
@@ -36,7 +36,7 @@ async function closeApp(app) {
  */
 export async function startServer({ logging, ...dependencies }) {
   const { settings, clock } = dependencies;
-  await migrate(settings.DATABASE_URL);
+  await runMigrations(settings.DATABASE_URL);
 
   const pool = createPool(settings.DATABASE_URL, {
     max: settings.DATABASE_POOL_SIZE,

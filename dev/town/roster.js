@@ -6,7 +6,7 @@ import {
 } from '@civar/domain/areaTime';
 import {
   insertShifts,
-  shiftsTouching,
+  listPublicShifts,
 } from '../../server/features/duty/queries.js';
 import { selectCards } from '../../server/features/places/queries.js';
 import { getDemoId } from './fixtures.js';
@@ -31,7 +31,7 @@ async function seedDay(trx, day, area, now) {
     )
     .orderBy('places.id')
     .execute();
-  const existingShifts = await shiftsTouching(trx, starts_at, ends_at);
+  const existingShifts = await listPublicShifts(trx, starts_at, ends_at);
   if (rotation.length < 2 || existingShifts.length > 0) {
     return;
   }

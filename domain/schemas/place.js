@@ -9,7 +9,7 @@ import {
   orNull,
   text,
 } from './fields.js';
-import { placeTexts } from './placeTexts.js';
+import { createPlaceTextEntries } from './placeTexts.js';
 import { validate } from './validate.js';
 
 export const PLACE_STATUSES = ['draft', 'pending', 'published', 'hidden'];
@@ -49,7 +49,7 @@ const photos = v.pipe(
 
 /** The fields that an owner may change. */
 const createOwnerEntries = phoneCode => ({
-  ...placeTexts(phoneCode),
+  ...createPlaceTextEntries(phoneCode),
   lat: latitude,
   lng: longitude,
   hours,

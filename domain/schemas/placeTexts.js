@@ -3,7 +3,7 @@ import { normalizePhone } from '../phone.js';
 import { line, normalized, orNull, text } from './fields.js';
 
 /** The rules of a place's typed fields, for forms and imported files alike. */
-export const placeTexts = phoneCode => ({
+export const createPlaceTextEntries = phoneCode => ({
   name: line(80, 1),
   description: text(5000),
   address: line(300),

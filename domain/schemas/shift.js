@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import { id, instant, line, orNull } from './fields.js';
 
-export const SHIFT_NOTE_LENGTH = 300;
+export const MAX_SHIFT_NOTE_LENGTH = 300;
 
 const fields = v.object({
   pharmacy_place_id: id,
   starts_at: instant,
   ends_at: instant,
-  note: v.optional(orNull(line(SHIFT_NOTE_LENGTH))),
+  note: v.optional(orNull(line(MAX_SHIFT_NOTE_LENGTH))),
 });
 
 export const shiftSchema = v.pipe(
@@ -19,6 +19,6 @@ export const shiftSchema = v.pipe(
 );
 
 /** What a PUT may carry. The changed shift must pass `shiftSchema` as well. */
-export const shiftChanges = v.partial(
+export const shiftChangesSchema = v.partial(
   v.object({ ...fields.entries, updated_at: instant }),
 );

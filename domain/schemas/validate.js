@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 /** The code of an issue whose rule names none; a limit follows the colon. */
-function issueCode({ type, input, requirement }) {
+function getIssueCode({ type, input, requirement }) {
   if (input === undefined || input === null || input === '') {
     return 'required';
   }
@@ -15,7 +15,7 @@ function issueCode({ type, input, requirement }) {
 }
 
 /** Forms and routes both parse with this, so they give the same codes. */
-export const PARSE_CONFIG = { message: issueCode, abortPipeEarly: true };
+export const PARSE_CONFIG = { message: getIssueCode, abortPipeEarly: true };
 
 /** Gives `{value}`, or `{fields}` mapping each wrong field to its code. */
 export function validate(schema, input) {

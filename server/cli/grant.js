@@ -3,7 +3,7 @@ import { email as emailSchema } from '@civar/domain/schemas/account';
 import { validate } from '@civar/domain/schemas/validate';
 import {
   findOrCreateAccount,
-  updateProfile,
+  updateProfileRow,
 } from '../features/accounts/queries.js';
 import { CommandError } from '../platform/errors.js';
 import { withServices } from './withServices.js';
@@ -14,7 +14,7 @@ async function grantAdmin({ db, clock }, input) {
     throw new CommandError(`"${input}" is not a valid e-mail address.`);
   }
   const account = await findOrCreateAccount(db, { email }, clock.now());
-  await updateProfile(db, account.id, { is_admin: true }, clock.now());
+  await updateProfileRow(db, account.id, { is_admin: true }, clock.now());
   console.log(`${email} is an admin and can sign in with a one-time code.`);
 }
 

@@ -1,9 +1,9 @@
 import { describeArea } from '../platform/area.js';
 import { systemClock } from '../platform/clock.js';
-import { migrate, openDatabase } from '../platform/database.js';
+import { runMigrations, openDatabase } from '../platform/database.js';
 import {
   ADMIN_SETTINGS,
-  environment,
+  loadEnvironment,
   readSettings,
 } from '../platform/settings.js';
 
@@ -14,8 +14,8 @@ import {
 export const withServices =
   run =>
   async (...input) => {
-    const settings = readSettings(environment(), ADMIN_SETTINGS);
-    await migrate(settings.DATABASE_URL);
+    const settings = readSettings(loadEnvironment(), ADMIN_SETTINGS);
+    await runMigrations(settings.DATABASE_URL);
     const db = openDatabase(settings.DATABASE_URL);
     const area = describeArea(settings, systemClock.now());
     try {

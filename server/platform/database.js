@@ -80,7 +80,7 @@ export async function openConnection(connectionString, options) {
 }
 
 /** Runs pending migrations under an advisory lock, so each runs once. */
-export async function migrate(connectionString) {
+export async function runMigrations(connectionString) {
   const dbClient = await openConnection(connectionString);
   try {
     await runner({

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { DAY, MINUTE } from '@civar/domain/areaTime';
-import { computeDigest, generateToken } from './secrets.js';
+import { hashSecret, generateToken } from './secrets.js';
 
 const ACCESS_LIFETIME_MS = 15 * MINUTE;
 const IDLE_TIMEOUT_MS = 180 * DAY;
@@ -22,9 +22,9 @@ export async function startSession(db, userId, now) {
     .insertInto('sessions')
     .values({
       user_id: userId,
-      access_hash: computeDigest(tokens.access_token),
-      refresh_family_hash: computeDigest(family),
-      unused_refresh_hashes: [computeDigest(tokens.refresh_token)],
+      access_hash: hashSecret(tokens.access_token),
+      refresh_family_hash: hashSecret(family),
+      unused_refresh_hashes: [hashSecret(tokens.refresh_token)],
       renewed_at: now,
     })
     .execute();
@@ -47,7 +47,7 @@ const lockSession = (trx, family, now) =>
   trx
     .selectFrom('sessions')
     .selectAll()
-    .where('refresh_family_hash', '=', computeDigest(family))
+    .where('refresh_family_hash', '=', hashSecret(family))
     .where('renewed_at', '>', new Date(now - IDLE_TIMEOUT_MS))
     .forUpdate()
     .executeTakeFirst();
@@ -64,7 +64,7 @@ export const rotateSession = (db, refreshToken, now) =>
     if (!session) {
       return null;
     }
-    const tokenHash = computeDigest(refreshToken);
+    const tokenHash = hashSecret(refreshToken);
     const { used_refresh_hash, unused_refresh_hashes } = session;
     const isRetry = used_refresh_hash?.equals(tokenHash);
     const isUnused = unused_refresh_hashes.some(hash => hash.equals(tokenHash));
@@ -77,11 +77,11 @@ export const rotateSession = (db, refreshToken, now) =>
     await trx
       .updateTable('sessions')
       .set({
-        access_hash: computeDigest(tokens.access_token),
+        access_hash: hashSecret(tokens.access_token),
         used_refresh_hash: tokenHash,
         unused_refresh_hashes: [
           ...(isRetry ? unused_refresh_hashes : []),
-          computeDigest(tokens.refresh_token),
+          hashSecret(tokens.refresh_token),
         ].slice(-MAX_UNUSED_REFRESH_TOKENS),
         renewed_at: now,
       })
@@ -96,6 +96,6 @@ export const findCaller = (db, accessToken, now) =>
     .selectFrom('sessions')
     .innerJoin('profiles', 'profiles.id', 'sessions.user_id')
     .select(['profiles.id', roleColumn, 'sessions.id as session_id'])
-    .where('access_hash', '=', computeDigest(accessToken))
+    .where('access_hash', '=', hashSecret(accessToken))
     .where('renewed_at', '>', new Date(now - ACCESS_LIFETIME_MS))
     .executeTakeFirst();

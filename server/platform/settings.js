@@ -111,7 +111,7 @@ function parseTrustProxy(value) {
 }
 
 /** Returns `process.env`, with defaults from `server/.env` if it exists. */
-export function environment() {
+export function loadEnvironment() {
   if (existsSync(ENV_FILE)) {
     process.loadEnvFile(ENV_FILE);
   }

@@ -36,7 +36,7 @@ export async function findOrCreateAccount(db, { email, language }, now) {
   return findAccount(db, email);
 }
 
-export const updateProfile = (db, id, changes, now) =>
+export const updateProfileRow = (db, id, changes, now) =>
   db
     .updateTable('profiles')
     .set({ ...changes, updated_at: getNextUpdatedAt(now) })

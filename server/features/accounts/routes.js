@@ -2,7 +2,7 @@ import { profileChangesSchema } from '@civar/domain/schemas/account';
 import { requireMember } from '../../platform/access.js';
 import { readUploadedImage } from '../images/upload.js';
 import { findProfile } from './queries.js';
-import { deleteAccount, editProfile, replaceAvatar } from './service.js';
+import { deleteAccount, updateProfile, replaceAvatar } from './service.js';
 
 export function registerAccountRoutes(app, services) {
   const { db } = services;
@@ -16,7 +16,7 @@ export function registerAccountRoutes(app, services) {
     requireMember("Changes the caller's display name or language.", {
       body: profileChangesSchema,
     }),
-    ({ member, body }) => editProfile(services, member.id, body),
+    ({ member, body }) => updateProfile(services, member.id, body),
   );
 
   app.delete(

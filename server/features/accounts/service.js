@@ -7,7 +7,7 @@ import {
   findProfile,
   lockAccountDeletion,
   lockEmail,
-  updateProfile,
+  updateProfileRow,
 } from './queries.js';
 
 async function deleteAvatarImage(trx, { avatar_url }) {
@@ -17,10 +17,10 @@ async function deleteAvatarImage(trx, { avatar_url }) {
   }
 }
 
-export const editProfile = ({ db, clock }, id, { updated_at, ...changes }) =>
+export const updateProfile = ({ db, clock }, id, { updated_at, ...changes }) =>
   db.transaction().execute(async trx => {
     await lockRecord(trx, 'profiles', id, updated_at);
-    await updateProfile(trx, id, changes, clock.now());
+    await updateProfileRow(trx, id, changes, clock.now());
     return findProfile(trx, id);
   });
 
@@ -31,7 +31,7 @@ export async function replaceAvatar({ db, clock }, id, bytes) {
   return db.transaction().execute(async trx => {
     await deleteAvatarImage(trx, await lockRecord(trx, 'profiles', id));
     const avatar_url = image && (await saveEncodedImage(trx, image, now));
-    await updateProfile(trx, id, { avatar_url }, now);
+    await updateProfileRow(trx, id, { avatar_url }, now);
     return findProfile(trx, id);
   });
 }

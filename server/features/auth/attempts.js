@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@civar/domain/areaTime';
 import { createRateLimitError } from '../../platform/errors.js';
-import { computeDigest } from '../../platform/secrets.js';
+import { hashSecret } from '../../platform/secrets.js';
 
 /** Limits per e-mail address. A `perIp` limit counts each IP separately. */
 const LIMITS = {
@@ -23,8 +23,8 @@ export async function enforceLimits(db, { kind, email, ip }, now) {
   const attempts = await db
     .selectFrom('auth_attempts')
     .select('created_at')
-    .select(eb => eb('ip_hash', '=', computeDigest(ip)).as('is_same_ip'))
-    .where('email_hash', '=', computeDigest(email))
+    .select(eb => eb('ip_hash', '=', hashSecret(ip)).as('is_same_ip'))
+    .where('email_hash', '=', hashSecret(email))
     .where('kind', '=', kind)
     .execute();
   const isReached = ({ max, windowMs, perIp }) =>
@@ -41,8 +41,8 @@ export const recordAttempt = (db, { kind, email, ip }, now) =>
     .insertInto('auth_attempts')
     .values({
       kind,
-      email_hash: computeDigest(email),
-      ip_hash: computeDigest(ip),
+      email_hash: hashSecret(email),
+      ip_hash: hashSecret(ip),
       created_at: now,
     })
     .execute();

@@ -3,7 +3,7 @@ import { MINUTE } from '@civar/domain/areaTime';
 import { CODE_LIFETIME_MINUTES } from '@civar/domain/schemas/account';
 import { createValidationError } from '../../platform/errors.js';
 import { enqueueJob } from '../../platform/jobs.js';
-import { computeDigest } from '../../platform/secrets.js';
+import { hashSecret } from '../../platform/secrets.js';
 import { lockEmail } from '../accounts/queries.js';
 import { enforceLimits, recordAttempt } from './attempts.js';
 
@@ -13,7 +13,7 @@ const MAX_FAILURE_COUNT = 5;
 export async function createChallenge({ db, clock }, fields, ip) {
   const now = clock.now();
   const challengeId = randomUUID();
-  const idHash = computeDigest(challengeId);
+  const idHash = hashSecret(challengeId);
   const attempt = { kind: 'code_request', email: fields.email, ip };
   const expiresAt = new Date(now.getTime() + CODE_LIFETIME_MINUTES * MINUTE);
 
@@ -47,7 +47,7 @@ export const updateChallenge = (db, challenge, changes) =>
     .execute();
 
 async function lockChallenge(trx, challengeId, now) {
-  const idHash = computeDigest(challengeId);
+  const idHash = hashSecret(challengeId);
   const challenge = await findActiveChallenge(trx, idHash, now);
   if (!challenge) {
     return undefined;
@@ -58,7 +58,7 @@ async function lockChallenge(trx, challengeId, now) {
 }
 
 const matchesCode = ({ code_hash }, code) =>
-  code_hash !== null && timingSafeEqual(code_hash, computeDigest(code));
+  code_hash !== null && timingSafeEqual(code_hash, hashSecret(code));
 
 /**
  * Consumes a challenge with one of `purposes` and returns the result of

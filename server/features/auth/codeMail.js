@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '@civar/domain/schemas/account';
-import { computeDigest } from '../../platform/secrets.js';
+import { hashSecret } from '../../platform/secrets.js';
 import { findAccount } from '../accounts/queries.js';
 import { findActiveChallenge, updateChallenge } from './challenges.js';
 import { renderCodeMail } from './mailTemplate.js';
@@ -30,7 +30,7 @@ export async function sendCodeMail({ idHash }, { db, clock, mailer }) {
   }
 
   const code = generateCode();
-  await updateChallenge(db, challenge, { code_hash: computeDigest(code) });
+  await updateChallenge(db, challenge, { code_hash: hashSecret(code) });
   await mailer.sendMail({
     to: email,
     ...renderCodeMail({

@@ -9,7 +9,7 @@ import {
   findOrCreateAccount,
   findProfile,
   lockEmail,
-  updateProfile,
+  updateProfileRow,
 } from '../accounts/queries.js';
 import { enforceLimits, recordAttempt } from './attempts.js';
 import {
@@ -26,7 +26,7 @@ const createSessionResponse = async (trx, userId, now) => ({
 
 /** Applies `changes` and revokes the sessions and codes issued before them. */
 async function replaceCredentials(trx, account, changes, now) {
-  await updateProfile(trx, account.id, changes, now);
+  await updateProfileRow(trx, account.id, changes, now);
   await endAllSessions(trx, account.id);
   await deleteChallenges(trx, account.email);
 }

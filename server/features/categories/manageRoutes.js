@@ -13,7 +13,7 @@ import {
 } from '../../platform/requests.js';
 import { listCategories, selectManagedCategories } from './queries.js';
 import {
-  changeCategory,
+  updateCategory,
   createCategory,
   deleteCategory,
   reorderCategories,
@@ -76,7 +76,7 @@ export function registerManagedCategoryRoutes(app, services) {
       'Changes a category. `kind` is fixed while its places have unfinished shifts.',
       { params: idParamsSchema, body: categoryChangesSchema },
     ),
-    ({ params, body }) => changeCategory(services, params.id, body),
+    ({ params, body }) => updateCategory(services, params.id, body),
   );
 
   app.delete(

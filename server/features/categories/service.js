@@ -6,7 +6,7 @@ import { getNextUpdatedAt, lockRecord } from '../../platform/records.js';
 import { requireNoUnfinishedShifts } from '../places/manage/rules.js';
 import { listCategories } from './queries.js';
 
-const rejectViolation = mapConstraintErrors({
+const throwFieldError = mapConstraintErrors({
   categories_slug_key: { slug: 'slug_taken' },
   places_category_id_fkey: { id: 'has_places' },
 });
@@ -37,7 +37,7 @@ export async function createCategory({ db, clock }, fields) {
     })
     .returningAll()
     .executeTakeFirst()
-    .catch(rejectViolation);
+    .catch(throwFieldError);
 }
 
 /** Locks in id order, as the writers of shifts do, and returns the ids. */
@@ -52,7 +52,7 @@ async function lockCategoryPlaces(trx, categoryId) {
   return places.map(({ id }) => id);
 }
 
-export const changeCategory = ({ db, clock }, id, { updated_at, ...fields }) =>
+export const updateCategory = ({ db, clock }, id, { updated_at, ...fields }) =>
   db.transaction().execute(async trx => {
     const now = clock.now();
     const before = await lockRecord(trx, 'categories', id, updated_at);
@@ -66,7 +66,7 @@ export const changeCategory = ({ db, clock }, id, { updated_at, ...fields }) =>
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirst()
-      .catch(rejectViolation);
+      .catch(throwFieldError);
   });
 
 export const reorderCategories = ({ db, clock }, ids) =>
@@ -85,4 +85,4 @@ export const deleteCategory = (db, id) =>
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirst()
-    .then(requireFound, rejectViolation);
+    .then(requireFound, throwFieldError);

@@ -5,7 +5,7 @@ import { selectCards } from '../places/queries.js';
 const among = (column, ids) => eb => eb(column, '=', eb.fn.any(eb.val(ids)));
 
 /** The shifts that touch a range, in order, each with its pharmacy's card. */
-export async function shiftsTouching(db, from, to) {
+export async function listPublicShifts(db, from, to) {
   const shifts = await db
     .selectFrom('duty_shifts')
     .selectAll()
@@ -40,7 +40,7 @@ export const findShift = (db, id) =>
     .executeTakeFirst();
 
 /** The times of the shifts that end after `from`, of some pharmacies or of all. */
-export const shiftTimesAfter = (db, from, pharmacyIds) =>
+export const listShiftTimesAfter = (db, from, pharmacyIds) =>
   db
     .selectFrom('duty_shifts')
     .select(['id', 'pharmacy_place_id', 'starts_at', 'ends_at'])
@@ -51,7 +51,7 @@ export const shiftTimesAfter = (db, from, pharmacyIds) =>
     .orderBy('starts_at')
     .execute();
 
-export const updateShift = (db, id, fields, now) =>
+export const updateShiftRow = (db, id, fields, now) =>
   db
     .updateTable('duty_shifts')
     .set({ ...fields, updated_at: getNextUpdatedAt(now) })
@@ -73,7 +73,7 @@ const selectPharmacies = db =>
     db.selectFrom('categories').select('id').where('kind', '=', 'pharmacy'),
   );
 
-export const publishedPharmacies = db =>
+export const listPublishedPharmacies = db =>
   selectPharmacies(db).orderBy('name_folded').orderBy('id').execute();
 
 /**
@@ -91,7 +91,7 @@ export async function lockPharmacies(trx, ids) {
 }
 
 /** Sets the phone, address or landmark of each place; what is left out stays. */
-export const updateDetails = (db, places, now) =>
+export const updatePharmacyDetails = (db, places, now) =>
   sql`
     UPDATE places SET
       phone = coalesce(given.phone, places.phone),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { instant } from '@civar/domain/schemas/fields';
-import { shiftChanges, shiftSchema } from '@civar/domain/schemas/shift';
+import { shiftChangesSchema, shiftSchema } from '@civar/domain/schemas/shift';
 import { matchesQuery } from '@civar/domain/text';
 import { requireAdmin, allowAnyone } from '../../platform/access.js';
 import { requireFound } from '../../platform/errors.js';
@@ -11,8 +11,8 @@ import {
 } from '../../platform/requests.js';
 import { registerRosterImportRoutes } from './import/routes.js';
 import { deleteShift } from './queries.js';
-import { loadPublicRoster } from './roster.js';
-import { addShift, changeShift } from './shifts.js';
+import { loadPublicRoster } from './publicRoster.js';
+import { createShift, updateShift } from './service.js';
 
 export function registerDutyRoutes(app, services) {
   app.get(
@@ -42,7 +42,7 @@ export function registerDutyRoutes(app, services) {
       { body: shiftSchema },
     ),
     async ({ body }, reply) => {
-      const shift = await addShift(services, body);
+      const shift = await createShift(services, body);
       return reply.code(201).send(shift);
     },
   );
@@ -51,9 +51,9 @@ export function registerDutyRoutes(app, services) {
     '/duty-shifts/:id',
     requireAdmin('Changes a shift, under the same rules as adding one.', {
       params: idParamsSchema,
-      body: shiftChanges,
+      body: shiftChangesSchema,
     }),
-    ({ params, body }) => changeShift(services, params.id, body),
+    ({ params, body }) => updateShift(services, params.id, body),
   );
 
   app.delete(

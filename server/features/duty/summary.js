@@ -5,12 +5,12 @@ import {
   getLastCoveredDay,
   listCoverageDays,
 } from '@civar/domain/rosterCoverage';
-import { shiftsTouching } from './queries.js';
+import { listPublicShifts } from './queries.js';
 
 /** Returns the `roster` field of GET /manage/summary. */
 export async function loadRosterSummary({ db, clock, area }) {
   const now = clock.now();
-  const shifts = await shiftsTouching(
+  const shifts = await listPublicShifts(
     db,
     getEndOfDay(now, area, -1),
     getEndOfDay(now, area, MAX_PLANNED_DAYS),

@@ -14,7 +14,7 @@ const lockPublicEvent = (trx, eventId) =>
     .forShare()
     .executeTakeFirst();
 
-function assertAttendanceOpen(event, { state, following }, now) {
+function requireOpenAttendance(event, { state, following }, now) {
   const field = state === undefined ? 'following' : 'state';
   if (hasEventEnded(event, now)) {
     throw createValidationError({ [field]: 'event_ended' });
@@ -56,7 +56,7 @@ export const saveAttendance = ({ db, clock }, key, changes) =>
   db.transaction().execute(async trx => {
     const now = clock.now();
     const event = requireFound(await lockPublicEvent(trx, key.event_id));
-    assertAttendanceOpen(event, changes, now);
+    requireOpenAttendance(event, changes, now);
     const attendance = await upsertAttendance(trx, key, changes, now);
     const going_count = await countRows(
       trx

@@ -48,7 +48,7 @@ export function getDoorKey(text) {
   return number.replaceAll(' ', '') + letter;
 }
 
-/** Returns the neighbourhood, the last street and its end index (`ends`). */
+/** Returns the neighbourhood, the last street and its `endIndex`. */
 function readNames(folded) {
   const found = { neighbourhood: '' };
   const words = matchWords(folded);
@@ -64,7 +64,7 @@ function readNames(folded) {
       Object.assign(found, {
         street: joinKey(name),
         street_type: STREET_TYPES.get(word),
-        ends: index + word.length,
+        endIndex: index + word.length,
       });
       name = [];
     } else if (NEIGHBOURHOOD.test(word)) {
@@ -106,16 +106,16 @@ export const hasExactSpelling = (address, streetName) =>
 export function parseAddress(address) {
   const text = removeParentheses(address);
   const numberIndex = text.search(NUMBER_SIGN);
-  let { ends, ...names } = readNames(
+  let { endIndex, ...names } = readNames(
     numberIndex < 0 ? text : text.slice(0, numberIndex),
   );
   if (numberIndex >= 0) {
-    ends = numberIndex;
-  } else if (!ends) {
-    ends = text.search(/ \d[\d/-]*[a-z]?\s*(,|$)|$/);
-    names = readNames(text.slice(0, ends));
+    endIndex = numberIndex;
+  } else if (!endIndex) {
+    endIndex = text.search(/ \d[\d/-]*[a-z]?\s*(,|$)|$/);
+    names = readNames(text.slice(0, endIndex));
   }
-  const tail = text.slice(ends);
+  const tail = text.slice(endIndex);
   const words = matchWords(tail).map(([word]) => word);
   return {
     ...names,

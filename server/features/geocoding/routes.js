@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { placeTexts } from '@civar/domain/schemas/placeTexts';
+import { createPlaceTextEntries } from '@civar/domain/schemas/placeTexts';
 import { requireOwner } from '../../platform/access.js';
 import { createValidationError } from '../../platform/errors.js';
 
@@ -9,7 +9,9 @@ export function registerGeocodingRoutes(app, { geocoder, db, area }) {
     requireOwner(
       'Finds an address: `{lat, lng, precision}`, where precision is `door` or `street`. If several streets have its name, `candidates` lists them. An unknown address is a 422, as is one with no likeliest street (see `error.candidates`).',
       {
-        body: v.object({ address: v.pipe(placeTexts().address, v.nonEmpty()) }),
+        body: v.object({
+          address: v.pipe(createPlaceTextEntries().address, v.nonEmpty()),
+        }),
       },
     ),
     async ({ body }) => {

@@ -1,6 +1,6 @@
 import { getEndOfDay } from '@civar/domain/areaTime';
 import { allowAnyone } from '../../platform/access.js';
-import { loadPublicRoster } from '../duty/roster.js';
+import { loadPublicRoster } from '../duty/publicRoster.js';
 import { loadHomeEvents } from '../events/publicEvents.js';
 import { loadHomeNews } from '../news/articleLists.js';
 import { loadPublicCategories } from '../places/cachedCards.js';

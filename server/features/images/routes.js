@@ -7,7 +7,7 @@ import { findImageFile } from './queries.js';
 import { storeImage } from './store.js';
 import { readUploadedImage } from './upload.js';
 
-const sizeQuery = v.object({
+const sizeQuerySchema = v.object({
   size: v.optional(v.picklist(Object.keys(IMAGE_WIDTHS)), 'large'),
 });
 
@@ -28,7 +28,7 @@ export function registerImageRoutes(app, { db, clock, createCachedHandler }) {
     '/images/:id',
     allowAnyone('An uploaded picture as JPEG.', {
       params: idParamsSchema,
-      query: sizeQuery,
+      query: sizeQuerySchema,
     }),
     createCachedHandler(
       async ({ params, query }, scope) => {

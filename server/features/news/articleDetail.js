@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { buildImagePath, parseImageId } from '@civar/domain/images';
 import { requireFound } from '../../platform/errors.js';
 import { selectCards } from '../places/queries.js';
-import { findAuthor } from './authors.js';
+import { findAuthor } from './authors/publicAuthors.js';
 import {
   PLACE_IDS_COLUMN,
   isPublicAt,

@@ -1,5 +1,5 @@
 import { getNextTimeOfDay, toMs } from '@civar/domain/areaTime';
-import { loadPublicRoster } from '../duty/roster.js';
+import { loadPublicRoster } from '../duty/publicRoster.js';
 
 /** Returns the next start or end of a shift, or the next handover if sooner. */
 async function loadNextDutyChange(services, scope) {

@@ -6,7 +6,7 @@ import {
 } from '../../platform/errors.js';
 import { lockRecord } from '../../platform/records.js';
 import { notifyMembers } from '../notifications/create.js';
-import { updatePlace } from '../places/manage/queries.js';
+import { updatePlaceRow } from '../places/manage/queries.js';
 import {
   requireManagedPlace,
   requireStoredPhotos,
@@ -83,7 +83,7 @@ export const decideEdit = ({ db, clock }, admin, id, decision) =>
     const { place_id, changes, previous } = await findEdit(trx, admin, id);
     await updateEdit(trx, id, { status, note, previous }, now);
     if (status === 'approved') {
-      await updatePlace(trx, place_id, changes, now);
+      await updatePlaceRow(trx, place_id, changes, now);
     }
     const edit = await findEdit(trx, admin, id);
     const message = {

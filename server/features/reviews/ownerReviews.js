@@ -25,7 +25,7 @@ export const listOwnerReviews = (db, ownerId, query) =>
   );
 
 export const countUnansweredReviews = async ({ db }, member) => ({
-  unanswered_reviews: await countRows(
+  unanswered_review_count: await countRows(
     selectOwnerReviews(db, member.id, 'unanswered'),
   ),
 });

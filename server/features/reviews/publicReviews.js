@@ -9,7 +9,7 @@ import {
 } from './queries.js';
 
 /** Builds one page of a place's visible reviews, with the rating `summary`. */
-export async function buildReviewsPage(db, scope, placeId, query) {
+export async function loadReviewPage(db, scope, placeId, query) {
   scope.addTags(
     'categories',
     `places.id:${placeId}`,

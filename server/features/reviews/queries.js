@@ -108,7 +108,7 @@ export const insertReviews = (db, reviews, now) =>
     .returning(selectAuthor)
     .execute();
 
-export const updateReview = (db, id, changes, now) =>
+export const updateReviewRow = (db, id, changes, now) =>
   db
     .updateTable('reviews')
     .set({ ...toReviewRow(changes), updated_at: getNextUpdatedAt(now) })

@@ -17,7 +17,7 @@ import { idParamsSchema } from '../../platform/requests.js';
 import { registerBlockRoutes } from './blocks/routes.js';
 import { registerModerationRoutes } from './moderation/routes.js';
 import { listOwnerReviews } from './ownerReviews.js';
-import { buildReviewsPage } from './publicReviews.js';
+import { loadReviewPage } from './publicReviews.js';
 import {
   filterByBody,
   findReview,
@@ -25,7 +25,7 @@ import {
   selectReviewedPlace,
   selectReviews,
 } from './queries.js';
-import { deleteReview, saveReply, saveReview } from './reviews.js';
+import { deleteReview, saveReply, saveReview } from './service.js';
 
 const getReviewKey = ({ params, member }) => ({
   place_id: params.id,
@@ -42,7 +42,7 @@ export function registerReviewRoutes(app, services) {
       { params: idParamsSchema, query: createCursorQuerySchema() },
     ),
     createCachedHandler(({ params, query }, scope) =>
-      buildReviewsPage(db, scope, params.id, query),
+      loadReviewPage(db, scope, params.id, query),
     ),
   );
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@civar/domain/areaTime';
 import { hashPassword } from '../../../server/features/auth/passwords.js';
-import { computeDigest } from '../../../server/platform/secrets.js';
+import { hashSecret } from '../../../server/platform/secrets.js';
 import { PASSWORD } from '../auth.js';
 import { addEvent } from '../factories/events.js';
 import { addImage, addPlace, addShift } from '../factories/guide.js';
@@ -16,8 +16,8 @@ async function addChallenge(server, { email }, purpose) {
   await server.db
     .insertInto('auth_challenges')
     .values({
-      id_hash: computeDigest(challenge.challenge_id),
-      code_hash: computeDigest(challenge.code),
+      id_hash: hashSecret(challenge.challenge_id),
+      code_hash: hashSecret(challenge.code),
       expires_at: new Date(+server.clock.now() + MINUTE),
       email,
       purpose,

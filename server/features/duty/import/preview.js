@@ -3,7 +3,7 @@ import { classifyRows } from '@civar/domain/rosterPreview';
 import { FileError } from '../../../platform/files/FileError.js';
 import { readTable } from '../../../platform/files/table.js';
 import { computeDigest } from '../../../platform/cachedHandler.js';
-import { publishedPharmacies, shiftTimesAfter } from '../queries.js';
+import { listPublishedPharmacies, listShiftTimesAfter } from '../queries.js';
 import { extractCaptions } from './captions.js';
 import { readEntries } from './entries.js';
 import { identifyPharmacies } from './identify.js';
@@ -44,7 +44,7 @@ function buildPreviewRow(entry, pharmacy, shift, area) {
 export async function previewRoster({ db, area, clock }, bytes) {
   const now = clock.now();
   const table = await readTable(bytes, createRosterLayout(area));
-  const directory = createDirectory(await publishedPharmacies(db));
+  const directory = createDirectory(await listPublishedPharmacies(db));
 
   const { header } = table;
   const { rows: dataRows, hoursCaption } = extractCaptions(
@@ -75,7 +75,7 @@ export async function previewRoster({ db, area, clock }, bytes) {
   );
 
   const from = Math.min(now, ...rows.map(row => toMs(row.starts_at ?? now)));
-  const saved_shifts = await shiftTimesAfter(db, from);
+  const saved_shifts = await listShiftTimesAfter(db, from);
   return {
     rows: classifyRows(rows, saved_shifts),
     saved_shifts,

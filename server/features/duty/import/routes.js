@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import { ROSTER_LIMITS } from '@civar/domain/rosterPreview';
 import { id } from '@civar/domain/schemas/fields';
-import { placeTexts } from '@civar/domain/schemas/placeTexts';
+import { createPlaceTextEntries } from '@civar/domain/schemas/placeTexts';
 import { shiftSchema } from '@civar/domain/schemas/shift';
 import { validate } from '@civar/domain/schemas/validate';
 import { requireAdmin } from '../../../platform/access.js';
 import { ApiError, createValidationError } from '../../../platform/errors.js';
 import { FileError } from '../../../platform/files/FileError.js';
 import { MEGABYTE } from '../../../platform/files/contents.js';
-import { addBatch, rejectInvalidRows } from '../shifts.js';
+import { createShiftBatch, rejectInvalidRows } from '../service.js';
 import { previewRoster } from './preview.js';
 
 const MAX_BYTES = ROSTER_LIMITS.megabytes * MEGABYTE;
@@ -24,7 +24,7 @@ const createRowListSchema = schema =>
 
 function createBatchSchema(area) {
   const { phone, address, landmark } = v.partial(
-    v.object(placeTexts(area.phone_code)),
+    v.object(createPlaceTextEntries(area.phone_code)),
   ).entries;
   const fill = v.object({ pharmacy_place_id: id, phone, address, landmark });
   return v.object({
@@ -98,7 +98,7 @@ export function registerRosterImportRoutes(app, services) {
       },
     ),
     async ({ body }, reply) => {
-      const result = await addBatch(services, body);
+      const result = await createShiftBatch(services, body);
       return reply.code(201).send(result);
     },
   );

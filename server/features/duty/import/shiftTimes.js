@@ -6,7 +6,7 @@ import {
   toInstant,
   getNextTimeOfDay,
 } from '@civar/domain/areaTime';
-import { SHIFT_NOTE_LENGTH } from '@civar/domain/schemas/shift';
+import { MAX_SHIFT_NOTE_LENGTH } from '@civar/domain/schemas/shift';
 import { MIN_USUAL_DURATION } from '@civar/domain/shiftTimes';
 import { mentionsTime, scanCalendar, parseUntilTime } from './calendarText.js';
 import { isOnWeekday, resolveDay, isMonthFirst } from './days.js';
@@ -68,7 +68,7 @@ function findAmbiguity(
     !endTime &&
     (startTime || !schedule.hasEndColumn || countDaysBetween(...days) > 1);
   const ambiguities = {
-    long_note: entry.note.length > SHIFT_NOTE_LENGTH,
+    long_note: entry.note.length > MAX_SHIFT_NOTE_LENGTH,
     month_first: monthFirst && schedule.dates.some(date => date.separator),
     wrong_weekday: weekday !== undefined && !isOnWeekday(days[0], weekday),
     unsure_date: schedule.inferred === 'day',
@@ -102,7 +102,9 @@ const resolveDays = ({ dates, weekday }, today) =>
 function hasInclusiveRanges(entries, today) {
   const ranges = entries
     .map(({ schedule }) => resolveDays(schedule, today))
-    .filter(([first, last]) => first && last && countDaysBetween(first, last) > 1);
+    .filter(
+      ([first, last]) => first && last && countDaysBetween(first, last) > 1,
+    );
   const firstDays = new Set(ranges.map(([first]) => first));
   return (
     ranges.some(([, last]) => firstDays.has(addCalendarDays(last))) &&

@@ -48,25 +48,28 @@ const interpolateCourse = points =>
 
 /** Returns the streets, doors and settlements in an element's tags. */
 function readNamedFeatures({ type, tags }) {
-  const tag = name => cleanCell(tags[name]);
-  const each = (...names) =>
-    names.flatMap(name => tag(name).split(';')).filter(Boolean);
+  const readTag = name => cleanCell(tags[name]);
+  const readTagValues = (...names) =>
+    names.flatMap(name => readTag(name).split(';')).filter(Boolean);
   const isStreet = type === 'way' && (tags.highway || tags.place === 'square');
   const isSettlement =
-    SETTLEMENT.test(tag('place')) || tags.traffic_sign === 'city_limit';
-  const neighbourhood = tag('addr:neighbourhood') || tag('addr:quarter');
+    SETTLEMENT.test(readTag('place')) || tags.traffic_sign === 'city_limit';
+  const neighbourhood =
+    readTag('addr:neighbourhood') || readTag('addr:quarter');
   return [
-    ...(isStreet ? each('name', 'alt_name', 'official_name') : []).map(
+    ...(isStreet ? readTagValues('name', 'alt_name', 'official_name') : []).map(
       street => ({ street }),
     ),
-    ...(isSettlement && !isStreet ? each('name') : []).map(name => ({
+    ...(isSettlement && !isStreet ? readTagValues('name') : []).map(name => ({
       neighbourhood: name,
     })),
-    ...(tag('addr:street') ? each('addr:housenumber') : []).map(door => ({
-      street: tag('addr:street'),
-      neighbourhood,
-      door,
-    })),
+    ...(readTag('addr:street') ? readTagValues('addr:housenumber') : []).map(
+      door => ({
+        street: readTag('addr:street'),
+        neighbourhood,
+        door,
+      }),
+    ),
   ];
 }
 

@@ -6,7 +6,7 @@ import {
 } from '../../../platform/cursor.js';
 import { serializeNotification } from '../history.js';
 import { selectBroadcasts } from './queries.js';
-import { sendBroadcast } from './send.js';
+import { sendBroadcast } from './service.js';
 
 export function registerBroadcastRoutes(app, { db, clock, area }) {
   // A broadcast has the same text in every language.

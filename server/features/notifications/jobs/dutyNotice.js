@@ -1,6 +1,6 @@
 import { getAreaDay, getEndOfDay, toInstant } from '@civar/domain/areaTime';
 import { compareNames } from '@civar/domain/text';
-import { shiftsTouching } from '../../duty/queries.js';
+import { listPublicShifts } from '../../duty/queries.js';
 import { isNotYetNotified, notifyMembers } from '../create.js';
 
 const NOTICE_TIME = '18:00';
@@ -23,7 +23,7 @@ export async function sendDutyNotice({ db, area }, now) {
     return;
   }
   const nightStart = Math.max(now, toInstant(day, NIGHT_START_TIME, area));
-  const shifts = await shiftsTouching(db, nightStart, getEndOfDay(now, area));
+  const shifts = await listPublicShifts(db, nightStart, getEndOfDay(now, area));
   if (shifts.length === 0) {
     return;
   }

@@ -3,7 +3,7 @@ import {
   getLastCoveredDay,
   listCoverageDays,
 } from '@civar/domain/rosterCoverage';
-import { shiftsTouching } from '../../duty/queries.js';
+import { listPublicShifts } from '../../duty/queries.js';
 import { isNotYetNotified, notifyMembers } from '../create.js';
 
 const WARNING_LEAD_MS = 3 * DAY;
@@ -20,7 +20,7 @@ function getCoverageEnd(shifts, now, area) {
 
 /** Warns each admin once, three days before the roster runs out. */
 export async function sendRosterWarning({ db, area }, now) {
-  const shifts = await shiftsTouching(db, now, +now + LOOKAHEAD_MS);
+  const shifts = await listPublicShifts(db, now, +now + LOOKAHEAD_MS);
   const endsAt = getCoverageEnd(shifts, now, area);
   if (endsAt <= now || endsAt - now > WARNING_LEAD_MS) {
     return;

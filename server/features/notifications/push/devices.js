@@ -2,13 +2,13 @@ import {
   createUnauthorizedError,
   mapConstraintErrors,
 } from '../../../platform/errors.js';
-import { computeDigest } from '../../../platform/secrets.js';
+import { hashSecret } from '../../../platform/secrets.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
 export const DEVICE_TAG_PREFIX = 'devices.token_hash:';
 
-export const hashDeviceToken = token => computeDigest(token).toString('hex');
+export const hashDeviceToken = token => hashSecret(token).toString('hex');
 
 /** Creates or updates the device of the member's session. */
 export function saveDevice(db, member, { token, topics, language }, now) {

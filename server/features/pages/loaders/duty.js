@@ -8,7 +8,7 @@ import { joinWithDot } from '@civar/domain/format/text';
 import { buildSharePath } from '@civar/domain/links';
 import { createPlaceStatusGetter } from '@civar/domain/status';
 import { compareNames } from '@civar/domain/text';
-import { loadPublicRoster } from '../../duty/roster.js';
+import { loadPublicRoster } from '../../duty/publicRoster.js';
 import { loadPublicCards } from '../../places/cachedCards.js';
 import { expireWithClock } from './expiry.js';
 

@@ -3,7 +3,7 @@ import { buildSharePath } from '@civar/domain/links';
 import { parseMarkdown } from '@civar/domain/markdown';
 import { loadPublicArticle } from '../../news/articleDetail.js';
 import { loadArticlePage } from '../../news/articleLists.js';
-import { loadPublicAuthor } from '../../news/authors.js';
+import { loadPublicAuthor } from '../../news/authors/publicAuthors.js';
 
 const ARTICLES_PER_PAGE = 20;
 

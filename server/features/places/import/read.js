@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { placeTexts } from '@civar/domain/schemas/placeTexts';
+import { createPlaceTextEntries } from '@civar/domain/schemas/placeTexts';
 import { validate } from '@civar/domain/schemas/validate';
 import { fromCapitals } from '@civar/domain/text';
 import { isJson } from '../../../platform/files/contents.js';
@@ -41,7 +41,7 @@ const RECASED = ['name', 'address', 'landmark'];
  * `texts`, and `errors` with a code for each invalid field.
  */
 export function createPlaceTextReader(area) {
-  const schema = v.partial(v.object(placeTexts(area.phone_code)));
+  const schema = v.partial(v.object(createPlaceTextEntries(area.phone_code)));
   return fields => {
     const input = { ...fields };
     for (const field of RECASED.filter(name => input[name])) {

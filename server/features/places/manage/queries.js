@@ -58,7 +58,7 @@ export const findPlace = (db, id) =>
     .where('id', '=', id)
     .executeTakeFirst();
 
-export const updatePlace = (db, id, fields, now) =>
+export const updatePlaceRow = (db, id, fields, now) =>
   db
     .updateTable('places')
     .set({ ...toPlaceRow(fields), updated_at: getNextUpdatedAt(now) })

@@ -14,10 +14,10 @@ import {
 } from '../../../platform/requests.js';
 import { selectManagedPlaces } from './queries.js';
 import {
-  changePlace,
+  updatePlace,
   createPlace,
   deletePlace,
-  loadManagedPlace,
+  getManagedPlace,
   replaceOwners,
 } from './service.js';
 
@@ -48,7 +48,7 @@ export function registerManagedPlaceRoutes(app, services) {
       'A place with its `pending_edits` and, for admins, its `owners`.',
       { params: idParamsSchema },
     ),
-    ({ member, params }) => loadManagedPlace(db, member, params.id),
+    ({ member, params }) => getManagedPlace(db, member, params.id),
   );
 
   app.post(
@@ -71,7 +71,7 @@ export function registerManagedPlaceRoutes(app, services) {
         body: createPlaceChangesSchema(area.phone_code),
       },
     ),
-    ({ params, body }) => changePlace(services, params.id, body),
+    ({ params, body }) => updatePlace(services, params.id, body),
   );
 
   app.delete(

@@ -9,14 +9,14 @@ import {
   selectEdits,
 } from '../../pendingEdits/queries.js';
 import { insertPlaces } from '../queries.js';
-import { findPlace, listOwners, updatePlace } from './queries.js';
+import { findPlace, listOwners, updatePlaceRow } from './queries.js';
 import {
   requireManagedPlace,
   requireNoUnfinishedShifts,
   requireStoredPhotos,
 } from './rules.js';
 
-const rejectUnknownCategory = mapConstraintErrors({
+const throwFieldError = mapConstraintErrors({
   places_category_id_fkey: { category_id: 'unknown_category' },
 });
 
@@ -26,7 +26,7 @@ async function attachOwners(db, place) {
 }
 
 /** Only admins receive the owners, whose e-mail addresses are personal data. */
-export async function loadManagedPlace(db, member, id) {
+export async function getManagedPlace(db, member, id) {
   const place = requireFound(await findPlace(db, id));
   await requireManagedPlace(db, member, id);
   const edits = selectEdits(db, member, { status: 'pending' });
@@ -39,12 +39,12 @@ export async function loadManagedPlace(db, member, id) {
 export async function createPlace({ db, clock }, fields) {
   await requireStoredPhotos(db, fields.photos);
   const [place] = await insertPlaces(db, [fields], clock.now()).catch(
-    rejectUnknownCategory,
+    throwFieldError,
   );
   return attachOwners(db, place);
 }
 
-export const changePlace = ({ db, clock }, id, { updated_at, ...fields }) =>
+export const updatePlace = ({ db, clock }, id, { updated_at, ...fields }) =>
   db.transaction().execute(async trx => {
     const now = clock.now();
     const before = await lockRecord(trx, 'places', id, updated_at);
@@ -58,7 +58,7 @@ export const changePlace = ({ db, clock }, id, { updated_at, ...fields }) =>
     await requireStoredPhotos(trx, fields.photos);
     return attachOwners(
       trx,
-      await updatePlace(trx, id, fields, now).catch(rejectUnknownCategory),
+      await updatePlaceRow(trx, id, fields, now).catch(throwFieldError),
     );
   });
 
@@ -89,5 +89,5 @@ export const replaceOwners = ({ db, clock }, id, { emails, updated_at }) =>
         .execute();
     }
     await deleteEditsOfFormerOwners(trx, id);
-    return attachOwners(trx, await updatePlace(trx, id, {}, clock.now()));
+    return attachOwners(trx, await updatePlaceRow(trx, id, {}, clock.now()));
   });

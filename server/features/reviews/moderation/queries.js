@@ -61,7 +61,7 @@ export async function listReviewsForModeration(db, query) {
 }
 
 export const countReportedReviews = async ({ db }) => ({
-  reported_reviews: await countRows(
+  reported_review_count: await countRows(
     db.selectFrom('reviews').where(STATUS_CONDITIONS.reported),
   ),
 });

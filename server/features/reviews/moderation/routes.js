@@ -11,7 +11,7 @@ import {
   idParamsSchema,
 } from '../../../platform/requests.js';
 import { findReview } from '../queries.js';
-import { reportReview, setReviewHidden } from './moderation.js';
+import { reportReview, setReviewHidden } from './service.js';
 import { deleteReports, listReviewsForModeration } from './queries.js';
 
 export function registerModerationRoutes(app, services) {

@@ -39,7 +39,7 @@ export const WAITING_ENTRIES = [
     tone: 'bad',
     roles: ['admin'],
     route: ['Moderation'],
-    getCount: summary => summary.reported_reviews,
+    getCount: summary => summary.reported_review_count,
   },
   {
     title: 'reviews.reply.waiting',
@@ -47,7 +47,7 @@ export const WAITING_ENTRIES = [
     tone: 'teal',
     roles: ['owner'],
     route: ['OwnerReviews', { status: 'unanswered' }],
-    getCount: summary => summary.unanswered_reviews,
+    getCount: summary => summary.unanswered_review_count,
   },
 ];
 

@@ -10,9 +10,9 @@ import {
   findShift,
   insertShifts,
   lockPharmacies,
-  shiftTimesAfter,
-  updateDetails,
-  updateShift,
+  listShiftTimesAfter,
+  updatePharmacyDetails,
+  updateShiftRow,
 } from './queries.js';
 
 const getPharmacyId = row => row.pharmacy_place_id;
@@ -26,7 +26,7 @@ async function findViolations(trx, shifts, pharmacies, replacedId) {
   const from = Math.min(...shifts.map(shift => toMs(shift.starts_at)));
   const saved =
     shifts.length > 0
-      ? await shiftTimesAfter(trx, from, [...pharmacies.keys()])
+      ? await listShiftTimesAfter(trx, from, [...pharmacies.keys()])
       : [];
   const detectClash = createClashDetector(
     saved.filter(({ id }) => id !== replacedId),
@@ -47,7 +47,7 @@ async function findViolations(trx, shifts, pharmacies, replacedId) {
   });
 }
 
-async function checkShift(trx, shift, pharmacies, replacedId) {
+async function requireNoViolation(trx, shift, pharmacies, replacedId) {
   const [violation] = await findViolations(
     trx,
     [shift],
@@ -59,14 +59,14 @@ async function checkShift(trx, shift, pharmacies, replacedId) {
   }
 }
 
-export const addShift = ({ db, clock }, shift) =>
+export const createShift = ({ db, clock }, shift) =>
   db.transaction().execute(async trx => {
     const pharmacies = await lockPharmacies(trx, [shift.pharmacy_place_id]);
-    await checkShift(trx, shift, pharmacies);
+    await requireNoViolation(trx, shift, pharmacies);
     return (await insertShifts(trx, [shift], clock.now()))[0];
   });
 
-export const changeShift = ({ db, clock }, id, changes) =>
+export const updateShift = ({ db, clock }, id, changes) =>
   db.transaction().execute(async trx => {
     // Locks the place before its shift: the lock order of place deletion.
     const { pharmacy_place_id } = {
@@ -84,8 +84,8 @@ export const changeShift = ({ db, clock }, id, changes) =>
     if (fields) {
       throw createValidationError(fields);
     }
-    await checkShift(trx, shift, pharmacies, id);
-    return updateShift(trx, id, shift, clock.now());
+    await requireNoViolation(trx, shift, pharmacies, id);
+    return updateShiftRow(trx, id, shift, clock.now());
   });
 
 /** Throws a 422 that lists `rows`, each `{index, fields, clash?}`, if any. */
@@ -115,7 +115,7 @@ function listMissingDetails(fills, pharmacies) {
 /**
  * Inserts all `shifts` or none. Existing identical shifts are left unchanged.
  */
-export const addBatch = ({ db, clock }, { shifts, fills }) =>
+export const createShiftBatch = ({ db, clock }, { shifts, fills }) =>
   db.transaction().execute(async trx => {
     const now = clock.now();
     const pharmacies = await lockPharmacies(
@@ -134,7 +134,7 @@ export const addBatch = ({ db, clock }, { shifts, fills }) =>
       insertShifts(trx, batch, now),
     );
     const filled = listMissingDetails(fills, pharmacies);
-    await updateDetails(trx, filled, now);
+    await updatePharmacyDetails(trx, filled, now);
     return {
       items,
       added: items.length,

@@ -3,19 +3,19 @@ import { hasRequiredBody } from '@civar/domain/schemas/article';
 import {
   createValidationError,
   mapConstraintErrors,
-} from '../../platform/errors.js';
-import { getNextUpdatedAt, lockRecord } from '../../platform/records.js';
-import { requireStoredImages } from '../images/references.js';
-import { notifyEveryone } from '../notifications/create.js';
-import { findManagedArticle } from './managedArticles.js';
+} from '../../../platform/errors.js';
+import { getNextUpdatedAt, lockRecord } from '../../../platform/records.js';
+import { requireStoredImages } from '../../images/references.js';
+import { notifyEveryone } from '../../notifications/create.js';
+import { findManagedArticle } from './queries.js';
 import {
   insertArticles,
   insertPlaceLinks,
   isPublicAt,
   toArticleRow,
-} from './queries.js';
+} from '../queries.js';
 
-const rejectUnknownReferences = mapConstraintErrors({
+const throwFieldError = mapConstraintErrors({
   articles_author_id_fkey: { author_id: 'unknown_author' },
   article_places_place_id_fkey: { place_ids: 'unknown_places' },
 });
@@ -60,7 +60,7 @@ export const createArticle = ({ db, clock }, fields) =>
       await notifyReaders(trx, now);
       return findManagedArticle(trx, id);
     })
-    .catch(rejectUnknownReferences);
+    .catch(throwFieldError);
 
 async function replacePlaceLinks(trx, id, place_ids) {
   await trx.deleteFrom('article_places').where('article_id', '=', id).execute();
@@ -92,7 +92,7 @@ export const updateArticle = ({ db, clock }, id, { place_ids, ...changes }) =>
       await notifyReaders(trx, now);
       return findManagedArticle(trx, id);
     })
-    .catch(rejectUnknownReferences);
+    .catch(throwFieldError);
 
 export const deleteArticle = (db, id) =>
   db

@@ -1,16 +1,16 @@
 import { sql } from 'kysely';
 import { compareNames, matchesQuery } from '@civar/domain/text';
-import { mapConstraintErrors, requireFound } from '../../platform/errors.js';
-import { getNextUpdatedAt, lockRecord } from '../../platform/records.js';
-import { slicePage } from '../../platform/requests.js';
-import { requireStoredImages } from '../images/references.js';
+import { mapConstraintErrors, requireFound } from '../../../platform/errors.js';
+import { getNextUpdatedAt, lockRecord } from '../../../platform/records.js';
+import { slicePage } from '../../../platform/requests.js';
+import { requireStoredImages } from '../../images/references.js';
 import {
   insertAuthors,
   isPublicAt,
   orderNewestFirst,
   selectArticleCards,
   trackNewsChanges,
-} from './queries.js';
+} from '../queries.js';
 
 const LATEST_ARTICLE_COUNT = 3;
 

@@ -2,12 +2,12 @@ import {
   authorChangesSchema,
   authorSchema,
 } from '@civar/domain/schemas/author';
-import { allowAnyone, requireAdmin } from '../../platform/access.js';
-import { requireFound } from '../../platform/errors.js';
+import { allowAnyone, requireAdmin } from '../../../platform/access.js';
+import { requireFound } from '../../../platform/errors.js';
 import {
   createListQuerySchema,
   idParamsSchema,
-} from '../../platform/requests.js';
+} from '../../../platform/requests.js';
 import {
   buildAuthorsPage,
   createAuthor,
@@ -17,7 +17,7 @@ import {
   loadPublicAuthor,
   loadPublicAuthors,
   updateAuthor,
-} from './authors.js';
+} from './publicAuthors.js';
 
 export function registerAuthorRoutes(app, services) {
   const { db, createCachedHandler } = services;

@@ -3,7 +3,7 @@ import {
   requireFound,
 } from '../../../platform/errors.js';
 import { lockReview } from '../locks.js';
-import { selectReviews, updateReview } from '../queries.js';
+import { selectReviews, updateReviewRow } from '../queries.js';
 import { deleteReports, upsertReport } from './queries.js';
 
 export const reportReview = ({ db, clock }, member, id, { reason }) =>
@@ -32,5 +32,5 @@ export const setReviewHidden = ({ db, clock }, id, { hidden, updated_at }) =>
     if (!hidden) {
       await deleteReports(trx, id);
     }
-    return updateReview(trx, id, { hidden }, clock.now());
+    return updateReviewRow(trx, id, { hidden }, clock.now());
   });

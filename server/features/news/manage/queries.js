@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { selectPage } from '../../platform/records.js';
+import { selectPage } from '../../../platform/records.js';
 import {
   PLACE_IDS_COLUMN,
   isPublicAt,
   isScheduledAt,
   matchesFilters,
   selectArticleCards,
-} from './queries.js';
+} from '../queries.js';
 
 const STATE_CONDITIONS = {
   draft: () => sql`articles.status = 'draft'`,

@@ -12,12 +12,12 @@ import {
   findReview,
   insertReviews,
   isPlaceOwner,
-  updateReview,
+  updateReviewRow,
 } from './queries.js';
 
 // `key` is a review's unique key: `{place_id, user_id}`.
 
-async function assertCanReview(trx, { place_id, user_id }) {
+async function requireReviewablePlace(trx, { place_id, user_id }) {
   const place = requireFound(await findPlaceRating(trx, place_id));
   if (!place.reviews_enabled) {
     throw createValidationError({ place_id: 'reviews_disabled' });
@@ -30,12 +30,12 @@ async function assertCanReview(trx, { place_id, user_id }) {
 export const saveReview = ({ db, clock }, key, { updated_at, ...fields }) =>
   db.transaction().execute(async trx => {
     await lockAuthorAndPlace(trx, key);
-    await assertCanReview(trx, key);
+    await requireReviewablePlace(trx, key);
     const now = clock.now();
     const existing = await findReview(trx, key);
     if (existing) {
       await lockRecord(trx, 'reviews', existing.id, updated_at);
-      return updateReview(trx, existing.id, fields, now);
+      return updateReviewRow(trx, existing.id, fields, now);
     }
     if (fields.stars === undefined) {
       throw createValidationError({ stars: 'required' });
@@ -81,7 +81,7 @@ export const saveReply = ({ db, clock }, member, id, body) =>
     }
     await lockReview(trx, { id }, updated_at);
     const now = clock.now();
-    const review = await updateReview(trx, id, { owner_reply }, now);
+    const review = await updateReviewRow(trx, id, { owner_reply }, now);
     if (owner_reply && review.user_id !== member.id) {
       await notifyAuthorOfReply(trx, review, now);
     }

@@ -18,8 +18,12 @@ import {
   PUBLICATION_STATES,
   findManagedArticle,
   listManagedArticles,
-} from './managedArticles.js';
-import { createArticle, deleteArticle, updateArticle } from './publishing.js';
+} from './manage/queries.js';
+import {
+  createArticle,
+  deleteArticle,
+  updateArticle,
+} from './manage/service.js';
 
 const FILTERS = {
   type: v.optional(v.picklist(ARTICLE_TYPES)),

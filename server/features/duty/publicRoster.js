@@ -2,7 +2,7 @@ import { getEndOfDay } from '@civar/domain/areaTime';
 import { getRosterEnd } from '@civar/domain/duty';
 import { computeDigest } from '../../platform/cachedHandler.js';
 import { loadCategoryRows } from '../places/cachedCards.js';
-import { shiftsTouching } from './queries.js';
+import { listPublicShifts } from './queries.js';
 
 /**
  * The shifts that touch a range, by default from now to the end of the roster's
@@ -15,7 +15,7 @@ export const loadPublicRoster = (
 ) =>
   parentScope.loadPart(`roster:${from}:${to}`, async scope => {
     const { now } = scope;
-    const shifts = await shiftsTouching(
+    const shifts = await listPublicShifts(
       db,
       from ?? now,
       to ?? getRosterEnd(now, area),
