@@ -1,5 +1,6 @@
 import { parseMarkdown } from '../markdown.js';
 import { closeTrailingSpans } from './emphasis.js';
+import { removeEmptySpans } from './emptySpans.js';
 
 /**
  * A native text input lays out all its text at each keystroke, so a long body
@@ -72,7 +73,7 @@ export function serializeBlocks(blocks) {
     if (block.type === 'image') {
       parts.push(formatImage(block), '');
     } else {
-      parts[parts.length - 1] += `${block.text}\n`;
+      parts[parts.length - 1] += `${removeEmptySpans(block)}\n`;
     }
   }
   return parts

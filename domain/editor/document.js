@@ -5,7 +5,12 @@ import {
   parseBlocks,
   splitText,
 } from './blocks.js';
-import { breakLineAfterSpan, listActiveEmphases } from './emphasis.js';
+import {
+  breakLineAfterSpan,
+  findEmptySpan,
+  listActiveEmphases,
+} from './emphasis.js';
+import { trackEmptySpans } from './emptySpans.js';
 import { continueList, getActiveLineStyle } from './lineStyles.js';
 import { createCursor } from './textEdits.js';
 
@@ -29,7 +34,10 @@ export const clearFocus = ({ blocks }) => ({ blocks, focus: null });
 const findBlockIndex = ({ blocks }, key) =>
   blocks.findIndex(block => block.key === key);
 
-/** Replaces `count` blocks at `index`. The new block with a `selection` gets the focus. */
+/**
+ * Replaces `count` blocks at `index`. The new block with a `selection` gets the
+ * focus. One whose input moved the cursor itself has a `cursorOffset` instead.
+ */
 function spliceBlocks(document, index, count, newBlocks) {
   const nextKey = Math.max(...document.blocks.map(({ key }) => key)) + 1;
   const keyedBlocks = newBlocks.map((block, offset) => ({
@@ -38,10 +46,13 @@ function spliceBlocks(document, index, count, newBlocks) {
   }));
   const focused = keyedBlocks.find(block => block.selection);
   const blocks = [...document.blocks];
+  const replacedBlocks = blocks.slice(index, index + count);
   blocks.splice(
     index,
     count,
-    ...keyedBlocks.map(({ selection, ...block }) => block),
+    ...keyedBlocks.map(({ selection, cursorOffset, ...block }) =>
+      trackEmptySpans(block, replacedBlocks, selection?.end ?? cursorOffset),
+    ),
   );
   return {
     blocks,
@@ -113,6 +124,7 @@ export function changeText(document, { key, selection }, text) {
         {
           ...block,
           text,
+          cursorOffset,
           ...completeLineBreak({ text: block.text, selection }, text),
         },
       ];
@@ -147,14 +159,15 @@ export function mergeWithPrevious(document, { key }) {
 export function insertImages(document, { key, selection }, paths) {
   const index = findBlockIndex(document, key);
   const block = document.blocks[index];
+  const offset = (findEmptySpan(block.text, selection.end) ?? selection).end;
   const images = paths
     .flatMap(path => [createTextBlock(''), createImageBlock(path)])
     .slice(1);
   return spliceBlocks(document, index, 1, [
-    { ...block, text: block.text.slice(0, selection.end).trimEnd() },
+    { ...block, text: block.text.slice(0, offset).trimEnd() },
     ...images,
     {
-      ...createTextBlock(block.text.slice(selection.end).trimStart()),
+      ...createTextBlock(block.text.slice(offset).trimStart()),
       selection: createCursor(0),
     },
   ]);

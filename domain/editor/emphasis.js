@@ -136,6 +136,18 @@ function getEmptySpanRun(text, offset) {
   return runBefore === runAfter ? runAfter : '';
 }
 
+/** Returns the range of the empty span whose middle is at `offset`, or null. */
+export function findEmptySpan(text, offset) {
+  const { length } = getEmptySpanRun(text, offset);
+  const range = { start: offset - length, end: offset + length };
+  // A bold marker looks like an empty italic span.
+  const isBoldMarker = ({ start, end }) =>
+    start === range.start || end === range.end;
+  return length > 0 && !findSpans(text, offset, MARKERS.bold).some(isBoldMarker)
+    ? range
+    : null;
+}
+
 function toggleAtCursor(state, marker) {
   const { text, selection } = state;
   const offset = selection.start;
