@@ -5,7 +5,6 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { DirectionsProvider } from './src/components/places/Directions';
 import ErrorBoundary from './src/components/states/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import { DeviceContext } from './src/device/DeviceContext';
@@ -52,9 +51,7 @@ export default function App({ device }) {
             <AppearanceProvider>
               <ErrorBoundary>
                 <DatesProvider>
-                  <DirectionsProvider>
-                    <Navigation />
-                  </DirectionsProvider>
+                  <Navigation />
                 </DatesProvider>
                 <BackgroundTasks />
                 <NotificationSync />

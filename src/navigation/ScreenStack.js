@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import Screen from '../components/layout/Screen';
+import { DirectionsProvider } from '../components/places/Directions';
 import ErrorBoundary from '../components/states/ErrorBoundary';
 import { FADE_MS, interpolateRange, useReducedMotion } from '../styles/motion';
 
@@ -37,7 +38,9 @@ const getScreenId = ({ params }) =>
   params?.sourceKey ? `${params.id}:${params.sourceKey}` : params?.id;
 
 const renderScreenLayout = ({ children }) => (
-  <ErrorBoundary Layout={Screen}>{children}</ErrorBoundary>
+  <ErrorBoundary Layout={Screen}>
+    <DirectionsProvider>{children}</DirectionsProvider>
+  </ErrorBoundary>
 );
 
 /** A stack navigator over `screens`. Each screen renders its own header. */

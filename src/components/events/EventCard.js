@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { usePushScreen } from '../../navigation/usePushScreen';
 import Card from '../Card';
 import IconLabel from '../IconLabel';
 import ThemedText from '../ThemedText';
@@ -8,12 +8,9 @@ import GoingCount from './GoingCount';
 
 /** An event with a large cover. `children` are overlaid on the cover. */
 export default function EventCard({ event, timeLabel, style, children }) {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   return (
-    <Card
-      onPress={() => navigation.navigate('Event', { id: event.id })}
-      style={style}
-    >
+    <Card onPress={() => pushScreen('Event', { id: event.id })} style={style}>
       <EventImage event={event} style={styles.cover}>
         {children}
       </EventImage>

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePushScreen } from '../../navigation/usePushScreen';
 import { RADIUS } from '../../styles/metrics';
 import Card from '../Card';
 import IconLabel from '../IconLabel';
@@ -10,10 +10,10 @@ import EventImage from './EventImage';
 import GoingCount from './GoingCount';
 
 export default memo(function EventRow({ event, timeLabel }) {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   return (
     <Card
-      onPress={() => navigation.navigate('Event', { id: event.id })}
+      onPress={() => pushScreen('Event', { id: event.id })}
       style={styles.row}
     >
       <EventImage event={event} size="small" style={styles.thumbnail} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -52,7 +53,8 @@ function usePresence(visible, reduced) {
 /**
  * A modal bottom sheet. The scrim, the close button and Android's back button
  * call `onClose`. On iOS, a second sheet must be rendered as a child of the
- * first.
+ * first. A modal covers every screen, so it is hidden while a link or
+ * notification has opened another one, unless `showsWhenBlurred` is set.
  */
 export default function BottomSheet({
   visible,
@@ -60,6 +62,7 @@ export default function BottomSheet({
   subtitle,
   onClose,
   footer,
+  showsWhenBlurred,
   children,
 }) {
   const { t } = useTranslation();
@@ -69,7 +72,8 @@ export default function BottomSheet({
   const scrollRef = useKeyboardAwareScrollRef();
   const reduced = useReducedMotion();
   const [mounted, progress] = usePresence(visible, reduced);
-  if (!mounted) {
+  const isShowable = useIsFocused() || showsWhenBlurred;
+  if (!mounted || !isShowable) {
     return null;
   }
   const animation = reduced

@@ -17,6 +17,9 @@ export default function DiscardGuard({ enabled }) {
 
   return (
     <ConfirmSheet
+      // A screen above this one can also try to remove it.
+      showsWhenBlurred
+
       visible={Boolean(blockedAction)}
       title={t('discard.title')}
       message={t('discard.message')}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { hasEventEnded } from '@civar/domain/events';
 import { formatEventSchedule } from '@civar/domain/format/events';
@@ -6,13 +5,14 @@ import { useEventsInfiniteQuery } from '../../api/events';
 import EventRow from '../../components/events/EventRow';
 import Section from '../../components/layout/Section';
 import { useDates } from '../../hooks/useDates';
+import { usePushScreen } from '../../navigation/usePushScreen';
 
 const MAX_VISIBLE_EVENTS = 3;
 
 /** The Place Detail section. Renders nothing without upcoming events. */
 export default function PlaceEvents({ place: { id, name } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const dates = useDates();
   const query = useEventsInfiniteQuery({ period: 'upcoming', place_id: id });
   const events = (query.currentData?.pages[0].items ?? []).filter(
@@ -21,7 +21,7 @@ export default function PlaceEvents({ place: { id, name } }) {
   if (events.length === 0) {
     return null;
   }
-  const openList = () => navigation.navigate('PlaceEvents', { id, name });
+  const openList = () => pushScreen('PlaceEvents', { id, name });
   return (
     <Section
       title={t('events.atPlace')}

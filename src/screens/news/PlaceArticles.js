@@ -1,22 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useArticlesInfiniteQuery } from '../../api/news';
 import Card from '../../components/Card';
 import Section from '../../components/layout/Section';
 import ArticleRow from '../../components/news/ArticleRow';
+import { usePushScreen } from '../../navigation/usePushScreen';
 
 const PREVIEW_COUNT = 3;
 
 /** The Place Detail section that lists the newest articles about `place`. */
 export default function PlaceArticles({ place: { id, name } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { currentData } = useArticlesInfiniteQuery({ place_id: id });
   const articles = currentData?.pages[0].items ?? [];
   if (articles.length === 0) {
     return null;
   }
-  const openAll = () => navigation.navigate('PlaceArticles', { id, name });
+  const openAll = () => pushScreen('PlaceArticles', { id, name });
   return (
     <Section
       title={t('news.aboutPlace')}

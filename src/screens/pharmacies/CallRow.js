@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import { useLinks } from '../../hooks/useLinks';
+import { usePushScreen } from '../../navigation/usePushScreen';
 
 /**
  * A row with a Call button if `to.phone` is set, followed by `extra`. If
@@ -15,14 +15,14 @@ export default function CallRow({
   ...rowProps
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { call } = useLinks();
   return (
     <View style={styles.line}>
       <ListRow
         title={name}
         chevron={false}
-        onPress={id && (() => navigation.navigate('Place', { id }))}
+        onPress={id && (() => pushScreen('Place', { id }))}
         style={styles.row}
         {...rowProps}
       />

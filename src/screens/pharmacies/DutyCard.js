@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -18,11 +17,12 @@ import IconTile from '../../components/IconTile';
 import ThemedText from '../../components/ThemedText';
 import { useDates } from '../../hooks/useDates';
 import { useLinks } from '../../hooks/useLinks';
+import { usePushScreen } from '../../navigation/usePushScreen';
 
 /** `shift` is an item of `duty.shifts`, and `duty` is the result of `useDuty`. */
 export default function DutyCard({ shift, duty }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const dates = useDates();
   const { call, sharePlace } = useLinks();
   const openDirections = useDirections();
@@ -33,10 +33,7 @@ export default function DutyCard({ shift, duty }) {
 
   return (
     <Card padded>
-      <Touchable
-        onPress={() => navigation.navigate('Place', { id })}
-        style={styles.top}
-      >
+      <Touchable onPress={() => pushScreen('Place', { id })} style={styles.top}>
         <IconTile tone="sign">
           <ThemedText variant="headline" color="sign" allowFontScaling={false}>
             E

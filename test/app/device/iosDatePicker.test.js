@@ -5,6 +5,7 @@ import i18n from '../../../src/i18n';
 import { THEMES, ThemeContext } from '../../../src/styles/theme';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.useFakeTimers();
 jest.setTimeout(60_000);
 

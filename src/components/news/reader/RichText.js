@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { APP_SCHEME } from '@civar/domain/links';
 import { selectHome } from '../../../api/home';
 import { useLinks } from '../../../hooks/useLinks';
 import { parseAppLink } from '../../../navigation/openLink';
+import { usePushScreen } from '../../../navigation/usePushScreen';
 import ThemedText from '../../ThemedText';
 import { useScaledTextStyle } from './textSizes';
 
@@ -24,14 +24,14 @@ function getSpanFont({ bold, italic }, variant) {
 
 /** Links to the town's own pages open in the app; others leave it. */
 function LinkSpan({ href, ...props }) {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { open } = useLinks();
   const publicUrl = useSelector(state => selectHome(state)?.public_url);
 
   function openHref() {
     const route = parseAppLink(href.replace(`${publicUrl}/`, APP_SCHEME));
     if (route) {
-      navigation.navigate(route.name, route.params);
+      pushScreen(route.name, route.params);
     } else {
       open(href);
     }

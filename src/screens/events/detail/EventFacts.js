@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isEventInProgress, isEventOpen } from '@civar/domain/events';
@@ -12,6 +11,7 @@ import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import { useDates } from '../../../hooks/useDates';
 import { useDistance } from '../../../hooks/useOrigin';
+import { usePushScreen } from '../../../navigation/usePushScreen';
 
 function TimingBadge({ event }) {
   const { t } = useTranslation();
@@ -42,14 +42,14 @@ function ScheduleRow({ event }) {
 }
 
 function VenueRow({ place }) {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const distance = useDistance(place);
   return (
     <ListRow
       leading={<IconTile icon="map-marker-outline" />}
       title={place.name}
       hint={joinWithDot(place.address, distance?.label)}
-      onPress={() => navigation.navigate('Place', { id: place.id })}
+      onPress={() => pushScreen('Place', { id: place.id })}
       style={styles.row}
     />
   );
