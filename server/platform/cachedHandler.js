@@ -1,23 +1,23 @@
 import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const COMPRESS_FROM_BYTES = 1024;
+const CACHED_GZIP_LEVEL = 6;
+const UNCACHED_GZIP_LEVEL = 1;
 
 /** Returns a short digest of `data` that is stable across processes. */
 export const computeDigest = data =>
   hash('sha1', data, 'base64url').slice(0, 16);
 
-const compressBody = promisify(gzip);
-
-async function encodeResponse(content, type, acceptsGzip) {
+function encodeResponse(content, { type, acceptsGzip, level }) {
   const isSerialized = type !== JSON_TYPE || typeof content === 'string';
   const body = Buffer.from(isSerialized ? content : JSON.stringify(content));
   const isCompressed = acceptsGzip && body.length >= COMPRESS_FROM_BYTES;
   return {
     etag: `W/"${computeDigest(body)}"`,
-    body: isCompressed ? await compressBody(body) : body,
+    // At these sizes, using the thread pool costs more CPU than compressing.
+    body: isCompressed ? gzipSync(body, { level }) : body,
     isCompressed,
   };
 }
@@ -89,20 +89,24 @@ export const createCachedHandlerFactory =
       const key = acceptsGzip ? `gzip:${resourceKey}` : resourceKey;
       const respond = response =>
         sendResponse(response, request, reply.headers(headers));
-      const buildResponse = async scope =>
-        encodeResponse(
-          await build({ params, query, language }, scope),
+      const buildResponse = async (scope, level) =>
+        encodeResponse(await build({ params, query, language }, scope), {
           type,
           acceptsGzip,
-        );
+          level,
+        });
 
       if (shouldCache && !shouldCache(query)) {
-        return cache.buildUncached(buildResponse).then(respond);
+        return cache
+          .buildUncached(scope => buildResponse(scope, UNCACHED_GZIP_LEVEL))
+          .then(respond);
       }
       const cached = cache.peek(key);
       if (!cached) {
         return cache
-          .load(key, scope => buildResponse(scope).then(toCacheValue))
+          .load(key, scope =>
+            buildResponse(scope, CACHED_GZIP_LEVEL).then(toCacheValue),
+          )
           .then(({ value }) => respond(value));
       }
       respond(cached.value);
