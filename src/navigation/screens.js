@@ -1,7 +1,6 @@
 import { accountScreens } from '../screens/account/screens';
 import { eventScreens } from '../screens/events/screens';
 import { guideScreens } from '../screens/guide/screens';
-import { rosterScreens } from '../screens/manage/roster/screens';
 import { manageScreens } from '../screens/manage/screens';
 import { newsScreens } from '../screens/news/screens';
 import { notificationScreens } from '../screens/notifications/screens';
@@ -15,7 +14,6 @@ export const SCREENS = {
   ...eventScreens,
   ...newsScreens,
   ...manageScreens,
-  ...rosterScreens,
   ...notificationScreens,
   ...searchScreens,
   ...reviewScreens,

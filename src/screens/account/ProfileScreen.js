@@ -4,16 +4,12 @@ import Screen from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/scrollViews';
 import { useProfile } from '../../hooks/useProfile';
 import { useSearchAction } from '../../navigation/useSearchAction';
-import MyEventsRow from '../events/MyEventsRow';
 import ManageProfileGroup from '../manage/ManageProfileGroup';
-import SavedArticlesRow from '../news/SavedArticlesRow';
 import TopicSettings from '../notifications/TopicSettings';
 import { useNotificationsAction } from '../notifications/useNotificationsAction';
-import { BlockedMembersRow, MyReviewsRow } from '../reviews/profileRows';
 import AccountGroup from './AccountGroup';
+import ContentGroup from './ContentGroup';
 import ProfileCard from './ProfileCard';
-import ProfileGroup from './ProfileGroup';
-import SavedPlacesRow from './SavedPlacesRow';
 import SettingsGroup from './SettingsGroup';
 import VisitorCard from './VisitorCard';
 
@@ -29,13 +25,7 @@ export default function ProfileScreen() {
       <ScreenScroll onRefresh={profile ? refetch : undefined}>
         {profile ? <ProfileCard profile={profile} /> : <VisitorCard />}
         <ManageProfileGroup />
-        <ProfileGroup>
-          {profile && <MyReviewsRow />}
-          {profile && <MyEventsRow />}
-          <SavedPlacesRow />
-          <SavedArticlesRow />
-          {profile && <BlockedMembersRow />}
-        </ProfileGroup>
+        <ContentGroup />
         {profile && <TopicSettings />}
         <SettingsGroup />
         {profile && <AccountGroup />}

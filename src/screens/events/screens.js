@@ -1,4 +1,3 @@
-import { managedEventScreens } from '../manage/events/screens';
 import EventScreen from './detail/EventScreen';
 import MyEventsScreen from './MyEventsScreen';
 import PlaceEventsScreen from './PlaceEventsScreen';
@@ -7,5 +6,4 @@ export const eventScreens = {
   Event: EventScreen,
   MyEvents: MyEventsScreen,
   PlaceEvents: PlaceEventsScreen,
-  ...managedEventScreens,
 };

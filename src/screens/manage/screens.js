@@ -4,12 +4,23 @@ import ArticleEditorScreen from './articles/ArticleEditorScreen';
 import ManagedArticlesScreen from './articles/ManagedArticlesScreen';
 import AuthorEditorScreen from './authors/AuthorEditorScreen';
 import ManagedAuthorsScreen from './authors/ManagedAuthorsScreen';
+import BroadcastScreen from './broadcast/BroadcastScreen';
 import CategoryEditorScreen from './categories/CategoryEditorScreen';
 import ManagedCategoriesScreen from './categories/ManagedCategoriesScreen';
+import EventEditorScreen from './events/EventEditorScreen';
+import ManagedEventScreen from './events/ManagedEventScreen';
+import ManagedEventsScreen from './events/ManagedEventsScreen';
 import HubScreen from './hub/HubScreen';
 import { restrictScreens } from './kit/restrictScreens';
 import ManagedPlacesScreen from './places/ManagedPlacesScreen';
 import PlaceEditorScreen from './places/PlaceEditorScreen';
+import ModerationScreen from './reviews/ModerationScreen';
+import OwnerReviewsScreen from './reviews/OwnerReviewsScreen';
+import DayByDayScreen from './roster/DayByDayScreen';
+import ImportScreen from './roster/ImportScreen';
+import PreviewScreen from './roster/preview/PreviewScreen';
+import RosterScreen from './roster/RosterScreen';
+import ShiftScreen from './roster/ShiftScreen';
 
 export const manageScreens = {
   ...restrictScreens('owner', {
@@ -18,6 +29,10 @@ export const manageScreens = {
     PlaceEditor: PlaceEditorScreen,
     PendingEdits: PendingEditsScreen,
     PendingEdit: PendingEditScreen,
+    ManagedEvents: ManagedEventsScreen,
+    ManagedEvent: ManagedEventScreen,
+    EventEditor: EventEditorScreen,
+    OwnerReviews: OwnerReviewsScreen,
   }),
   ...restrictScreens('admin', {
     ManagedCategories: ManagedCategoriesScreen,
@@ -26,5 +41,12 @@ export const manageScreens = {
     ArticleEditor: ArticleEditorScreen,
     ManagedAuthors: ManagedAuthorsScreen,
     AuthorEditor: AuthorEditorScreen,
+    Roster: RosterScreen,
+    ShiftEditor: ShiftScreen,
+    RosterImport: ImportScreen,
+    RosterDayByDay: DayByDayScreen,
+    RosterPreview: PreviewScreen,
+    Moderation: ModerationScreen,
+    Broadcast: BroadcastScreen,
   }),
 };

@@ -1,6 +1,3 @@
-import { NEWS_ENTRIES } from '../articles/hubEntries';
-import { ROSTER_ENTRY } from '../roster/hubEntry';
-
 /**
  * The hub's tiles. `title` is a translation key, `route` holds the `navigate`
  * arguments, and `roles` lists who sees the tile. `summary` is the response of
@@ -73,8 +70,46 @@ export const CONTENT_ENTRIES = [
     getHint: (summary, t) =>
       t('managedEvents.upcomingCount', { count: summary.upcoming_event_count }),
   },
-  ...NEWS_ENTRIES,
-  ROSTER_ENTRY,
+  {
+    title: 'news.segments.news',
+    icon: 'newspaper-variant-outline',
+    tone: 'info',
+    roles: ['admin'],
+    route: ['ManagedArticles', { type: 'news' }],
+    getHint: (summary, t) =>
+      t('manageArticles.draftCount', { count: summary.news_draft_count }),
+  },
+  {
+    title: 'news.segments.stories',
+    icon: 'book-open-page-variant-outline',
+    tone: 'teal',
+    roles: ['admin'],
+    route: ['ManagedArticles', { type: 'story' }],
+    getHint: (summary, t) =>
+      t('manageArticles.draftCount', { count: summary.story_draft_count }),
+  },
+  {
+    title: 'news.segments.authors',
+    icon: 'fountain-pen-tip',
+    tone: 'ok',
+    roles: ['admin'],
+    route: ['ManagedAuthors'],
+    getHint: (summary, t) =>
+      t('manageAuthors.count', { count: summary.author_count }),
+  },
+  {
+    title: 'roster.title',
+    icon: 'pill',
+    tone: 'bad',
+    roles: ['admin'],
+    route: ['Roster'],
+    getHint: ({ roster }, t, dates) =>
+      roster.last_covered_day
+        ? t('roster.hub.setTo', {
+            day: dates.formatDay(roster.last_covered_day, 'short'),
+          })
+        : t('roster.hub.notSet'),
+  },
   {
     title: 'manageCategories.title',
     icon: 'shape-outline',
