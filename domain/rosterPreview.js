@@ -23,7 +23,7 @@ import { createClashDetector } from './shiftClashes.js';
 
 export const ROSTER_LIMITS = { megabytes: 2, rows: 5000 };
 
-export const STATUS_BY_REASON = {
+const STATUS_BY_REASON = {
   // Pharmacy problems.
   no_name: 'invalid',
   bad_coordinates: 'invalid',

@@ -25,6 +25,7 @@ const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 export function createDates({ t, language, area, now }) {
   const today = getAreaDay(now, area);
   const countDaysAhead = day => countDaysBetween(today, day);
+  const isCurrentYear = day => day.slice(0, 4) === today.slice(0, 4);
 
   /** `pattern` is a key under `dates.patterns`. */
   const formatDay = (day, pattern) =>
@@ -50,8 +51,10 @@ export function createDates({ t, language, area, now }) {
     if (day === today) {
       return t('dates.hoursAgo', { count: Math.floor(elapsedMs / HOUR) });
     }
-    const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
-    return formatRelativeDay(day, isCurrentYear ? 'short' : 'shortWithYear');
+    return formatRelativeDay(
+      day,
+      isCurrentYear(day) ? 'short' : 'shortWithYear',
+    );
   }
 
   return {
@@ -59,6 +62,7 @@ export function createDates({ t, language, area, now }) {
     area,
     today,
     countDaysAhead,
+    isCurrentYear,
     formatDay,
     formatRelativeDay,
     formatTimeAgo,

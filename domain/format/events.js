@@ -3,19 +3,16 @@ import { joinWithDot } from './text.js';
 
 // `dates` is the result of `createDates`.
 
-export const isCurrentYear = (day, dates) =>
-  day.slice(0, 4) === dates.today.slice(0, 4);
-
 function formatDate(instant, dates, pattern) {
   const day = dates.getDay(instant);
   return dates.formatDay(
     day,
-    isCurrentYear(day, dates) ? pattern : 'shortWithYear',
+    dates.isCurrentYear(day) ? pattern : 'shortWithYear',
   );
 }
 
 /** Returns '20:30 – 23:00'. */
-export const formatEventTimes = (event, dates) =>
+const formatEventTimes = (event, dates) =>
   `${dates.formatTime(event.starts_at)} – ${dates.formatTime(event.ends_at)}`;
 
 /** Labels the start and end times if they are a day or more apart. */

@@ -6,7 +6,7 @@ export const REMINDER_LEAD_HOURS = [24, 1];
  * Returns an event's reminders as `{key, dueAt}`, earliest first. The server and
  * the phone derive the same `key`, and a new start time gives new keys.
  */
-export function listReminders(event) {
+function listReminders(event) {
   const startMs = toMs(event.starts_at);
   return REMINDER_LEAD_HOURS.map(leadHours => ({
     key: `reminder:${event.id}:${startMs}:${leadHours}`,

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { id, image, instant, line, orNull, text } from './fields.js';
 
 export const ARTICLE_TYPES = ['news', 'story'];
-export const MAX_ARTICLE_TITLE_LENGTH = 200;
+const MAX_ARTICLE_TITLE_LENGTH = 200;
 export const MAX_ARTICLE_BODY_LENGTH = 100_000;
 export const MAX_ARTICLE_PLACES = 20;
 

@@ -51,7 +51,7 @@ export const id = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 
 export const image = v.pipe(v.string(), v.regex(IMAGE_PATH, 'bad_image'));
 
-export const numberFrom = (min, max) =>
+const numberFrom = (min, max) =>
   v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 export const integerFrom = (min, max) =>

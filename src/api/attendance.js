@@ -1,7 +1,8 @@
 import { updateCachedEvent } from './cachedEvents';
 import { eventsApi } from './events';
+import { createSuccessHandler } from './successHandler';
 
-function cacheAttendance(dispatch, event, attendance) {
+function cacheAttendance({ event }, attendance, dispatch) {
   const { state, following, followed_at, going_count } = attendance;
   dispatch(
     eventsApi.util.updateQueryData('myEvents', undefined, events => [
@@ -20,13 +21,7 @@ const attendanceApi = eventsApi.injectEndpoints({
         method: 'PUT',
         body: changes,
       }),
-      async onQueryStarted({ event }, { dispatch, queryFulfilled }) {
-        // The base query reports a failure with a toast.
-        const result = await queryFulfilled.catch(() => null);
-        if (result) {
-          cacheAttendance(dispatch, event, result.data);
-        }
-      },
+      onQueryStarted: createSuccessHandler(cacheAttendance),
       // A rejected write can mean that the event was cancelled or deleted.
       invalidatesTags: (_attendance, error, { event }) =>
         error ? ['MyEvents', { type: 'Event', id: event.id }] : ['MyEvents'],

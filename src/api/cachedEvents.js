@@ -1,12 +1,14 @@
 import { api } from './api';
+import { flattenPages } from './pagination';
 
-// The endpoints whose data contains events, and how to read them from it.
-const EVENT_GETTERS = {
-  event: event => [event],
-  events: ({ pages }) => pages.flatMap(page => page.items),
+/** Maps each endpoint that lists events to a function that reads them from its data. */
+export const EVENT_LISTS = {
   home: home => home.events,
+  events: flattenPages,
   myEvents: events => events,
 };
+
+const EVENT_GETTERS = { ...EVENT_LISTS, event: event => [event] };
 
 const findEvent = (endpointName, data, id) =>
   EVENT_GETTERS[endpointName]?.(data).find(event => event.id === id);

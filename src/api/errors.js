@@ -1,5 +1,5 @@
-import { showToast } from '../components/ToastHost';
 import i18n from '../i18n';
+import { showToast } from '../utils/toast';
 
 /** Translates a field error code such as 'too_long:80'. */
 export function describeFieldError(error) {

@@ -1,18 +1,14 @@
 import { api } from './api';
 import { updateCachedEvent } from './cachedEvents';
 import { definePaginatedQuery } from './pagination';
+import { createSuccessHandler } from './successHandler';
 
 const EVENTS_PER_PAGE = 50;
 const MAX_MEMBER_EVENTS = 500;
 
 /** Keeps the lists behind an event's screen consistent with what it shows. */
-async function updateListedEvent(id, { dispatch, queryFulfilled }) {
-  const result = await queryFulfilled.catch(() => null);
-  if (result) {
-    const { status, going_count } = result.data;
-    dispatch(updateCachedEvent(id, { status, going_count }));
-  }
-}
+const updateListedEvent = (id, { status, going_count }, dispatch) =>
+  dispatch(updateCachedEvent(id, { status, going_count }));
 
 export const eventsApi = api
   .enhanceEndpoints({ addTagTypes: ['Event', 'EventList', 'MyEvents'] })
@@ -29,7 +25,7 @@ export const eventsApi = api
       event: build.query({
         query: id => `/events/${encodeURIComponent(id)}`,
         providesTags: (_event, _error, id) => [{ type: 'Event', id }],
-        onQueryStarted: updateListedEvent,
+        onQueryStarted: createSuccessHandler(updateListedEvent),
       }),
       /** Returns an array of events with `state`, `following`, `followed_at`. */
       myEvents: build.query({

@@ -11,3 +11,5 @@ export const { useHomeQuery } = homeApi;
 export const selectHomeEntry = homeApi.endpoints.home.select();
 
 export const selectHome = state => selectHomeEntry(state).data;
+
+export const selectPublicUrl = state => selectHome(state)?.public_url;

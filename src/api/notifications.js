@@ -1,12 +1,12 @@
 import { api } from './api';
-import { definePaginatedQuery } from './pagination';
+import { definePaginatedQuery, flattenPages } from './pagination';
+import { createSuccessHandler } from './successHandler';
 
 /** Marks the cached notification `key` as read, or all if it is undefined. */
 const markCachedRead = key => (dispatch, getState) => {
   const { selectCachedArgsForQuery, updateQueryData } = notificationsApi.util;
-  const markPages = ({ pages }) =>
-    pages
-      .flatMap(page => page.items)
+  const markPages = data =>
+    flattenPages(data)
       .filter(item => key === undefined || item.key === key)
       .forEach(item => {
         item.read_at ??= new Date().toISOString();
@@ -16,18 +16,11 @@ const markCachedRead = key => (dispatch, getState) => {
   );
 };
 
-async function updateReadState(key, { dispatch, queryFulfilled }) {
-  const result = await queryFulfilled.catch(() => null);
-  if (result) {
-    dispatch(markCachedRead(key));
-    dispatch(
-      notificationsApi.util.updateQueryData(
-        'unreadNotifications',
-        undefined,
-        () => result.data,
-      ),
-    );
-  }
+function updateReadState(key, unread, dispatch) {
+  dispatch(markCachedRead(key));
+  dispatch(
+    api.util.updateQueryData('unreadNotifications', undefined, () => unread),
+  );
 }
 
 const notificationsApi = api
@@ -51,11 +44,11 @@ const notificationsApi = api
           method: 'PUT',
         }),
         extraOptions: { silent: true },
-        onQueryStarted: updateReadState,
+        onQueryStarted: createSuccessHandler(updateReadState),
       }),
       markAllNotificationsRead: build.mutation({
         query: () => ({ url: '/me/notifications/read', method: 'PUT' }),
-        onQueryStarted: updateReadState,
+        onQueryStarted: createSuccessHandler(updateReadState),
       }),
       saveDevice: build.mutation({
         query: body => ({ url: '/me/device', method: 'PUT', body }),

@@ -6,6 +6,9 @@ function getNextPageParam({ next, page, per_page, total }) {
   return page * per_page < total ? { page: page + 1 } : undefined;
 }
 
+/** Returns the items of every loaded page of an infinite query's data. */
+export const flattenPages = ({ pages }) => pages.flatMap(page => page.items);
+
 /**
  * Defines an infinite query over a list route, for `build.infiniteQuery`.
  * `getRequest(arg)` returns `{url, params}`.

@@ -1,6 +1,7 @@
 import { patchCardRating } from '../redux/cardRatings';
 import { api } from './api';
 import { definePaginatedQuery } from './pagination';
+import { createSuccessHandler } from './successHandler';
 
 // These errors mean that the cached review is outdated.
 const STALE_STATUSES = [404, 409];
@@ -13,19 +14,12 @@ export const getReviewTags = (_data, error, { place_id }) =>
     ? ['Review', 'Home', { type: 'Place', id: place_id }]
     : [];
 
-/** Returns an `onQueryStarted` that dispatches `createAction(arg, data)` on success. */
-const dispatchOnSuccess =
-  createAction =>
-  (arg, { dispatch, queryFulfilled }) =>
-    queryFulfilled.then(
-      ({ data }) => dispatch(createAction(arg, data)),
-      () => {},
-    );
-
-const setOwnReview = ({ place_id }, review) =>
-  api.util.updateQueryData('reviewStatus', place_id, status => {
-    status.review = review;
-  });
+const cacheOwnReview = ({ place_id }, review, dispatch) =>
+  dispatch(
+    api.util.updateQueryData('reviewStatus', place_id, status => {
+      status.review = review;
+    }),
+  );
 
 const reviewsApi = api
   .enhanceEndpoints({ addTagTypes: ['Review'] })
@@ -34,8 +28,8 @@ const reviewsApi = api
       placeReviews: build.infiniteQuery({
         ...definePaginatedQuery(id => ({ url: `/places/${id}/reviews` })),
         providesTags: providePlaceTag,
-        onQueryStarted: dispatchOnSuccess((id, { pages }) =>
-          patchCardRating(id, pages.at(-1).summary),
+        onQueryStarted: createSuccessHandler((id, { pages }, dispatch) =>
+          dispatch(patchCardRating(id, pages.at(-1).summary)),
         ),
       }),
       reviewStatus: build.query({
@@ -61,7 +55,7 @@ const reviewsApi = api
         }),
         extraOptions: { inlineStatuses: [422, 'offline'] },
         invalidatesTags: getReviewTags,
-        onQueryStarted: dispatchOnSuccess(setOwnReview),
+        onQueryStarted: createSuccessHandler(cacheOwnReview),
       }),
       deleteReview: build.mutation({
         query: ({ place_id }) => ({
@@ -69,7 +63,9 @@ const reviewsApi = api
           method: 'DELETE',
         }),
         invalidatesTags: getReviewTags,
-        onQueryStarted: dispatchOnSuccess(review => setOwnReview(review, null)),
+        onQueryStarted: createSuccessHandler((review, _data, dispatch) =>
+          cacheOwnReview(review, null, dispatch),
+        ),
       }),
       saveReply: build.mutation({
         query: ({ id, owner_reply, updated_at }) => ({

@@ -5,7 +5,8 @@ import ThemedText from './ThemedText';
 
 /**
  * A list row: `icon` or `leading`, then `title`, `hint` and `children`, then
- * `trailing`. With `onPress` it is pressable and shows a chevron.
+ * `trailing`. With `onPress` it is pressable and shows a chevron. `flush` removes
+ * the padding, for a row inside a padded container.
  */
 export default function ListRow({
   icon,
@@ -16,13 +17,14 @@ export default function ListRow({
   hint,
   trailing,
   chevron = true,
+  flush,
   children,
   style,
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
   return (
-    <Container {...props} style={[styles.row, style]}>
+    <Container {...props} style={[styles.row, flush && styles.flush, style]}>
       {icon ? <Icon name={icon} color={color ?? 'link'} /> : leading}
       <View style={styles.text}>
         <ThemedText variant={titleVariant} color={color} lines={3}>
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
+  flush: { paddingHorizontal: 0, paddingVertical: 0 },
   text: { flex: 1, gap: 2 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -1,40 +1,17 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { RADIUS, TAB_BAR_HEIGHT } from '../styles/metrics';
 import { useReducedMotion } from '../styles/motion';
 import { useTheme } from '../styles/theme';
+import { dismissToast, showCurrentToast } from '../utils/toast';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import ThemedText from './ThemedText';
 
-const DURATION_MS = 3000;
 const ICONS = { ok: 'check-circle-outline', bad: 'alert-circle-outline' };
-
-let currentToast = null;
-
-function showCurrentToast() {
-  const visibilityTime = currentToast && currentToast.until - Date.now();
-  if (visibilityTime > 0) {
-    // The library avoids the keyboard only on iOS.
-    const position = Keyboard.isVisible() ? 'top' : 'bottom';
-    Toast.show({ props: currentToast, position, visibilityTime });
-  }
-}
-
-function dismissToast() {
-  currentToast = null;
-  Toast.hide();
-}
-
-/** `tone` is 'ok' or 'bad'. */
-export function showToast(tone, title, hint) {
-  currentToast = { tone, title, hint, until: Date.now() + DURATION_MS };
-  showCurrentToast();
-  AccessibilityInfo.announceForAccessibility(`${title} ${hint ?? ''}`);
-}
 
 function ToastMessage({ tone, title, hint }) {
   const { t } = useTranslation();

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 
-/** Returns `value` once it has been unchanged for `delayMs`. */
-export function useDebouncedValue(value, delayMs) {
+const TYPING_PAUSE_MS = 300;
+
+/** Returns `value` once it has been unchanged for TYPING_PAUSE_MS. */
+export function useDebouncedValue(value) {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timer = setTimeout(() => setDebouncedValue(value), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value]);
   return debouncedValue;
 }

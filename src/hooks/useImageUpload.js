@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { IMAGE_TOO_LARGE, MAX_IMAGE_BYTES } from '@civar/domain/images';
 import { showMutationError } from '../api/errors';
 import { useUploadImageMutation } from '../api/images';
-import { showToast } from '../components/ToastHost';
 import { useDevice } from '../device/DeviceContext';
+import { showToast } from '../utils/toast';
 
 /**
  * Returns `{pickAndUpload, progress}`. `pickAndUpload(limit)` opens the photo

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { buildPhoneLink, buildSharePath } from '@civar/domain/links';
 import { formatPhone } from '@civar/domain/phone';
-import { selectHome } from '../api/home';
-import { showToast } from '../components/ToastHost';
+import { selectPublicUrl } from '../api/home';
 import { useDevice } from '../device/DeviceContext';
+import { showToast } from '../utils/toast';
 
 /** Returns functions that open the dialer, external links and the share sheet. */
 export function useLinks() {
   const { t } = useTranslation();
   const { links } = useDevice();
-  const publicUrl = useSelector(state => selectHome(state)?.public_url);
+  const publicUrl = useSelector(selectPublicUrl);
   const showOpenError = detail =>
     showToast('bad', t('common.cannotOpen'), detail);
 

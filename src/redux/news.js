@@ -4,6 +4,7 @@ import {
   articlesEndpoint,
   authorsEndpoint,
 } from '../api/news';
+import { flattenPages } from '../api/pagination';
 import { selectReadingHistory, selectSavedArticles } from './slices/reading';
 
 // Selectors and thunks for offline reading.
@@ -21,11 +22,10 @@ export const selectIsArticleRecent = (state, id) =>
     .concat(selectLatestArticles(state) ?? [])
     .some(article => article.id === id);
 
-export const selectListedAuthor = (state, id) =>
-  authorsEndpoint
-    .select()(state)
-    .data?.pages.flatMap(page => page.items)
-    .find(author => author.id === id);
+export function selectListedAuthor(state, id) {
+  const { data } = authorsEndpoint.select()(state);
+  return data && flattenPages(data).find(author => author.id === id);
+}
 
 /** Fetches `articles` sequentially, to leave bandwidth for the open screen. */
 const downloadArticles = articles => async dispatch => {

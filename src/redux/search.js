@@ -1,14 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { EVENT_LISTS } from '../api/cachedEvents';
+import { flattenPages } from '../api/pagination';
 import { selectCardsById } from './guide';
 
-const flattenPages = ({ pages }) => pages.flatMap(page => page.items);
-
-// Each maps an endpoint name to a function that lists the items in its data.
-const EVENT_LISTS = {
-  home: home => home.events,
-  events: flattenPages,
-  myEvents: events => events,
-};
 const ARTICLE_LISTS = {
   home: home => home.news,
   articles: flattenPages,

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { Animated, Platform } from 'react-native';
 
-export const NATIVE_DRIVER = Platform.OS !== 'web';
+const NATIVE_DRIVER = Platform.OS !== 'web';
 
 /** Duration of the fade that replaces movement under Reduce Motion. */
 export const FADE_MS = 150;

@@ -2,11 +2,11 @@ import { act, renderHook } from '@testing-library/react-native';
 import { DeviceEventEmitter, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { showToast } from '../../src/components/ToastHost';
 import {
   useBottomInset,
   useKeyboardAwareScrollRef,
 } from '../../src/hooks/useKeyboard';
+import { showToast } from '../../src/utils/toast';
 
 const showKeyboard = () =>
   act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { flattenPages } from '../../api/pagination';
 import EmptyState from '../states/EmptyState';
 import QueryView from '../states/QueryView';
 import Spinner from '../states/Spinner';
 import { ScreenList } from './scrollViews';
 
 /** Numbered pages can overlap after an insert, so items are deduplicated by id. */
-function flattenPages(pages = []) {
-  const items = pages.flatMap(page => page.items);
+function listUniqueItems(pages = []) {
+  const items = flattenPages({ pages });
   return [...new Map(items.map(item => [item.id, item])).values()];
 }
 
@@ -26,7 +27,7 @@ export default function PaginatedList({
   ...listProps
 }) {
   const pages = query.currentData?.pages;
-  const allItems = useMemo(() => flattenPages(pages), [pages]);
+  const allItems = useMemo(() => listUniqueItems(pages), [pages]);
   const items = filter ? allItems.filter(filter) : allItems;
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
 

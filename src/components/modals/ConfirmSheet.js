@@ -3,19 +3,20 @@ import Button from '../Button';
 import ThemedText from '../ThemedText';
 import BottomSheet from './BottomSheet';
 
-/** A confirmation dialog. `message` states the action's consequences. */
-export default function ConfirmSheet({
+/** A sheet's question and buttons. `message` states the action's consequences. */
+export function Confirmation({
   message,
   confirmLabel,
+  cancelLabel,
   kind = 'danger',
   busy,
   onConfirm,
+  onCancel,
   children,
-  ...sheetProps
 }) {
   const { t } = useTranslation();
   return (
-    <BottomSheet {...sheetProps}>
+    <>
       <ThemedText color="muted">{message}</ThemedText>
       {children}
       <Button
@@ -26,9 +27,29 @@ export default function ConfirmSheet({
       />
       <Button
         kind="secondary"
-        label={t('common.cancel')}
-        onPress={sheetProps.onClose}
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={onCancel}
       />
+    </>
+  );
+}
+
+/** A confirmation dialog. Other props go to `Confirmation`. */
+export default function ConfirmSheet({
+  visible,
+  title,
+  showsWhenBlurred,
+  onClose,
+  ...confirmationProps
+}) {
+  return (
+    <BottomSheet
+      visible={visible}
+      title={title}
+      showsWhenBlurred={showsWhenBlurred}
+      onClose={onClose}
+    >
+      <Confirmation {...confirmationProps} onCancel={onClose} />
     </BottomSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { matchesQuery } from '@civar/domain/text';
+import RadioGroup from '../form/RadioGroup';
 import RadioOption from '../form/RadioOption';
 import SearchField from '../form/SearchField';
 import ThemedText from '../ThemedText';
@@ -36,7 +36,7 @@ function OptionList({
           onChangeText={setQuery}
         />
       )}
-      <View role="radiogroup" aria-label={title} style={styles.options}>
+      <RadioGroup label={title}>
         {matches.slice(0, MAX_VISIBLE_OPTIONS).map(({ value, ...option }) => (
           <RadioOption
             key={value}
@@ -45,7 +45,7 @@ function OptionList({
             onPress={() => onSelect(value)}
           />
         ))}
-      </View>
+      </RadioGroup>
       {matches.length === 0 && !isLoading && (
         <ThemedText color="muted" center>
           {t('select.noMatch')}
@@ -89,7 +89,3 @@ export default function SelectSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: 8 },
-});

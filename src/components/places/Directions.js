@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { walkingMinutes } from '@civar/domain/distance';
 import { joinWithDot } from '@civar/domain/format/text';
@@ -11,6 +11,7 @@ import { useDistance } from '../../hooks/useOrigin';
 import { prefsChanged } from '../../redux/slices/prefs';
 import Button from '../Button';
 import Card from '../Card';
+import RadioGroup from '../form/RadioGroup';
 import RadioOption from '../form/RadioOption';
 import ListRow from '../ListRow';
 import BottomSheet from '../modals/BottomSheet';
@@ -81,11 +82,7 @@ function DirectionsSheet({ place, visible, onClose }) {
           hint={secondaryAddress}
         />
       </Card>
-      <View
-        role="radiogroup"
-        aria-label={t('directions.mode')}
-        style={styles.modes}
-      >
+      <RadioGroup label={t('directions.mode')} style={styles.modes}>
         {Object.entries(MODE_ICONS).map(([travelMode, icon]) => (
           <RadioOption
             key={travelMode}
@@ -96,7 +93,7 @@ function DirectionsSheet({ place, visible, onClose }) {
             style={[styles.mode, { flexBasis: MODE_WIDTH * fontScale }]}
           />
         ))}
-      </View>
+      </RadioGroup>
     </BottomSheet>
   );
 }
@@ -119,6 +116,6 @@ export function DirectionsProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  modes: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  modes: { flexDirection: 'row', flexWrap: 'wrap' },
   mode: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { api, entriesRestored } from '../../api/api';
 import { isProfileUpdate, meEndpoint } from '../../api/me';
-import { showToast } from '../../components/ToastHost';
 import i18n from '../../i18n';
+import { showToast } from '../../utils/toast';
 import { selectPublicEntries } from '../persistence/policy';
 
 /** The signed-in profile. Tokens are stored only in the keychain. */

@@ -6,8 +6,8 @@ import { describeFieldError } from '../../api/errors';
 import { useDeleteAccountMutation } from '../../api/me';
 import Banner from '../../components/Banner';
 import ConfirmSheet from '../../components/modals/ConfirmSheet';
-import { showToast } from '../../components/ToastHost';
 import { clearSession } from '../../redux/slices/session';
+import { showToast } from '../../utils/toast';
 import ProfileGroup from './ProfileGroup';
 import ProfileRow from './ProfileRow';
 

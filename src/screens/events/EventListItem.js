@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isEventInProgress } from '@civar/domain/events';
-import { formatEventRange, isCurrentYear } from '@civar/domain/format/events';
+import { formatEventRange } from '@civar/domain/format/events';
 import EventBadges from '../../components/events/EventBadges';
 import EventCard from '../../components/events/EventCard';
 import EventRow from '../../components/events/EventRow';
@@ -21,7 +21,7 @@ function getSubtitlePattern(day, dates) {
   if (Math.abs(dates.countDaysAhead(day)) <= 1) {
     return 'full';
   }
-  return isCurrentYear(day, dates) ? 'long' : 'longWithYear';
+  return dates.isCurrentYear(day) ? 'long' : 'longWithYear';
 }
 
 function GroupHeading({ group }) {

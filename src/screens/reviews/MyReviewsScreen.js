@@ -74,11 +74,6 @@ function MyReviewList({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  thumbnail: { width: 44, height: 44, borderRadius: RADIUS.control },
-  link: { alignSelf: 'flex-start', marginVertical: -8 },
-});
-
 export default function MyReviewsScreen({ navigation }) {
   const { t } = useTranslation();
   return (
@@ -89,3 +84,8 @@ export default function MyReviewsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 44, height: 44, borderRadius: RADIUS.control },
+  link: { alignSelf: 'flex-start', marginVertical: -8 },
+});

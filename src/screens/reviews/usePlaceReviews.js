@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { flattenPages } from '../../api/pagination';
 import {
   usePlaceReviewsInfiniteQuery,
   useReviewStatusQuery,
@@ -12,9 +13,9 @@ function personalizeReviews(pages, ownReview, blockedMembers = []) {
     ownReview?.user_id,
     ...blockedMembers.map(({ id }) => id),
   ]);
-  const otherReviews = pages
-    .flatMap(page => page.items)
-    .filter(review => !excludedUserIds.has(review.user_id));
+  const otherReviews = flattenPages({ pages }).filter(
+    review => !excludedUserIds.has(review.user_id),
+  );
   return ownReview ? [ownReview, ...otherReviews] : otherReviews;
 }
 

@@ -10,15 +10,13 @@ import { searchRecorded } from '../../redux/slices/recentSearches';
 import RecentSearches from './RecentSearches';
 import SearchResults from './SearchResults';
 
-const DEBOUNCE_MS = 300;
-
 const isLongEnough = query => query.length >= MIN_QUERY_LENGTH;
 
 export default function SearchScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [input, setInput] = useState('');
-  const query = useDebouncedValue(input.trim().normalize(), DEBOUNCE_MS);
+  const query = useDebouncedValue(input.trim().normalize());
 
   useEffect(() => {
     if (isLongEnough(query)) {

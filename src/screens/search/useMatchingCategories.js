@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { getCategoryName } from '@civar/domain/format/categories';
+import { LANGUAGES } from '@civar/domain/schemas/account';
 import { toNeedles, toSearchText } from '@civar/domain/search';
 import { hasAllWords } from '@civar/domain/text';
 import { selectCategories } from '../../redux/guide';
 
-const LANGUAGES = ['en', 'tr'];
 const NAME_FORMS = ['name', 'short', 'one'];
 
 /** Returns the categories whose name matches `terms` in either language. */

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { APP_SCHEME } from '@civar/domain/links';
-import { selectHome } from '../../../api/home';
+import { selectPublicUrl } from '../../../api/home';
 import { useLinks } from '../../../hooks/useLinks';
 import { parseAppLink } from '../../../navigation/openLink';
 import { usePushScreen } from '../../../navigation/usePushScreen';
@@ -26,7 +26,7 @@ function getSpanFont({ bold, italic }, variant) {
 function LinkSpan({ href, ...props }) {
   const pushScreen = usePushScreen();
   const { open } = useLinks();
-  const publicUrl = useSelector(state => selectHome(state)?.public_url);
+  const publicUrl = useSelector(selectPublicUrl);
 
   function openHref() {
     const route = parseAppLink(href.replace(`${publicUrl}/`, APP_SCHEME));

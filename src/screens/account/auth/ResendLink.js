@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import TextLink from '../../../components/TextLink';
 import ThemedText from '../../../components/ThemedText';
-import { showToast } from '../../../components/ToastHost';
+import { showToast } from '../../../utils/toast';
 import { useChallenge } from './useChallenge';
 
 const COOLDOWN_SECONDS = 30;

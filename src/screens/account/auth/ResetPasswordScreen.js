@@ -3,7 +3,7 @@ import { passwordResetSchema } from '@civar/domain/schemas/account';
 import { useResetPasswordMutation } from '../../../api/auth';
 import Button from '../../../components/Button';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { showToast } from '../../../components/ToastHost';
+import { showToast } from '../../../utils/toast';
 import { PasswordField } from '../fields';
 import AuthLayout from './AuthLayout';
 import CodeField from './CodeField';

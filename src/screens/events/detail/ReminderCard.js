@@ -3,7 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { hasEventEnded, isEventOpen } from '@civar/domain/events';
 import { listRemainingLeadHours } from '@civar/domain/notifications/reminders';
-import { selectHome } from '../../../api/home';
+import { selectPublicUrl } from '../../../api/home';
 import Card from '../../../components/Card';
 import SwitchRow from '../../../components/form/SwitchRow';
 import IconTile from '../../../components/IconTile';
@@ -23,7 +23,7 @@ export default function ReminderCard({ event, attendance, onChange }) {
   const { t } = useTranslation();
   const links = useLinks();
   const now = useNow();
-  const publicUrl = useSelector(state => selectHome(state).public_url);
+  const publicUrl = useSelector(selectPublicUrl);
   const popStyle = usePopStyle(attendance.following);
   const isOpen = isEventOpen(event, now);
   const reminderCount = listRemainingLeadHours(event, now).length;

@@ -55,7 +55,7 @@ function AuthorDeletion({ form, author: { id, name, article_count } }) {
 function AuthorForm({ author }) {
   const { t } = useTranslation();
   const [saveAuthor] = useSaveAuthorMutation();
-  const closeScreen = useCloseWithToast();
+  const closeWithToast = useCloseWithToast();
   const form = useDraftForm({
     name: 'author',
     schema: authorSchema,
@@ -64,7 +64,9 @@ function AuthorForm({ author }) {
   });
   const saveAction = {
     label: t('manage.form.save'),
-    onPress: form.submit(saveAuthor, () => closeScreen(t('manage.form.saved'))),
+    onPress: form.submit(saveAuthor, () =>
+      closeWithToast(t('manage.form.saved')),
+    ),
   };
 
   return (

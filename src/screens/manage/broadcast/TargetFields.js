@@ -13,7 +13,6 @@ import PlaceField from '../kit/PlaceField';
 import SelectField from '../kit/SelectField';
 
 const TARGET_TYPES = ['event', 'article', 'place', 'author', 'duty'];
-const SEARCH_DEBOUNCE_MS = 300;
 
 const getRecordLabel = record => record?.title ?? record?.name;
 
@@ -21,8 +20,7 @@ function RecordField({ targetType, ...fieldProps }) {
   const { t } = useTranslation();
   const { formatRelativeDay, getDay } = useDates();
   const [searchText, setSearchText] = useState('');
-  const q =
-    useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
+  const q = useDebouncedValue(searchText.trim()) || undefined;
   const query = useBroadcastTargetsQuery({ targetType, q });
   const id = useWatch({ control: fieldProps.form.control, name: 'target_id' });
   const { currentData: target } = useBroadcastTargetQuery(

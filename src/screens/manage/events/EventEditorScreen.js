@@ -45,7 +45,7 @@ function EventForm({ event }) {
   const isAdmin = role === 'admin';
   const hasOneVenue = !isAdmin && owned_place_ids.length === 1;
   const [saveEvent] = useSaveEventMutation();
-  const closeScreen = useCloseWithToast();
+  const closeWithToast = useCloseWithToast();
   const form = useDraftForm({
     name: 'event',
     schema: isAdmin ? eventSchema : ownerEventSchema,
@@ -58,7 +58,7 @@ function EventForm({ event }) {
   const [labelKey, toastKey] = getSubmitKeys(event, isAdmin);
   const submitAction = {
     label: t(labelKey),
-    onPress: form.submit(saveEvent, () => closeScreen(t(toastKey))),
+    onPress: form.submit(saveEvent, () => closeWithToast(t(toastKey))),
   };
 
   return (

@@ -22,7 +22,7 @@ export default function TransitionButton({ event, transition, style }) {
   const [isOpen, setOpen] = useState(false);
   const [setEventStatus, { isLoading }] = useSetEventStatusMutation();
   const form = useSchemaForm(eventNoteSchema, { note: '' });
-  const closeScreen = useCloseWithToast();
+  const closeWithToast = useCloseWithToast();
   const getText = key => t(`managedEvents.${transition}.${key}`);
 
   async function saveStatus({ note }) {
@@ -47,7 +47,9 @@ export default function TransitionButton({ event, transition, style }) {
         message={getText('message')}
         confirmLabel={getText('confirm')}
         busy={isLoading}
-        onConfirm={form.submit(saveStatus, () => closeScreen(getText('done')))}
+        onConfirm={form.submit(saveStatus, () =>
+          closeWithToast(getText('done')),
+        )}
         onClose={() => setOpen(false)}
       >
         {hasNote && (

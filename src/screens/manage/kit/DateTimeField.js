@@ -12,13 +12,15 @@ import PickerInput from './PickerInput';
  * Edits a day ('2026-10-15', `mode` 'date') or a time ('18:30', `mode` 'time')
  * with the device's picker. Other props go to `PickerInput`.
  */
-export function WallClockInput({ mode, value, min, max, onChange, ...props }) {
+export function WallClockInput({ mode, value, onChange, ...props }) {
   const { DatePicker } = useDevice().views;
   const dates = useDates();
   const [isOpen, setOpen] = useState(false);
-  const isCurrentYear = value?.startsWith(dates.today.slice(0, 4));
   const formatDay = () =>
-    dates.formatDay(value, isCurrentYear ? 'medium' : 'shortWithYear');
+    dates.formatDay(
+      value,
+      dates.isCurrentYear(value) ? 'medium' : 'shortWithYear',
+    );
 
   function pickValue(pickedValue) {
     setOpen(false);
@@ -37,8 +39,6 @@ export function WallClockInput({ mode, value, min, max, onChange, ...props }) {
         <DatePicker
           mode={mode}
           value={value || (mode === 'date' ? dates.today : undefined)}
-          min={min}
-          max={max}
           onPick={pickValue}
           onDismiss={() => setOpen(false)}
         />
@@ -49,14 +49,12 @@ export function WallClockInput({ mode, value, min, max, onChange, ...props }) {
 
 /**
  * Edits an ISO instant (or null) as a day and a time in the area's zone.
- * `defaultDay` or `defaultTime` completes the first pick.
+ * `defaultTime` or today completes the first pick.
  */
 export function DateTimeInput({
   label,
   value,
   onChange,
-  minDay,
-  defaultDay,
   defaultTime = '12:00',
   error,
   hint,
@@ -76,7 +74,6 @@ export function DateTimeInput({
           label={label}
           name={t('manage.form.dateOf', { label })}
           value={day}
-          min={minDay}
           isInvalid={Boolean(error)}
           onChange={newDay => changeInstant(newDay, time ?? defaultTime)}
           style={styles.day}
@@ -87,9 +84,7 @@ export function DateTimeInput({
           name={t('manage.form.timeOf', { label })}
           value={time}
           isInvalid={Boolean(error)}
-          onChange={newTime =>
-            changeInstant(day ?? defaultDay ?? dates.today, newTime)
-          }
+          onChange={newTime => changeInstant(day ?? dates.today, newTime)}
           style={styles.time}
         />
       </View>

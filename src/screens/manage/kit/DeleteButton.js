@@ -4,9 +4,10 @@ import { useCloseWithToast } from './useCloseWithToast';
 
 /**
  * A `ConfirmButton` that runs the mutation `onDelete`, then discards the draft
- * of `form`, if given, and leaves the screen.
+ * of `form`, if given, and leaves the screen. A screen in a nested stack passes
+ * `onDeleted(toastTitle)` to leave the whole stack instead.
  */
-export default function DeleteButton({ form, onDelete, ...props }) {
+export default function DeleteButton({ form, onDelete, onDeleted, ...props }) {
   const { t } = useTranslation();
   const closeWithToast = useCloseWithToast();
 
@@ -14,7 +15,8 @@ export default function DeleteButton({ form, onDelete, ...props }) {
     const { error } = await onDelete();
     if (!error) {
       form?.discardDraft();
-      closeWithToast(t('manage.form.deleted'));
+      const closeScreen = onDeleted ?? closeWithToast;
+      closeScreen(t('manage.form.deleted'));
     }
   }
 

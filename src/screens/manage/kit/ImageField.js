@@ -8,7 +8,7 @@ import { RADIUS } from '../../../styles/metrics';
 import UploadButton from './UploadButton';
 
 /** Binds one image path, or null, to the field `name`. `round` suits portraits. */
-export default function ImageField({ form, name, label, hint, round }) {
+export default function ImageField({ form, name, label, round }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   return (
@@ -35,7 +35,7 @@ export default function ImageField({ form, name, label, hint, round }) {
           />
         )}
       </View>
-      <HelperText error={fieldState.error?.message} hint={hint} />
+      <HelperText error={fieldState.error?.message} />
     </View>
   );
 }

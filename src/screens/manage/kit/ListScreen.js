@@ -10,8 +10,6 @@ import Screen from '../../../components/layout/Screen';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { GUTTER } from '../../../styles/metrics';
 
-const SEARCH_DEBOUNCE_MS = 300;
-
 function StatusFilter({ statuses, value, onChange }) {
   const { t } = useTranslation();
   return (
@@ -56,8 +54,7 @@ export default function ListScreen({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState(useRoute().params?.status);
-  const q =
-    useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
+  const q = useDebouncedValue(searchText.trim()) || undefined;
   const query = useListQuery({ ...params, q, status });
   const addAction = add && { icon: 'plus', ...add };
   const noMatch = {

@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import SwitchRow from '../../../components/form/SwitchRow';
 
 /** Binds a `SwitchRow` to the boolean field `name`. */
@@ -11,11 +10,7 @@ export default function SwitchField({ form, name, label, hint }) {
       hint={hint}
       value={field.value}
       onChange={field.onChange}
-      style={styles.row}
+      flush
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0, paddingVertical: 0 },
-});

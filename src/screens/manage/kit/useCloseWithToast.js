@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { showToast } from '../../../components/ToastHost';
+import { showToast } from '../../../utils/toast';
 
 /** Returns a function that shows a success toast and leaves the screen. */
 export function useCloseWithToast() {

@@ -12,7 +12,7 @@ export function useLocationHint() {
   return place =>
     place.address ||
     place.landmark ||
-    t('managePlaces.fromCenter', {
+    t('place.fromCentre', {
       distance: formatDistance(distanceBetween(center, place), i18n.language),
     });
 }

@@ -47,7 +47,7 @@ export default function HoursField({ form, name }) {
         hint={t('managePlaces.hours.showHint')}
         value={Boolean(hours)}
         onChange={toggleHours}
-        style={styles.toggle}
+        flush
       />
       {hours && (
         <Card outlined divided>
@@ -82,6 +82,5 @@ export default function HoursField({ form, name }) {
 }
 
 const styles = StyleSheet.create({
-  toggle: { paddingHorizontal: 0, paddingVertical: 0 },
   day: { gap: 4, minHeight: 46, paddingLeft: 14, paddingRight: 6 },
 });

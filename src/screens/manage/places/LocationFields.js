@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
-import { useDevice } from '../../../device/DeviceContext';
+import PlaceMap from '../../../components/places/PlaceMap';
 import { useArea } from '../../../hooks/useArea';
 import { RADIUS } from '../../../styles/metrics';
 import PinCandidates from './PinCandidates';
@@ -20,24 +19,6 @@ function PinStatus({ status }) {
       icon={isPrecise ? 'map-marker-check-outline' : 'map-marker-alert-outline'}
       title={t([`managePlaces.pin.${status}`, `location.${status}`])}
       hint={t('managePlaces.pin.hint', { context: status })}
-    />
-  );
-}
-
-function MovablePinMap({ pin, onMovePin }) {
-  const { t } = useTranslation();
-  const { Map } = useDevice().views;
-  const [hasFailed, setFailed] = useState(false);
-  if (!Map || hasFailed) {
-    return null;
-  }
-  return (
-    <Map
-      pin={pin}
-      label={t('managePlaces.pin.map')}
-      onMovePin={onMovePin}
-      onFail={() => setFailed(true)}
-      style={styles.map}
     />
   );
 }
@@ -82,7 +63,13 @@ export default function LocationFields({ form }) {
         />
       </View>
       {(pin || ['notFound', 'ambiguous'].includes(status)) && (
-        <MovablePinMap pin={pin ?? center} onMovePin={editor.movePin} />
+        <PlaceMap
+          place={pin ?? center}
+          height={220}
+          label={t('managePlaces.pin.map')}
+          onMovePin={editor.movePin}
+          style={styles.map}
+        />
       )}
       {status && <PinStatus status={status} />}
       {editor.candidates.length > 0 && (
@@ -118,5 +105,5 @@ export default function LocationFields({ form }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   cell: { flex: 1 },
-  map: { height: 220, overflow: 'hidden', borderRadius: RADIUS.control },
+  map: { overflow: 'hidden', borderRadius: RADIUS.control },
 });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { email } from '@civar/domain/schemas/account';
 import { useReplaceOwnersMutation } from '../../../api/managedPlaces';
@@ -20,7 +19,7 @@ function OwnerRow({ owner, onRemove }) {
     <ListRow
       title={name}
       hint={owner.display_name && owner.email}
-      style={styles.row}
+      flush
       trailing={
         <ConfirmButton
           compact
@@ -91,7 +90,3 @@ export default function OwnersSection({ place, onChange }) {
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0, paddingVertical: 0 },
-});

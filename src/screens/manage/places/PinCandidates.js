@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { distanceBetween } from '@civar/domain/distance';
 import { joinWithDot } from '@civar/domain/format/text';
+import RadioGroup from '../../../components/form/RadioGroup';
 import RadioOption from '../../../components/form/RadioOption';
 import { useLocationHint } from '../kit/useLocationHint';
 
@@ -12,11 +12,7 @@ export default function PinCandidates({ candidates, pin, onSelect }) {
   const { t } = useTranslation();
   const getLocationHint = useLocationHint();
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('managePlaces.pin.ambiguous')}
-      style={styles.options}
-    >
+    <RadioGroup label={t('managePlaces.pin.ambiguous')}>
       {candidates.map((candidate, index) => (
         <RadioOption
           key={index}
@@ -31,10 +27,6 @@ export default function PinCandidates({ candidates, pin, onSelect }) {
           onPress={() => onSelect(candidate)}
         />
       ))}
-    </View>
+    </RadioGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: 8 },
-});

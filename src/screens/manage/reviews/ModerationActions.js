@@ -6,7 +6,7 @@ import {
 } from '../../../api/moderation';
 import { useSaveReplyMutation } from '../../../api/reviews';
 import Button from '../../../components/Button';
-import { showToast } from '../../../components/ToastHost';
+import { showToast } from '../../../utils/toast';
 import ConfirmButton from '../kit/ConfirmButton';
 
 export default function ModerationActions({ review }) {

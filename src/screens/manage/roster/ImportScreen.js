@@ -79,7 +79,7 @@ export default function ImportScreen({ navigation }) {
             leading={<IconTile icon="file-table-outline" tone="ok" />}
             title={t('roster.import.file')}
             hint={t('roster.import.fileHint', ROSTER_LIMITS)}
-            trailing={isReadingFile && <Spinner color="link" />}
+            trailing={isReadingFile && <Spinner />}
             disabled={isLoading}
             onPress={pickFile}
           />

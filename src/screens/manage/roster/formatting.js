@@ -7,10 +7,11 @@ export const formatContact = ({ address, landmark, phone }) =>
   joinWithDot(address, landmark, phone && formatPhone(phone));
 
 /** Formats `day` in `pattern`, with the year unless it is the current one. */
-export function formatRosterDay(day, dates, pattern = 'medium') {
-  const isCurrentYear = day.slice(0, 4) === dates.today.slice(0, 4);
-  return dates.formatDay(day, isCurrentYear ? pattern : `${pattern}WithYear`);
-}
+export const formatRosterDay = (day, dates, pattern = 'medium') =>
+  dates.formatDay(
+    day,
+    dates.isCurrentYear(day) ? pattern : `${pattern}WithYear`,
+  );
 
 /** Returns '24 October', '24–29 October' or '30 October – 2 November'. */
 export function formatDayRange(firstDay, lastDay, dates) {

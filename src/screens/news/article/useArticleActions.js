@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { showToast } from '../../../components/ToastHost';
 import { useLinks } from '../../../hooks/useLinks';
 import {
   articleSaveToggled,
   selectIsArticleSaved,
 } from '../../../redux/slices/reading';
+import { showToast } from '../../../utils/toast';
 
 /** Returns the article header's text size, save and share buttons. */
 export function useArticleActions(article, onTextSizePress) {

@@ -3,7 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import Button from '../../../components/Button';
-import { showToast } from '../../../components/ToastHost';
+import { showToast } from '../../../utils/toast';
 import InlineConfirmSheet from './InlineConfirmSheet';
 
 /**

@@ -1,19 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import BottomSheet from '../../../components/modals/BottomSheet';
-import ThemedText from '../../../components/ThemedText';
+import { Confirmation } from '../../../components/modals/ConfirmSheet';
 
 /**
  * A BottomSheet whose content is replaced while `confirmation` is set, because
- * iOS cannot reliably dismiss two stacked modals at once. `confirmation` is
- * `{title, message, confirmLabel, cancelLabel, busy, onConfirm}`.
+ * iOS cannot reliably dismiss two stacked modals at once. `confirmation` holds a
+ * `title` and the props of `Confirmation`.
  */
 export default function InlineConfirmSheet({
   confirmation,
   onCancel,
   ...sheetProps
 }) {
-  const { t } = useTranslation();
   if (!confirmation) {
     return <BottomSheet {...sheetProps} />;
   }
@@ -23,18 +20,7 @@ export default function InlineConfirmSheet({
       title={confirmation.title}
       onClose={onCancel}
     >
-      <ThemedText color="muted">{confirmation.message}</ThemedText>
-      <Button
-        kind="danger"
-        label={confirmation.confirmLabel}
-        busy={confirmation.busy}
-        onPress={confirmation.onConfirm}
-      />
-      <Button
-        kind="secondary"
-        label={confirmation.cancelLabel ?? t('common.cancel')}
-        onPress={onCancel}
-      />
+      <Confirmation {...confirmation} onCancel={onCancel} />
     </BottomSheet>
   );
 }

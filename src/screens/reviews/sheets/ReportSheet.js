@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { REPORT_REASONS } from '@civar/domain/schemas/review';
 import { useBlockMemberMutation } from '../../../api/blocks';
 import { useReportReviewMutation } from '../../../api/moderation';
 import Button from '../../../components/Button';
+import RadioGroup from '../../../components/form/RadioGroup';
 import RadioOption from '../../../components/form/RadioOption';
 import TextLink from '../../../components/TextLink';
-import { showToast } from '../../../components/ToastHost';
+import { showToast } from '../../../utils/toast';
 import { getAuthorName } from '../authorName';
 import InlineConfirmSheet from './InlineConfirmSheet';
 
@@ -53,11 +53,7 @@ export default function ReportSheet({ review, visible, onClose }) {
       onCancel={() => setConfirmingBlock(false)}
       onClose={onClose}
     >
-      <View
-        role="radiogroup"
-        aria-label={t('reviews.report.reason')}
-        style={styles.reasons}
-      >
+      <RadioGroup label={t('reviews.report.reason')}>
         {REPORT_REASONS.map(option => (
           <RadioOption
             key={option}
@@ -66,7 +62,7 @@ export default function ReportSheet({ review, visible, onClose }) {
             onPress={() => setReason(option)}
           />
         ))}
-      </View>
+      </RadioGroup>
       <Button
         label={t('reviews.report.send')}
         disabled={!reason}
@@ -81,7 +77,3 @@ export default function ReportSheet({ review, visible, onClose }) {
     </InlineConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { gap: 8 },
-});

@@ -6,7 +6,7 @@ import {
   useSaveReviewMutation,
 } from '../../../api/reviews';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { showToast } from '../../../components/ToastHost';
+import { showToast } from '../../../utils/toast';
 import EditorSheet from './EditorSheet';
 import ReviewTextField from './ReviewTextField';
 import StarField from './StarField';

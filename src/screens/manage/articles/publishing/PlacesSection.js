@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MAX_ARTICLE_PLACES } from '@civar/domain/schemas/article';
 import Button from '../../../../components/Button';
@@ -32,7 +31,7 @@ function LinkedPlaceRow({ id, onRemove }) {
           onPress={onRemove}
         />
       }
-      style={styles.row}
+      flush
     />
   );
 }
@@ -80,7 +79,3 @@ export default function PlacesSection({ form }) {
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0, paddingVertical: 0 },
-});

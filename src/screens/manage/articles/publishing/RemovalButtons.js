@@ -4,6 +4,7 @@ import {
   useSaveArticleMutation,
 } from '../../../../api/managedNews';
 import ConfirmButton from '../../kit/ConfirmButton';
+import DeleteButton from '../../kit/DeleteButton';
 import { useArticleEditor } from '../EditorContext';
 
 /** Unpublishes or deletes the stored article. */
@@ -18,14 +19,6 @@ export default function RemovalButtons() {
     () => closeEditor(t('manageArticles.unpublish.done')),
   );
 
-  async function deleteAndClose() {
-    const { error } = await deleteArticle(article.id);
-    if (!error) {
-      form.discardDraft();
-      closeEditor(t('manage.form.deleted'));
-    }
-  }
-
   return (
     <>
       {article.status === 'published' && (
@@ -39,13 +32,13 @@ export default function RemovalButtons() {
           onConfirm={unpublishArticle}
         />
       )}
-      <ConfirmButton
-        icon="trash-can-outline"
+      <DeleteButton
+        form={form}
         label={t('manageArticles.delete.action')}
         title={t('manageArticles.delete.title')}
         message={t('manageArticles.delete.message')}
-        confirmLabel={t('manage.form.delete')}
-        onConfirm={deleteAndClose}
+        onDelete={() => deleteArticle(article.id)}
+        onDeleted={closeEditor}
       />
     </>
   );

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { summarizeBody } from '@civar/domain/articles';
 import { ARTICLE_TYPES } from '@civar/domain/schemas/article';
 import HelperText from '../../../../components/form/HelperText';
@@ -35,7 +34,7 @@ export default function TextSummary({ form: { control } }) {
         chevron={false}
         trailing={<Icon name="pencil-outline" color="link" />}
         onPress={() => navigation.goBack()}
-        style={styles.row}
+        flush
       />
       <HelperText error={(errors.title ?? errors.body)?.message} />
       <SegmentedControl
@@ -50,7 +49,3 @@ export default function TextSummary({ form: { control } }) {
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0, paddingVertical: 0 },
-});

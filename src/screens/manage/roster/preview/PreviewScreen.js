@@ -6,8 +6,9 @@ import { isUnresolved, listFills } from '@civar/domain/rosterPreview';
 import Banner from '../../../../components/Banner';
 import Screen from '../../../../components/layout/Screen';
 import DiscardGuard from '../../../../components/modals/DiscardGuard';
-import { showToast } from '../../../../components/ToastHost';
 import { draftRemoved } from '../../../../redux/slices/drafts';
+import { CARD_GAP } from '../../../../styles/metrics';
+import { showToast } from '../../../../utils/toast';
 import FillOffer from './FillOffer';
 import RowList from './RowList';
 import SaveFooter from './SaveFooter';
@@ -85,5 +86,5 @@ export default function PreviewScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginBottom: 12 },
+  banner: { marginBottom: CARD_GAP },
 });

@@ -11,9 +11,9 @@ import {
 import { hasPharmacyReason, isUnresolved } from '@civar/domain/rosterPreview';
 import { CardListItem } from '../../../../components/Card';
 import { ScreenList } from '../../../../components/layout/scrollViews';
-import { showToast } from '../../../../components/ToastHost';
 import Touchable from '../../../../components/Touchable';
 import { selectCardsById } from '../../../../redux/guide';
+import { showToast } from '../../../../utils/toast';
 import { PlaceSheet } from '../../kit/PlaceField';
 import { usePharmacyPredicate } from '../usePharmacyPredicate';
 import NewPharmacySheet from './NewPharmacySheet';

@@ -5,6 +5,7 @@ import { joinWithDot } from '@civar/domain/format/text';
 import { hasPharmacyReason } from '@civar/domain/rosterPreview';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
+import RadioGroup from '../../../../components/form/RadioGroup';
 import RadioOption from '../../../../components/form/RadioOption';
 import ThemedText from '../../../../components/ThemedText';
 import { useDates } from '../../../../hooks/useDates';
@@ -35,11 +36,7 @@ function Candidates({ row, onSelect }) {
         </ThemedText>
       )}
       {row.candidates.length > 0 && (
-        <View
-          role="radiogroup"
-          aria-label={t('roster.shift.pharmacy')}
-          style={styles.candidates}
-        >
+        <RadioGroup label={t('roster.shift.pharmacy')}>
           {row.candidates.map(candidate => (
             <RadioOption
               key={candidate.id}
@@ -53,7 +50,7 @@ function Candidates({ row, onSelect }) {
               style={styles.candidate}
             />
           ))}
-        </View>
+        </RadioGroup>
       )}
     </>
   );
@@ -150,7 +147,6 @@ export default function UnresolvedCard({
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: CARD_GAP },
-  candidates: { gap: 8 },
   candidate: { minHeight: MIN_TOUCH_SIZE },
   actions: { flexDirection: 'row', gap: 8 },
   action: { flex: 1 },
