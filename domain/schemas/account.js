@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { id, instant, line, rawText, text } from './fields.js';
 
-export const LANGUAGES = ['tr', 'en'];
+export const DEFAULT_LANGUAGE = 'tr';
+export const LANGUAGES = [DEFAULT_LANGUAGE, 'en'];
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const MIN_PASSWORD_LENGTH = 8;

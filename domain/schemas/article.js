@@ -36,3 +36,10 @@ export const articleSchema = v.pipe(
 export const articleChangesSchema = v.partial(
   v.object({ ...entries, updated_at: instant }),
 );
+
+/** The query parameters that filter an article list. */
+export const articleFilterEntries = {
+  type: v.optional(v.picklist(ARTICLE_TYPES)),
+  author_id: v.optional(id),
+  place_id: v.optional(id),
+};

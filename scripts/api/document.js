@@ -41,7 +41,7 @@ function renderRoute({ name, summary, query = {}, body }) {
   );
   return [
     `### \`${name}\``,
-    `**${response}.** ${summary.replace(/\.?$/, '.')}`,
+    `**${response}.** ${summary}`,
     renderFieldTable('Query', {
       ...query,
       properties: Object.fromEntries(filters),

@@ -15,7 +15,7 @@ async function importAddresses({ db, area }, file, { dryRun }) {
 }
 
 export const importAddressesCommand = new Command('import-addresses')
-  .description('teach the geocoder the streets and doors in a file')
+  .description('add the streets and doors in a file to the geocoder')
   .argument('<file>', 'Overpass JSON, or a CSV or XLSX of door numbers')
   .option('--dry-run', 'report what would happen, and save nothing')
   .action(withServices(importAddresses));

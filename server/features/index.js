@@ -2,15 +2,17 @@ import { registerAccountRoutes } from './accounts/routes.js';
 import { deleteExpiredAuthRecords } from './auth/cleanup.js';
 import { sendCodeMail } from './auth/codeMail.js';
 import { registerAuthRoutes } from './auth/routes.js';
-import { registerManagedCategoryRoutes } from './categories/manageRoutes.js';
 import { registerCategoryRoutes } from './categories/routes.js';
+import { registerRosterImportRoutes } from './duty/import/routes.js';
 import { registerDutyRoutes } from './duty/routes.js';
+import { registerManagedEventRoutes } from './events/manage/routes.js';
 import { registerEventRoutes } from './events/routes.js';
 import { registerGeocodingRoutes } from './geocoding/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import { registerHomeRoutes } from './home/routes.js';
 import { registerImageRoutes } from './images/routes.js';
 import { registerManageRoutes } from './manage/routes.js';
+import { registerManagedArticleRoutes } from './news/manage/routes.js';
 import { registerArticleRoutes } from './news/routes.js';
 import { registerAuthorRoutes } from './news/authors/routes.js';
 import { sendArticleNotifications } from './news/manage/service.js';
@@ -21,6 +23,8 @@ import { registerNotificationRoutes } from './notifications/routes.js';
 import { registerPendingEditRoutes } from './pendingEdits/routes.js';
 import { registerManagedPlaceRoutes } from './places/manage/routes.js';
 import { registerPlaceRoutes } from './places/routes.js';
+import { registerBlockRoutes } from './reviews/blocks/routes.js';
+import { registerModerationRoutes } from './reviews/moderation/routes.js';
 import { registerReviewRoutes } from './reviews/routes.js';
 import { registerSearchRoutes } from './search/routes.js';
 
@@ -31,9 +35,14 @@ export const apiRoutes = [
   registerPlaceRoutes,
   registerSearchRoutes,
   registerReviewRoutes,
+  registerBlockRoutes,
+  registerModerationRoutes,
   registerDutyRoutes,
+  registerRosterImportRoutes,
   registerEventRoutes,
+  registerManagedEventRoutes,
   registerArticleRoutes,
+  registerManagedArticleRoutes,
   registerAuthorRoutes,
   registerGeocodingRoutes,
   registerImageRoutes,
@@ -43,7 +52,6 @@ export const apiRoutes = [
   registerPushRoutes,
   registerBroadcastRoutes,
   registerManageRoutes,
-  registerManagedCategoryRoutes,
   registerManagedPlaceRoutes,
   registerPendingEditRoutes,
 ];

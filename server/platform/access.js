@@ -44,5 +44,7 @@ const createRouteOptionsBuilder =
   });
 
 // Each builds route options from a summary and valibot schemas.
-export const [allowAnyone, requireMember, requireOwner, requireAdmin] =
-  ROLE_ORDER.map(createRouteOptionsBuilder);
+export const allowAnyone = createRouteOptionsBuilder('anyone');
+export const requireMember = createRouteOptionsBuilder('member');
+export const requireOwner = createRouteOptionsBuilder('owner');
+export const requireAdmin = createRouteOptionsBuilder('admin');

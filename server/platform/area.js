@@ -3,7 +3,7 @@ import { addYears } from 'date-fns/addYears';
 
 const YEARS_EACH_WAY = 5;
 
-/** The area as the rules in `domain/` and the app know it. */
+/** Returns the `area` object that `domain/` and the app use. */
 export function describeArea(settings, now) {
   const zone = settings.AREA_TIME_ZONE;
   const year = new Date(Date.UTC(now.getUTCFullYear(), 0));

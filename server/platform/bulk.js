@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 // PostgreSQL allows at most 65,535 parameters per statement.
 const BATCH_ROWS = 1000;
 
@@ -11,7 +9,3 @@ export async function writeInBatches(rows, write) {
   }
   return written;
 }
-
-/** Acquires the advisory lock `name` until `trx` ends. */
-export const acquireAdvisoryLock = (trx, name) =>
-  sql`SELECT pg_advisory_xact_lock(hashtext(${name}))`.execute(trx);

@@ -61,7 +61,7 @@ export const mapConstraintErrors = fieldsByConstraint => error => {
 };
 
 export const DEADLOCK_DETECTED = '40P01';
-const FOREIGN_KEY_VIOLATION = '23503';
+export const FOREIGN_KEY_VIOLATION = '23503';
 
 // Socket errors; PostgreSQL's connection, resource and shutdown classes; and
 // the failures that pg reports with no code.

@@ -1,32 +1,27 @@
 import { sql } from 'kysely';
-import { toMs } from '@civar/domain/areaTime';
-import { ApiError, requireFound } from './errors.js';
-
-/**
- * Locks and returns a record. Throws a 404 if it is missing, or a 409 if
- * `expectedUpdatedAt` is set and differs from its `updated_at`.
- */
-export async function lockRecord(trx, table, id, expectedUpdatedAt) {
-  const record = requireFound(
-    await trx
-      .selectFrom(table)
-      .selectAll()
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirst(),
-  );
-  if (
-    expectedUpdatedAt &&
-    toMs(expectedUpdatedAt) !== toMs(record.updated_at)
-  ) {
-    throw new ApiError(409, 'conflict', 'updated_at is no longer current.');
-  }
-  return record;
-}
+import { requireFound } from './errors.js';
 
 /** Returns SQL for `now`, or the previous `updated_at` plus 1 ms if later. */
 export const getNextUpdatedAt = now =>
   sql`greatest(${now}, updated_at + interval '1 millisecond')`;
+
+/** Returns an UPDATE of one record that also advances its `updated_at`. */
+export const buildRecordUpdate = (db, table, id, changes, now) =>
+  db
+    .updateTable(table)
+    .set({ ...changes, updated_at: getNextUpdatedAt(now) })
+    .where('id', '=', id);
+
+/** Deletes a record, or throws a 404 if it is missing. */
+export async function deleteRecord(db, table, id) {
+  requireFound(
+    await db
+      .deleteFrom(table)
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirst(),
+  );
+}
 
 export async function countRows(select) {
   const { total } = await select

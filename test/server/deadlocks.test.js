@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { lockRecord } from '../../server/platform/records.js';
+import { lockRecord } from '../../server/platform/locks.js';
 import { addEvent } from '../support/factories/events.js';
 import { addPlace } from '../support/factories/guide.js';
 import { addAdmin, addMember } from '../support/factories/members.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { lockRecord } from '../../server/platform/records.js';
+import { lockRecord } from '../../server/platform/locks.js';
 import { addPlace } from '../support/factories/guide.js';
 import { addAdmin } from '../support/factories/members.js';
 import { buildShift } from '../support/roster.js';

@@ -1,8 +1,6 @@
 import { HOUR } from '@civar/domain/areaTime';
-import {
-  insertArticles,
-  insertAuthors,
-} from '../../../server/features/news/queries.js';
+import { insertAuthors } from '../../../server/features/news/authors/queries.js';
+import { insertArticles } from '../../../server/features/news/queries.js';
 import { getDemoId, storeDemoImage } from '../fixtures.js';
 import { seedOnce } from '../steps.js';
 import { elifKaraca } from './elifKaraca.js';

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { getNextUpdatedAt } from '../../platform/records.js';
+import { acquireAdvisoryLock } from '../../platform/locks.js';
+import { buildRecordUpdate } from '../../platform/records.js';
 import { roleColumn } from '../../platform/sessions.js';
 
 const ownedPlaceIdsColumn = sql`ARRAY(
@@ -37,16 +38,8 @@ export async function findOrCreateAccount(db, { email, language }, now) {
 }
 
 export const updateProfileRow = (db, id, changes, now) =>
-  db
-    .updateTable('profiles')
-    .set({ ...changes, updated_at: getNextUpdatedAt(now) })
-    .where('id', '=', id)
-    .execute();
-
-const acquireLock = (trx, key) =>
-  sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(trx);
+  buildRecordUpdate(db, 'profiles', id, changes, now).execute();
 
 /** Serialises transactions on `email`, whether or not its account exists. */
-export const lockEmail = (trx, email) => acquireLock(trx, `email:${email}`);
-
-export const lockAccountDeletion = trx => acquireLock(trx, 'account_deletion');
+export const lockEmail = (trx, email) =>
+  acquireAdvisoryLock(trx, `email:${email}`);

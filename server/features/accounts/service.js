@@ -1,14 +1,10 @@
 import { parseImageId } from '@civar/domain/images';
 import { createValidationError, requireFound } from '../../platform/errors.js';
-import { countRows, lockRecord } from '../../platform/records.js';
+import { acquireAdvisoryLock, lockRecord } from '../../platform/locks.js';
+import { countRows, deleteRecord } from '../../platform/records.js';
 import { deleteChallenges } from '../auth/challenges.js';
 import { encodeImage, saveEncodedImage } from '../images/store.js';
-import {
-  findProfile,
-  lockAccountDeletion,
-  lockEmail,
-  updateProfileRow,
-} from './queries.js';
+import { findProfile, lockEmail, updateProfileRow } from './queries.js';
 
 async function deleteAvatarImage(trx, { avatar_url }) {
   if (avatar_url) {
@@ -43,7 +39,7 @@ const countAdmins = db =>
 export const deleteAccount = (db, id) =>
   db.transaction().execute(async trx => {
     // Without this lock, the last two admins could both be deleted.
-    await lockAccountDeletion(trx);
+    await acquireAdvisoryLock(trx, 'delete account');
     const { email } = requireFound(await findProfile(trx, id));
     await lockEmail(trx, email);
     const account = await lockRecord(trx, 'profiles', id);
@@ -52,5 +48,5 @@ export const deleteAccount = (db, id) =>
     }
     await deleteAvatarImage(trx, account);
     await deleteChallenges(trx, email);
-    await trx.deleteFrom('profiles').where('id', '=', id).execute();
+    await deleteRecord(trx, 'profiles', id);
   });

@@ -1,11 +1,9 @@
 import { randomInt } from 'node:crypto';
-import { CODE_LENGTH } from '@civar/domain/schemas/account';
+import { CODE_LENGTH, DEFAULT_LANGUAGE } from '@civar/domain/schemas/account';
 import { hashSecret } from '../../platform/secrets.js';
 import { findAccount } from '../accounts/queries.js';
 import { findActiveChallenge, updateChallenge } from './challenges.js';
 import { renderCodeMail } from './mailTemplate.js';
-
-const DEFAULT_LANGUAGE = 'tr';
 
 const generateCode = () =>
   String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');

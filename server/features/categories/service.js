@@ -1,8 +1,13 @@
 import { sql } from 'kysely';
 import { REVIEWS_ENABLED_BY_KIND } from '@civar/domain/schemas/category';
 import { foldText } from '@civar/domain/text';
-import { mapConstraintErrors, requireFound } from '../../platform/errors.js';
-import { getNextUpdatedAt, lockRecord } from '../../platform/records.js';
+import { mapConstraintErrors } from '../../platform/errors.js';
+import { lockRecord } from '../../platform/locks.js';
+import {
+  buildRecordUpdate,
+  deleteRecord,
+  getNextUpdatedAt,
+} from '../../platform/records.js';
 import { requireNoUnfinishedShifts } from '../places/manage/rules.js';
 import { listCategories } from './queries.js';
 
@@ -60,10 +65,7 @@ export const updateCategory = ({ db, clock }, id, { updated_at, ...fields }) =>
       const placeIds = await lockCategoryPlaces(trx, id);
       await requireNoUnfinishedShifts(trx, placeIds, 'kind', now);
     }
-    return trx
-      .updateTable('categories')
-      .set({ ...fields, updated_at: getNextUpdatedAt(now) })
-      .where('id', '=', id)
+    return buildRecordUpdate(trx, 'categories', id, fields, now)
       .returningAll()
       .executeTakeFirst()
       .catch(throwFieldError);
@@ -80,9 +82,4 @@ export const reorderCategories = ({ db, clock }, ids) =>
     .execute();
 
 export const deleteCategory = (db, id) =>
-  db
-    .deleteFrom('categories')
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirst()
-    .then(requireFound, throwFieldError);
+  deleteRecord(db, 'categories', id).catch(throwFieldError);

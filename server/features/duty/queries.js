@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { getNextUpdatedAt } from '../../platform/records.js';
+import { equalsAny } from '../../platform/conditions.js';
+import { buildRecordUpdate, getNextUpdatedAt } from '../../platform/records.js';
 import { selectCards } from '../places/queries.js';
-
-const among = (column, ids) => eb => eb(column, '=', eb.fn.any(eb.val(ids)));
 
 /** The shifts that touch a range, in order, each with its pharmacy's card. */
 export async function listPublicShifts(db, from, to) {
@@ -15,7 +14,7 @@ export async function listPublicShifts(db, from, to) {
     .orderBy('id')
     .execute();
   const ids = [...new Set(shifts.map(shift => shift.pharmacy_place_id))];
-  const cards = await selectCards(db).where(among('id', ids)).execute();
+  const cards = await selectCards(db).where(equalsAny('id', ids)).execute();
   const pharmacies = new Map(cards.map(card => [card.id, card]));
   return shifts
     .map(shift => ({
@@ -39,31 +38,21 @@ export const findShift = (db, id) =>
     .where('id', '=', id)
     .executeTakeFirst();
 
-/** The times of the shifts that end after `from`, of some pharmacies or of all. */
+/** Lists the shifts that end after `from`, optionally of `pharmacyIds` only. */
 export const listShiftTimesAfter = (db, from, pharmacyIds) =>
   db
     .selectFrom('duty_shifts')
     .select(['id', 'pharmacy_place_id', 'starts_at', 'ends_at'])
     .where('ends_at', '>', new Date(from))
     .$if(Boolean(pharmacyIds), select =>
-      select.where(among('pharmacy_place_id', pharmacyIds)),
+      select.where(equalsAny('pharmacy_place_id', pharmacyIds)),
     )
     .orderBy('starts_at')
     .execute();
 
 export const updateShiftRow = (db, id, fields, now) =>
-  db
-    .updateTable('duty_shifts')
-    .set({ ...fields, updated_at: getNextUpdatedAt(now) })
-    .where('id', '=', id)
+  buildRecordUpdate(db, 'duty_shifts', id, fields, now)
     .returningAll()
-    .executeTakeFirst();
-
-export const deleteShift = (db, id) =>
-  db
-    .deleteFrom('duty_shifts')
-    .where('id', '=', id)
-    .returning('id')
     .executeTakeFirst();
 
 const selectPharmacies = db =>
@@ -83,14 +72,14 @@ export const listPublishedPharmacies = db =>
  */
 export async function lockPharmacies(trx, ids) {
   const rows = await selectPharmacies(trx)
-    .where(among('id', ids))
+    .where(equalsAny('id', ids))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
   return new Map(rows.map(row => [row.id, row]));
 }
 
-/** Sets the phone, address or landmark of each place; what is left out stays. */
+/** Sets the phone, address and landmark of `places`. Absent fields are kept. */
 export const updatePharmacyDetails = (db, places, now) =>
   sql`
     UPDATE places SET

@@ -3,14 +3,12 @@ import { instant } from '@civar/domain/schemas/fields';
 import { shiftChangesSchema, shiftSchema } from '@civar/domain/schemas/shift';
 import { matchesQuery } from '@civar/domain/text';
 import { requireAdmin, allowAnyone } from '../../platform/access.js';
-import { requireFound } from '../../platform/errors.js';
+import { deleteRecord } from '../../platform/records.js';
 import {
   idParamsSchema,
   createListQuerySchema,
   slicePage,
 } from '../../platform/requests.js';
-import { registerRosterImportRoutes } from './import/routes.js';
-import { deleteShift } from './queries.js';
 import { loadPublicRoster } from './publicRoster.js';
 import { createShift, updateShift } from './service.js';
 
@@ -18,7 +16,7 @@ export function registerDutyRoutes(app, services) {
   app.get(
     '/duty-shifts',
     allowAnyone(
-      'Shifts that touch the range, by default from now to the end of day 14.',
+      'Shifts that overlap the range, by default from now to the end of day 14.',
       {
         query: createListQuerySchema({
           from: v.optional(instant),
@@ -38,7 +36,7 @@ export function registerDutyRoutes(app, services) {
   app.post(
     '/duty-shifts',
     requireAdmin(
-      'Gives a published pharmacy a shift. An overlap is a 422 with the other shift in `error.clash`.',
+      'Creates a shift for a published pharmacy. An overlap is a 422 with the other shift in `error.clash`.',
       { body: shiftSchema },
     ),
     async ({ body }, reply) => {
@@ -49,7 +47,7 @@ export function registerDutyRoutes(app, services) {
 
   app.put(
     '/duty-shifts/:id',
-    requireAdmin('Changes a shift, under the same rules as adding one.', {
+    requireAdmin('Changes a shift, under the same rules as creating one.', {
       params: idParamsSchema,
       body: shiftChangesSchema,
     }),
@@ -58,12 +56,10 @@ export function registerDutyRoutes(app, services) {
 
   app.delete(
     '/duty-shifts/:id',
-    requireAdmin('Removes a shift.', { params: idParamsSchema }),
+    requireAdmin('Deletes a shift.', { params: idParamsSchema }),
     async ({ params }, reply) => {
-      requireFound(await deleteShift(services.db, params.id));
+      await deleteRecord(services.db, 'duty_shifts', params.id);
       return reply.code(204).send();
     },
   );
-
-  registerRosterImportRoutes(app, services);
 }

@@ -5,7 +5,7 @@ import { validate } from '@civar/domain/schemas/validate';
 import { createClashDetector } from '@civar/domain/shiftClashes';
 import { writeInBatches } from '../../platform/bulk.js';
 import { requireFound, createValidationError } from '../../platform/errors.js';
-import { lockRecord } from '../../platform/records.js';
+import { lockRecord } from '../../platform/locks.js';
 import {
   findShift,
   insertShifts,

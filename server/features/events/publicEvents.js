@@ -1,7 +1,7 @@
 import { selectCursorPage } from '../../platform/cursor.js';
 import { requireFound } from '../../platform/errors.js';
 import { selectPage } from '../../platform/records.js';
-import { createTextFilter, selectPublicEvents } from './queries.js';
+import { matchesEventText, selectPublicEvents } from './queries.js';
 
 const HOME_EVENT_COUNT = 5;
 
@@ -47,7 +47,7 @@ const selectPeriodPage = (select, query, now) =>
 export async function loadEventPage(db, scope, query) {
   const { q, place_id, status } = query;
   const select = selectWithVenueId(db)
-    .where(createTextFilter(q))
+    .where(matchesEventText(q))
     .where(eb => eb.and({ 'places.id': place_id, 'events.status': status }));
   if (place_id) {
     scope.addTags(`events.place_id:${place_id}`, `places.id:${place_id}`);

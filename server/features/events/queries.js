@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { PUBLIC_EVENT_STATUSES } from '@civar/domain/events';
-import { foldText, tokenizeQuery } from '@civar/domain/text';
+import { foldText } from '@civar/domain/text';
+import { containsAllWords } from '../../platform/conditions.js';
 
 /** Requires a left join of the venue as `places`. */
 export const EVENT_COLUMNS = [
@@ -37,16 +38,8 @@ export const selectPublicEvents = db =>
     .select([...EVENT_COLUMNS, 'places.id as place_id'])
     .where('events.status', 'in', PUBLIC_EVENT_STATUSES);
 
-/** Returns a `where` callback that matches every word of `query`. */
-export const createTextFilter =
-  (query = '') =>
-  eb =>
-    eb.and(
-      tokenizeQuery(query).map(
-        word =>
-          sql`(strpos(events.title_folded, ${word}) > 0 OR strpos(events.body_folded, ${word}) > 0)`,
-      ),
-    );
+export const matchesEventText = query =>
+  containsAllWords(['events.title_folded', 'events.body_folded'], query);
 
 /** Selects the public events that `userId` follows or has answered. */
 export const selectMemberEvents = (db, userId) =>

@@ -11,9 +11,8 @@ import {
 } from '../../platform/requests.js';
 import { saveAttendance } from './attendance.js';
 import { buildCalendarFile } from './calendar.js';
-import { registerManagedEventRoutes } from './manage/routes.js';
 import { loadEventPage, loadPublicEvent } from './publicEvents.js';
-import { createTextFilter, selectMemberEvents } from './queries.js';
+import { matchesEventText, selectMemberEvents } from './queries.js';
 
 const eventsQuerySchema = createCursorQuerySchema({
   period: v.optional(v.picklist(['upcoming', 'past']), 'upcoming'),
@@ -76,10 +75,8 @@ export function registerEventRoutes(app, services) {
     ),
     ({ member, query }) =>
       selectPage(
-        selectMemberEvents(db, member.id).where(createTextFilter(query.q)),
+        selectMemberEvents(db, member.id).where(matchesEventText(query.q)),
         query,
       ),
   );
-
-  registerManagedEventRoutes(app, services);
 }

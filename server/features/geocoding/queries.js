@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { writeInBatches, acquireAdvisoryLock } from '../../platform/bulk.js';
+import { writeInBatches } from '../../platform/bulk.js';
+import { acquireAdvisoryLock } from '../../platform/locks.js';
 
 const KEY_COLUMNS = [
   'street',

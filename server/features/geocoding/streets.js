@@ -48,7 +48,8 @@ function separateStreets(points) {
 
   const streets = [];
   for (const first of unvisited.keys()) {
-    const [street, reached] = [new Set(), new Set([first])];
+    const street = new Set();
+    const reached = new Set([first]);
     for (const cell of reached) {
       unvisited.get(cell).forEach(streetPoint => street.add(streetPoint));
       unvisited.delete(cell);

@@ -26,7 +26,7 @@ export function registerImageRoutes(app, { db, clock, createCachedHandler }) {
 
   app.get(
     '/images/:id',
-    allowAnyone('An uploaded picture as JPEG.', {
+    allowAnyone('An uploaded image as JPEG.', {
       params: idParamsSchema,
       query: sizeQuerySchema,
     }),

@@ -3,26 +3,13 @@ import {
   MAX_IMAGE_BYTES,
   MAX_IMAGE_MEGABYTES,
 } from '@civar/domain/images';
-import { ApiError, createValidationError } from '../../platform/errors.js';
-
-async function readFirstFile(request) {
-  try {
-    const part = await request.file({
-      limits: { fileSize: MAX_IMAGE_BYTES, parts: 10 },
-      // `toBuffer` misses a limit that is reached at a chunk boundary.
-      throwFileSizeLimit: false,
-    });
-    const bytes = await part.toBuffer();
-    return { bytes, isTruncated: part.file.truncated };
-  } catch {
-    throw createValidationError({ file: 'required' });
-  }
-}
+import { ApiError } from '../../platform/errors.js';
+import { readUploadedFile } from '../../platform/uploads.js';
 
 /** Returns the bytes of the first file in a multipart `request`. */
 export async function readUploadedImage(request) {
-  const { bytes, isTruncated } = await readFirstFile(request);
-  if (isTruncated) {
+  const bytes = await readUploadedFile(request, MAX_IMAGE_BYTES);
+  if (bytes.length > MAX_IMAGE_BYTES) {
     const message = `file exceeds ${MAX_IMAGE_MEGABYTES} MB.`;
     const fields = { file: IMAGE_TOO_LARGE };
     throw new ApiError(413, 'too_large', message, { fields });

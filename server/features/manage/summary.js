@@ -1,7 +1,7 @@
 import { countCategories } from '../categories/queries.js';
 import { loadRosterSummary } from '../duty/summary.js';
 import { countManagedEvents } from '../events/manage/queries.js';
-import { loadNewsSummary } from '../news/summary.js';
+import { loadNewsSummary } from '../news/manage/queries.js';
 import { loadBroadcastSummary } from '../notifications/broadcasts/queries.js';
 import { countPendingEdits } from '../pendingEdits/queries.js';
 import { countManagedPlaces } from '../places/manage/queries.js';

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import { buildImagePath, parseImageId } from '@civar/domain/images';
+import { equalsAny } from '../../platform/conditions.js';
 import { requireFound } from '../../platform/errors.js';
 import { selectCards } from '../places/queries.js';
-import { findAuthor } from './authors/publicAuthors.js';
+import { findAuthor } from './authors/queries.js';
 import {
   PLACE_IDS_COLUMN,
   isPublicAt,
@@ -29,7 +29,7 @@ async function getImageSizes(db, paths) {
   const images = await db
     .selectFrom('images')
     .select(['id', 'width', 'height'])
-    .where(sql`id = ANY(${paths.map(parseImageId)})`)
+    .where(equalsAny('id', paths.map(parseImageId)))
     .execute();
   return Object.fromEntries(
     images.map(({ id, ...size }) => [buildImagePath(id), size]),

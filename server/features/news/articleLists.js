@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { equalsAny } from '../../platform/conditions.js';
 import { selectCursorRows } from '../../platform/cursor.js';
 import { findPublishedPlace } from '../places/queries.js';
 import {
@@ -57,7 +58,7 @@ function locatePage({ page, per_page, before }, checkpoints) {
 
 const listCardsByIds = (db, ids) =>
   selectArticleCards(db)
-    .where(sql`articles.id = ANY(${ids})`)
+    .where(equalsAny('articles.id', ids))
     .$call(orderNewestFirst)
     .execute();
 

@@ -128,10 +128,3 @@ export async function insertArticles(db, articles, now) {
   await insertPlaceLinks(db, inserted);
   return inserted;
 }
-
-export const insertAuthors = (db, authors, now) =>
-  db
-    .insertInto('authors')
-    .values(authors.map(author => ({ ...author, updated_at: now })))
-    .returningAll()
-    .execute();

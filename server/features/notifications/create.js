@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { NOTIFICATION_KINDS } from '@civar/domain/notifications/kinds';
+import { equalsAny } from '../../platform/conditions.js';
 
 // A message is `{kind, params, target_id?, idempotency_key?, expires_at?}`.
 // `kind` is a key of NOTIFICATION_KINDS, whose `topic` and `target_type` the
@@ -54,7 +55,7 @@ export async function notifyMembers(trx, userIds, message, now) {
       'id',
       ...Object.entries(row).map(([column, value]) => eb.val(value).as(column)),
     ])
-    .where('id', '=', sql`ANY(${userIds})`)
+    .where(equalsAny('id', userIds))
     .where('id', 'not in', selectMutedMembers(trx, row.topic))
     .orderBy('id')
     .forKeyShare();

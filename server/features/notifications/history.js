@@ -34,7 +34,7 @@ export const selectHistory = (db, userId) =>
     )
     .where('receipts.skipped', 'is not', true);
 
-export const selectUnread = (db, userId) =>
+const selectUnread = (db, userId) =>
   selectHistory(db, userId).where(readAtColumn, 'is', null);
 
 export const countUnread = (db, userId) => countRows(selectUnread(db, userId));

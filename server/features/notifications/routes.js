@@ -27,7 +27,7 @@ export function registerNotificationRoutes(app, { db, clock, area }) {
 
   app.get(
     '/me/notifications',
-    requireMember('Notification history, newest first', {
+    requireMember('Notification history, newest first.', {
       query: historyQuerySchema,
     }),
     async ({ member, query }) => {
@@ -47,13 +47,13 @@ export function registerNotificationRoutes(app, { db, clock, area }) {
 
   app.get(
     '/me/notifications/unread',
-    requireMember('The number of unread notifications'),
+    requireMember('The number of unread notifications.'),
     ({ member }) => getUnreadCount(member),
   );
 
   app.put(
     '/me/notifications/read',
-    requireMember('Mark every notification as read'),
+    requireMember('Marks every notification as read.'),
     async ({ member }) => {
       await markRead(db, member.id, clock.now());
       return getUnreadCount(member);
@@ -62,7 +62,7 @@ export function registerNotificationRoutes(app, { db, clock, area }) {
 
   app.put(
     '/me/notifications/:id/read',
-    requireMember('Mark one notification as read, by its id or key', {
+    requireMember('Marks one notification as read, by its id or key.', {
       params: v.object({ id: rawText(100) }),
     }),
     async ({ member, params }) => {

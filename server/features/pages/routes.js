@@ -59,22 +59,17 @@ export async function registerPageRoutes(app, services) {
 
   app.get(
     '/',
-    {
-      ...allowAnyone(
-        'Web page: duty pharmacies, next events and latest articles.',
-      ),
+    allowAnyone('Web page: duty pharmacies, next events and latest articles.', {
       preHandler: refreshWithDuty,
-    },
+    }),
     createPageHandler(loadHomeView),
   );
   app.get(
     '/duty',
-    {
-      ...allowAnyone(
-        'Web page: the pharmacies on duty now and in the coming week.',
-      ),
-      preHandler: refreshWithDuty,
-    },
+    allowAnyone(
+      'Web page: the pharmacies on duty now and in the coming week.',
+      { preHandler: refreshWithDuty },
+    ),
     createPageHandler(loadDutyView),
   );
   app.get(

@@ -1,5 +1,9 @@
 import { sql } from 'kysely';
-import { countRows, getNextUpdatedAt } from '../../platform/records.js';
+import {
+  buildRecordUpdate,
+  countRows,
+  getNextUpdatedAt,
+} from '../../platform/records.js';
 import { isManagedBy, matchesPlaceName } from '../places/manage/queries.js';
 
 // Until the decision stores them, the previous values are the place's current ones.
@@ -47,12 +51,8 @@ export const insertEdit = (db, edit, now) =>
     .returning('id')
     .executeTakeFirst();
 
-export const updateEdit = (db, id, fields, now) =>
-  db
-    .updateTable('pending_edits')
-    .set({ ...fields, updated_at: getNextUpdatedAt(now) })
-    .where('id', '=', id)
-    .execute();
+export const updateEditRow = (db, id, fields, now) =>
+  buildRecordUpdate(db, 'pending_edits', id, fields, now).execute();
 
 /**
  * Removes `fields` from one member's pending edits of a place, and deletes the

@@ -4,18 +4,17 @@ import {
   createValidationError,
   requireFound,
 } from '../../platform/errors.js';
-import { lockRecord } from '../../platform/records.js';
+import { lockRecord } from '../../platform/locks.js';
+import { deleteRecord } from '../../platform/records.js';
+import { requireStoredImages } from '../images/references.js';
 import { notifyMembers } from '../notifications/create.js';
 import { updatePlaceRow } from '../places/manage/queries.js';
-import {
-  requireManagedPlace,
-  requireStoredPhotos,
-} from '../places/manage/rules.js';
+import { requireManagedPlace } from '../places/manage/rules.js';
 import {
   findEdit,
   insertEdit,
   removePendingFields,
-  updateEdit,
+  updateEditRow,
 } from './queries.js';
 
 const PIN_FIELDS = ['lat', 'lng'];
@@ -41,7 +40,7 @@ export const submitEdit = ({ db, clock }, member, body) =>
     );
     await requireManagedPlace(trx, member, place.id);
     const changes = getPlaceChanges(place, body.changes);
-    await requireStoredPhotos(trx, changes.photos);
+    await requireStoredImages(trx, 'photos', changes.photos);
     const origin = { place_id: place.id, submitted_by: member.id };
     const submittedFields = listSubmittedFields(body.changes);
     const hadPendingFields = await removePendingFields(
@@ -81,7 +80,7 @@ export const decideEdit = ({ db, clock }, admin, id, decision) =>
     const { status, note } = decision;
     await lockPendingEdit(trx, admin, id, decision.updated_at);
     const { place_id, changes, previous } = await findEdit(trx, admin, id);
-    await updateEdit(trx, id, { status, note, previous }, now);
+    await updateEditRow(trx, id, { status, note, previous }, now);
     if (status === 'approved') {
       await updatePlaceRow(trx, place_id, changes, now);
     }
@@ -98,5 +97,5 @@ export const decideEdit = ({ db, clock }, admin, id, decision) =>
 export const withdrawEdit = (db, member, id) =>
   db.transaction().execute(async trx => {
     await lockPendingEdit(trx, member, id);
-    await trx.deleteFrom('pending_edits').where('id', '=', id).execute();
+    await deleteRecord(trx, 'pending_edits', id);
   });

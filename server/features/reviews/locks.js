@@ -1,5 +1,5 @@
 import { requireFound } from '../../platform/errors.js';
-import { lockRecord } from '../../platform/records.js';
+import { lockRecord } from '../../platform/locks.js';
 import { findReview } from './queries.js';
 
 /**

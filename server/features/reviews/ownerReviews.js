@@ -1,7 +1,11 @@
 import { sql } from 'kysely';
 import { selectCursorPage } from '../../platform/cursor.js';
 import { countRows } from '../../platform/records.js';
-import { filterByBody, selectReviewedPlace, selectReviews } from './queries.js';
+import {
+  matchesReviewBody,
+  selectReviewedPlace,
+  selectReviews,
+} from './queries.js';
 
 // A review without text needs no reply.
 const STATUS_CONDITIONS = {
@@ -19,7 +23,9 @@ const selectOwnerReviews = (db, ownerId, status) =>
 
 export const listOwnerReviews = (db, ownerId, query) =>
   selectCursorPage(
-    filterByBody(selectOwnerReviews(db, ownerId, query.status), query.q),
+    selectOwnerReviews(db, ownerId, query.status).where(
+      matchesReviewBody(query.q),
+    ),
     'reviews.created_at',
     query,
   );

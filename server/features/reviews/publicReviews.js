@@ -3,7 +3,7 @@ import { requireFound } from '../../platform/errors.js';
 import { slicePage } from '../../platform/requests.js';
 import {
   countReviewsByStars,
-  filterByBody,
+  matchesReviewBody,
   findPlaceRating,
   selectVisibleReviews,
 } from './queries.js';
@@ -21,7 +21,9 @@ export async function loadReviewPage(db, scope, placeId, query) {
   if (!reviews_enabled) {
     return { ...slicePage([], query), next: null, summary: null };
   }
-  const reviews = filterByBody(selectVisibleReviews(db, placeId), query.q);
+  const reviews = selectVisibleReviews(db, placeId).where(
+    matchesReviewBody(query.q),
+  );
   const [page, star_counts] = await Promise.all([
     selectCursorPage(reviews, 'reviews.created_at', query),
     countReviewsByStars(db, placeId),

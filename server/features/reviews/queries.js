@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { STAR_VALUES } from '@civar/domain/schemas/review';
-import { foldText, tokenizeQuery } from '@civar/domain/text';
-import { getNextUpdatedAt } from '../../platform/records.js';
+import { foldText } from '@civar/domain/text';
+import { containsAllWords } from '../../platform/conditions.js';
+import { buildRecordUpdate } from '../../platform/records.js';
 
 const REVIEW_COLUMNS = [
   'id',
@@ -40,13 +41,8 @@ export const selectReviews = db =>
 export const selectVisibleReviews = (db, placeId) =>
   selectReviews(db).where('place_id', '=', placeId).where('hidden', '=', false);
 
-/** Restricts `select` to reviews whose body contains every word of `query`. */
-export const filterByBody = (select, query = '') =>
-  select.where(eb =>
-    eb.and(
-      tokenizeQuery(query).map(word => sql`strpos(body_folded, ${word}) > 0`),
-    ),
-  );
+export const matchesReviewBody = query =>
+  containsAllWords(['reviews.body_folded'], query);
 
 /** `criteria` maps column names to required values. */
 export const findReview = (db, criteria) =>
@@ -79,16 +75,6 @@ export const findPlaceRating = (db, placeId) =>
     .where('places.status', '=', 'published')
     .executeTakeFirst();
 
-export async function isPlaceOwner(db, placeId, userId) {
-  const row = await db
-    .selectFrom('place_owners')
-    .select('user_id')
-    .where('place_id', '=', placeId)
-    .where('user_id', '=', userId)
-    .executeTakeFirst();
-  return Boolean(row);
-}
-
 const toReviewRow = fields => ({
   ...fields,
   ...(fields.body !== undefined && { body_folded: foldText(fields.body) }),
@@ -109,10 +95,7 @@ export const insertReviews = (db, reviews, now) =>
     .execute();
 
 export const updateReviewRow = (db, id, changes, now) =>
-  db
-    .updateTable('reviews')
-    .set({ ...toReviewRow(changes), updated_at: getNextUpdatedAt(now) })
-    .where('id', '=', id)
+  buildRecordUpdate(db, 'reviews', id, toReviewRow(changes), now)
     .returning(REVIEW_COLUMNS)
     .returning(selectAuthor)
     .executeTakeFirst();

@@ -14,14 +14,12 @@ import {
   selectCursorPage,
 } from '../../platform/cursor.js';
 import { idParamsSchema } from '../../platform/requests.js';
-import { registerBlockRoutes } from './blocks/routes.js';
-import { registerModerationRoutes } from './moderation/routes.js';
+import { isPlaceOwner } from '../places/manage/queries.js';
 import { listOwnerReviews } from './ownerReviews.js';
 import { loadReviewPage } from './publicReviews.js';
 import {
-  filterByBody,
+  matchesReviewBody,
   findReview,
-  isPlaceOwner,
   selectReviewedPlace,
   selectReviews,
 } from './queries.js';
@@ -72,7 +70,8 @@ export function registerReviewRoutes(app, services) {
     ),
     ({ member, query }) =>
       selectCursorPage(
-        filterByBody(selectReviews(db), query.q)
+        selectReviews(db)
+          .where(matchesReviewBody(query.q))
           .select(selectReviewedPlace)
           .where('user_id', '=', member.id),
         'reviews.created_at',
@@ -110,7 +109,4 @@ export function registerReviewRoutes(app, services) {
     ),
     ({ member, params, body }) => saveReply(services, member, params.id, body),
   );
-
-  registerBlockRoutes(app, services);
-  registerModerationRoutes(app, services);
 }

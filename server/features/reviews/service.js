@@ -3,15 +3,17 @@ import {
   createValidationError,
   requireFound,
 } from '../../platform/errors.js';
-import { lockRecord } from '../../platform/records.js';
+import { lockRecord } from '../../platform/locks.js';
+import { deleteRecord } from '../../platform/records.js';
 import { notifyMembers } from '../notifications/create.js';
+import { findPlace, isPlaceOwner } from '../places/manage/queries.js';
+import { requireManagedPlace } from '../places/manage/rules.js';
 import { lockAuthorAndPlace, lockReview } from './locks.js';
 import { deleteTombstone, insertTombstone } from './moderation/queries.js';
 import {
   findPlaceRating,
   findReview,
   insertReviews,
-  isPlaceOwner,
   updateReviewRow,
 } from './queries.js';
 
@@ -51,16 +53,12 @@ export const deleteReview = ({ db }, key) =>
     if (hidden) {
       await insertTombstone(trx, key);
     }
-    await trx.deleteFrom('reviews').where('id', '=', id).execute();
+    await deleteRecord(trx, 'reviews', id);
   });
 
 // Sent once per review and without the text, which the owner can still change.
 async function notifyAuthorOfReply(trx, { id, user_id, place_id }, now) {
-  const place = await trx
-    .selectFrom('places')
-    .select('name')
-    .where('id', '=', place_id)
-    .executeTakeFirstOrThrow();
+  const place = await findPlace(trx, place_id);
   const message = {
     kind: 'review_replied',
     params: { name: place.name },
@@ -74,11 +72,7 @@ export const saveReply = ({ db, clock }, member, id, body) =>
   db.transaction().execute(async trx => {
     const { owner_reply, updated_at } = body;
     const { place_id } = requireFound(await findReview(trx, { id }));
-    const isAllowed =
-      member.role === 'admin' || (await isPlaceOwner(trx, place_id, member.id));
-    if (!isAllowed) {
-      throw createForbiddenError();
-    }
+    await requireManagedPlace(trx, member, place_id);
     await lockReview(trx, { id }, updated_at);
     const now = clock.now();
     const review = await updateReviewRow(trx, id, { owner_reply }, now);

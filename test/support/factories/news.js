@@ -1,8 +1,6 @@
 import { MINUTE } from '@civar/domain/areaTime';
-import {
-  insertArticles,
-  insertAuthors,
-} from '../../../server/features/news/queries.js';
+import { insertAuthors } from '../../../server/features/news/authors/queries.js';
+import { insertArticles } from '../../../server/features/news/queries.js';
 import { writeInBatches } from '../../../server/platform/bulk.js';
 
 export async function addAuthor(server, fields) {

@@ -31,9 +31,8 @@ function createIndexLookup(names) {
   const patterns = names.map(name => new RegExp(`^(${name})$`));
   return word => patterns.findIndex(pattern => pattern.test(word));
 }
-const [getMonthIndex, getWeekdayIndex] = [MONTHS, WEEKDAYS].map(
-  createIndexLookup,
-);
+const getMonthIndex = createIndexLookup(MONTHS);
+const getWeekdayIndex = createIndexLookup(WEEKDAYS);
 
 // Excludes proper names such as '19 Mayıs Eczanesi' and 'Pazar Caddesi'.
 const NOT_IN_PROPER_NAME = '(?![a-z]| ?(?:ecz|mah|mh|cad|cd|sok|sk|bul|blv))';

@@ -5,9 +5,10 @@ import { createPlaceTextEntries } from '@civar/domain/schemas/placeTexts';
 import { shiftSchema } from '@civar/domain/schemas/shift';
 import { validate } from '@civar/domain/schemas/validate';
 import { requireAdmin } from '../../../platform/access.js';
-import { ApiError, createValidationError } from '../../../platform/errors.js';
+import { ApiError } from '../../../platform/errors.js';
 import { FileError } from '../../../platform/files/FileError.js';
 import { MEGABYTE } from '../../../platform/files/contents.js';
+import { readUploadedFile } from '../../../platform/uploads.js';
 import { createShiftBatch, rejectInvalidRows } from '../service.js';
 import { previewRoster } from './preview.js';
 
@@ -46,19 +47,6 @@ async function rejectMalformedShifts({ body }) {
   }
 }
 
-async function readUpload(request) {
-  try {
-    // `readTable` rejects a file truncated to one byte over the limit.
-    const file = await request.file({
-      limits: { fileSize: MAX_BYTES + 1, parts: 10 },
-      throwFileSizeLimit: false,
-    });
-    return await file.toBuffer();
-  } catch {
-    throw createValidationError({ file: 'required' });
-  }
-}
-
 const createFileErrorHandler = field => error => {
   if (!(error instanceof FileError)) {
     throw error;
@@ -74,12 +62,12 @@ export function registerRosterImportRoutes(app, services) {
   app.post(
     '/duty-shifts/preview',
     requireAdmin(
-      'Reads a roster from pasted `text` or a multipart `file` (CSV or XLSX) and saves nothing. Gives `rows` in file order, each `matched`, `needs_choice`, `overlap`, `exists` or `invalid`; the `saved_shifts` they were checked against; `sheet`, if other sheets were not read; and `hours_caption`, if a title or footnote mentions a time.',
+      'Reads a roster from pasted `text` or a multipart `file` (CSV or XLSX) and saves nothing. Returns `rows` in file order, each `matched`, `needs_choice`, `overlap`, `exists` or `invalid`; the `saved_shifts` they were checked against; `sheet`, if other sheets were not read; and `hours_caption`, if a title or footnote mentions a time.',
       { body: v.nullish(v.object({ text: v.string() })), bodyLimit },
     ),
     async request => {
       const [field, bytes] = request.isMultipart()
-        ? ['file', await readUpload(request)]
+        ? ['file', await readUploadedFile(request, MAX_BYTES)]
         : ['text', Buffer.from(request.body?.text ?? '')];
       return previewRoster(services, bytes).catch(
         createFileErrorHandler(field),
@@ -90,7 +78,7 @@ export function registerRosterImportRoutes(app, services) {
   app.post(
     '/duty-shifts/batch',
     requireAdmin(
-      'Adds all of `shifts` or none, passing over those already there. `fills` give pharmacies a phone, address or landmark that they lack. Gives `{items, added, existing, filled}`; a 422 lists the wrong shifts in `error.rows` as `{index, fields, clash}`.',
+      'Adds all of `shifts` or none, skipping those that exist. `fills` set a phone, address or landmark that a pharmacy lacks. Returns `{items, added, existing, filled}`; a 422 lists the invalid shifts in `error.rows` as `{index, fields, clash}`.',
       {
         body: createBatchSchema(services.area),
         bodyLimit,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { getNextUpdatedAt } from '../../../platform/records.js';
+import { buildRecordUpdate } from '../../../platform/records.js';
 import { isManagedBy } from '../../places/manage/queries.js';
-import { EVENT_COLUMNS, createTextFilter, toEventRow } from '../queries.js';
+import { EVENT_COLUMNS, matchesEventText, toEventRow } from '../queries.js';
 
 const selectManagedEvents = db =>
   db
@@ -23,7 +23,7 @@ export const findManagedEvent = (db, id) =>
 export const selectEventList = (db, member, { q, status }, now) =>
   selectManagedEvents(db)
     .where(isManagedBy(member))
-    .where(createTextFilter(q))
+    .where(matchesEventText(q))
     .where(eb => eb.and({ 'events.status': status }))
     .orderBy(sql`events.status = 'pending'`, 'desc')
     .orderBy(sql`CASE WHEN events.ends_at > ${now} THEN events.starts_at END`)
@@ -50,15 +50,9 @@ export const countManagedEvents = ({ db, clock }, member) =>
     .executeTakeFirst();
 
 export const updateEventRow = (trx, id, changes, now) =>
-  trx
-    .updateTable('events')
-    .set({ ...toEventRow(changes), updated_at: getNextUpdatedAt(now) })
-    .where('id', '=', id)
+  buildRecordUpdate(trx, 'events', id, toEventRow(changes), now)
     .returningAll()
     .executeTakeFirstOrThrow();
-
-export const deleteEventRow = (trx, id) =>
-  trx.deleteFrom('events').where('id', '=', id).execute();
 
 export async function listFollowerIds(trx, eventId) {
   const rows = await trx

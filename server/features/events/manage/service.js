@@ -6,31 +6,25 @@ import {
   mapConstraintErrors,
   requireFound,
 } from '../../../platform/errors.js';
-import { lockRecord } from '../../../platform/records.js';
+import { lockRecord } from '../../../platform/locks.js';
+import { deleteRecord } from '../../../platform/records.js';
 import { requireStoredImages } from '../../images/references.js';
 import { requireManagedPlace } from '../../places/manage/rules.js';
 import { insertEvents } from '../queries.js';
 import { notifyCreator, notifyFollowers } from './notifications.js';
-import { deleteEventRow, findManagedEvent, updateEventRow } from './queries.js';
+import { findManagedEvent, updateEventRow } from './queries.js';
 
 const throwFieldError = mapConstraintErrors({
   event_ends_after_start: { ends_at: 'ends_before_start' },
   events_place_id_fkey: { place_id: 'invalid' },
 });
 
-/** An admin also manages events without a venue. */
-async function assertCanManageVenue(db, member, placeId) {
-  if (member.role !== 'admin') {
-    await requireManagedPlace(db, member, placeId);
-  }
-}
-
 /** Returns the fields to write for an owner's new or edited event. */
 async function toOwnerSubmission(trx, member, fields) {
   if (!fields.place_id) {
     throw createValidationError({ place_id: 'required' });
   }
-  await assertCanManageVenue(trx, member, fields.place_id);
+  await requireManagedPlace(trx, member, fields.place_id);
   return { ...fields, status: 'pending', note: null };
 }
 
@@ -50,7 +44,7 @@ async function authorizeOwnerChanges(trx, member, event, changes) {
 
 export async function getManagedEvent({ db }, member, id) {
   const event = requireFound(await findManagedEvent(db, id));
-  await assertCanManageVenue(db, member, event.place_id);
+  await requireManagedPlace(db, member, event.place_id);
   return event;
 }
 
@@ -83,7 +77,7 @@ export const updateEvent = ({ db, clock }, member, id, body) =>
     const now = clock.now();
     const { updated_at, ...fields } = body;
     const before = await lockRecord(trx, 'events', id, updated_at);
-    await assertCanManageVenue(trx, member, before.place_id);
+    await requireManagedPlace(trx, member, before.place_id);
     const changes = getChanges(before, fields);
     // A note belongs to one decision, so a new status replaces it.
     const values =
@@ -111,5 +105,5 @@ export const deleteEvent = ({ db, clock }, id) =>
       { ...event, status: 'cancelled' },
       clock.now(),
     );
-    await deleteEventRow(trx, id);
+    await deleteRecord(trx, 'events', id);
   });

@@ -101,9 +101,8 @@ function readAddress({ fields, point, problem, course }) {
 
 /** Returns `addresses`, and the `refused` rows as `{line, problem, field?}`. */
 export async function readAddresses(bytes, area, limits) {
-  const { rows, ...metadata } = await (
-    isJson(bytes) ? readOverpass : readDoors
-  )(bytes, area, limits);
+  const readRows = isJson(bytes) ? readOverpass : readDoors;
+  const { rows, ...metadata } = await readRows(bytes, area, limits);
   const results = rows.map(row => ({ line: row.line, ...readAddress(row) }));
   return {
     ...metadata,

@@ -2,22 +2,26 @@ import {
   authorChangesSchema,
   authorSchema,
 } from '@civar/domain/schemas/author';
+import { compareNames, matchesQuery } from '@civar/domain/text';
 import { allowAnyone, requireAdmin } from '../../../platform/access.js';
 import { requireFound } from '../../../platform/errors.js';
 import {
   createListQuerySchema,
   idParamsSchema,
+  slicePage,
 } from '../../../platform/requests.js';
-import {
-  buildAuthorsPage,
-  createAuthor,
-  deleteAuthor,
-  findManagedAuthor,
-  listManagedAuthors,
-  loadPublicAuthor,
-  loadPublicAuthors,
-  updateAuthor,
-} from './publicAuthors.js';
+import { loadPublicAuthor, loadPublicAuthors } from './publicAuthors.js';
+import { findManagedAuthor, listManagedAuthors } from './queries.js';
+import { createAuthor, deleteAuthor, updateAuthor } from './service.js';
+
+/** Returns one A–Z page of the `authors` whose name matches `query.q`. */
+const buildAuthorPage = (authors, query) =>
+  slicePage(
+    authors
+      .filter(author => matchesQuery(author.name, query.q))
+      .sort((a, b) => compareNames(a.name, b.name) || compareNames(a.id, b.id)),
+    query,
+  );
 
 export function registerAuthorRoutes(app, services) {
   const { db, createCachedHandler } = services;
@@ -28,7 +32,7 @@ export function registerAuthorRoutes(app, services) {
       query: createListQuerySchema(),
     }),
     createCachedHandler(async ({ query }, scope) =>
-      buildAuthorsPage(await loadPublicAuthors(db, scope), query),
+      buildAuthorPage(await loadPublicAuthors(db, scope), query),
     ),
   );
 
@@ -47,7 +51,7 @@ export function registerAuthorRoutes(app, services) {
     requireAdmin('Authors from A to Z. `article_count` includes drafts.', {
       query: createListQuerySchema(),
     }),
-    async ({ query }) => buildAuthorsPage(await listManagedAuthors(db), query),
+    async ({ query }) => buildAuthorPage(await listManagedAuthors(db), query),
   );
 
   app.get(
@@ -82,7 +86,7 @@ export function registerAuthorRoutes(app, services) {
       params: idParamsSchema,
     }),
     async ({ params }, reply) => {
-      requireFound(await deleteAuthor(db, params.id));
+      await deleteAuthor(db, params.id);
       return reply.code(204).send();
     },
   );

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { selectPage } from '../../../platform/records.js';
+import { equalsAny } from '../../../platform/conditions.js';
+import { countRows, selectPage } from '../../../platform/records.js';
 import {
   PLACE_IDS_COLUMN,
   isPublicAt,
@@ -31,8 +32,9 @@ export async function listManagedArticles(db, query, now) {
       .$call(orderLastEditedFirst),
     query,
   );
+  const ids = keys.map(key => key.id);
   const items = await selectArticleCards(db)
-    .where(sql`id = ANY(${keys.map(key => key.id)})`)
+    .where(equalsAny('id', ids))
     .$call(orderLastEditedFirst)
     .execute();
   return { items, ...paging };
@@ -55,3 +57,22 @@ export const findManagedArticle = (db, id) =>
     .select(selectLinkedPlaces)
     .where('id', '=', id)
     .executeTakeFirst();
+
+const countDrafts = (db, type) =>
+  countRows(
+    db
+      .selectFrom('articles')
+      .where('status', '=', 'draft')
+      .where('type', '=', type),
+  );
+
+export async function loadNewsSummary({ db }) {
+  const [news_draft_count, story_draft_count, author_count] = await Promise.all(
+    [
+      countDrafts(db, 'news'),
+      countDrafts(db, 'story'),
+      countRows(db.selectFrom('authors')),
+    ],
+  );
+  return { news_draft_count, story_draft_count, author_count };
+}

@@ -4,7 +4,8 @@ import {
   createValidationError,
   mapConstraintErrors,
 } from '../../../platform/errors.js';
-import { getNextUpdatedAt, lockRecord } from '../../../platform/records.js';
+import { lockRecord } from '../../../platform/locks.js';
+import { buildRecordUpdate } from '../../../platform/records.js';
 import { requireStoredImages } from '../../images/references.js';
 import { notifyEveryone } from '../../notifications/create.js';
 import { findManagedArticle } from './queries.js';
@@ -77,15 +78,11 @@ export const updateArticle = ({ db, clock }, id, { place_ids, ...changes }) =>
         throw createValidationError({ body: 'required' });
       }
       await requireArticleImages(trx, changes);
-      await trx
-        .updateTable('articles')
-        .set({
-          ...toArticleRow(changes),
-          ...resolvePublicationDates(stored, changes, now),
-          updated_at: getNextUpdatedAt(now),
-        })
-        .where('id', '=', id)
-        .execute();
+      const row = {
+        ...toArticleRow(changes),
+        ...resolvePublicationDates(stored, changes, now),
+      };
+      await buildRecordUpdate(trx, 'articles', id, row, now).execute();
       if (place_ids) {
         await replacePlaceLinks(trx, id, place_ids);
       }
@@ -93,10 +90,3 @@ export const updateArticle = ({ db, clock }, id, { place_ids, ...changes }) =>
       return findManagedArticle(trx, id);
     })
     .catch(throwFieldError);
-
-export const deleteArticle = (db, id) =>
-  db
-    .deleteFrom('articles')
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirst();

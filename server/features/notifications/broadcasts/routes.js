@@ -14,9 +14,12 @@ export function registerBroadcastRoutes(app, { db, clock, area }) {
 
   app.post(
     '/broadcasts',
-    requireAdmin('Notify every member; a repeat within an hour is not resent', {
-      body: broadcastSchema,
-    }),
+    requireAdmin(
+      'Notifies every member. A repeat within an hour is not resent.',
+      {
+        body: broadcastSchema,
+      },
+    ),
     async ({ body }, reply) => {
       const row = await sendBroadcast(db, body, clock.now());
       return reply.code(201).send(serializeBroadcast(row));
@@ -25,7 +28,7 @@ export function registerBroadcastRoutes(app, { db, clock, area }) {
 
   app.get(
     '/manage/broadcasts',
-    requireAdmin('Sent broadcasts, newest first', {
+    requireAdmin('Sent broadcasts, newest first.', {
       query: createCursorQuerySchema(),
     }),
     async ({ query }) => {

@@ -1,7 +1,7 @@
 import { HOUR } from '@civar/domain/areaTime';
 import { PUBLIC_EVENT_STATUSES } from '@civar/domain/events';
-import { acquireAdvisoryLock } from '../../../platform/bulk.js';
 import { createValidationError } from '../../../platform/errors.js';
+import { acquireAdvisoryLock } from '../../../platform/locks.js';
 import { isPublicAt } from '../../news/queries.js';
 import { notifyEveryone } from '../create.js';
 import { findIdenticalBroadcast } from './queries.js';

@@ -1,10 +1,10 @@
+import { equalsAny } from '../../../platform/conditions.js';
 import {
+  FOREIGN_KEY_VIOLATION,
   createUnauthorizedError,
   mapConstraintErrors,
 } from '../../../platform/errors.js';
 import { hashSecret } from '../../../platform/secrets.js';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 export const DEVICE_TAG_PREFIX = 'devices.token_hash:';
 
@@ -39,7 +39,7 @@ export const findDevices = (db, tokenHashes) =>
   db
     .selectFrom('devices')
     .selectAll()
-    .where(eb => eb('token_hash', '=', eb.fn.any(eb.val(tokenHashes))))
+    .where(equalsAny('token_hash', tokenHashes))
     .execute();
 
 export const isTopicEnabled = (device, topic) =>

@@ -10,13 +10,13 @@ export function registerPushRoutes(app, services) {
 
   app.post(
     '/push/tokens',
-    allowAnyone('Generate a device token, inactive until it is registered'),
+    allowAnyone('Generates a device token, inactive until it is registered.'),
     (_request, reply) => reply.code(201).send({ token: generateToken() }),
   );
 
   app.put(
     '/me/device',
-    requireMember("Register this session's device, topics and language", {
+    requireMember("Registers this session's device, topics and language.", {
       body: deviceSchema,
     }),
     ({ member, body }) => saveDevice(db, member, body, clock.now()),
@@ -25,10 +25,8 @@ export function registerPushRoutes(app, services) {
   app.get(
     '/push/socket',
     allowAnyone(
-      'WebSocket for pushes; the first message holds a device token',
-      {
-        websocket: true,
-      },
+      'WebSocket for pushes. The first message holds a device token.',
+      { websocket: true },
     ),
     socket => pushSender.acceptSocket(socket),
   );

@@ -63,12 +63,12 @@ export async function readPlaces(bytes, area, limits) {
     headings: HEADINGS,
     required: [['name'], ...POINT_REQUIRED],
   };
-  const { rows, sheet, unit } = await (isJson(bytes) ? readGeoJson : readTable)(
-    bytes,
-    layout,
-  );
+  const readRows = isJson(bytes) ? readGeoJson : readTable;
+  const { rows, sheet, unit } = await readRows(bytes, layout);
   const readTexts = createPlaceTextReader(area);
-  const [places, refused, omittedCells] = [[], [], []];
+  const places = [];
+  const refused = [];
+  const omittedCells = [];
 
   for (const { line, fields, overflows } of rows) {
     const { point, problem } = readPoint(fields, area);

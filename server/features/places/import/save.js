@@ -1,6 +1,7 @@
 import { distanceBetween } from '@civar/domain/distance';
 import { foldText } from '@civar/domain/text';
-import { writeInBatches, acquireAdvisoryLock } from '../../../platform/bulk.js';
+import { writeInBatches } from '../../../platform/bulk.js';
+import { acquireAdvisoryLock } from '../../../platform/locks.js';
 import { insertPlaces } from '../queries.js';
 
 const SAME_PLACE_M = 50;

@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
-import { tokenizeQuery } from '@civar/domain/text';
-import { countRows, getNextUpdatedAt } from '../../../platform/records.js';
+import { containsAllWords } from '../../../platform/conditions.js';
+import { buildRecordUpdate, countRows } from '../../../platform/records.js';
 import { PLACE_COLUMNS, toPlaceRow } from '../queries.js';
 
 /** A condition on `places`: an admin manages all, and an owner their own. */
@@ -16,14 +15,8 @@ export const isManagedBy = member => eb =>
           .where('user_id', '=', member.id),
       );
 
-export const matchesPlaceName =
-  (query = '') =>
-  eb =>
-    eb.and(
-      tokenizeQuery(query).map(
-        word => sql`strpos(places.name_folded, ${word}) > 0`,
-      ),
-    );
+export const matchesPlaceName = query =>
+  containsAllWords(['places.name_folded'], query);
 
 export const selectManagedPlaces = (db, member, { q, status } = {}) =>
   db
@@ -59,10 +52,7 @@ export const findPlace = (db, id) =>
     .executeTakeFirst();
 
 export const updatePlaceRow = (db, id, fields, now) =>
-  db
-    .updateTable('places')
-    .set({ ...toPlaceRow(fields), updated_at: getNextUpdatedAt(now) })
-    .where('id', '=', id)
+  buildRecordUpdate(db, 'places', id, toPlaceRow(fields), now)
     .returning(PLACE_COLUMNS)
     .executeTakeFirst();
 
@@ -74,3 +64,13 @@ export const listOwners = (db, placeId) =>
     .where('place_id', '=', placeId)
     .orderBy('email')
     .execute();
+
+export async function isPlaceOwner(db, placeId, userId) {
+  const row = await db
+    .selectFrom('place_owners')
+    .select('user_id')
+    .where('place_id', '=', placeId)
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+  return Boolean(row);
+}

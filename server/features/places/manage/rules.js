@@ -1,14 +1,17 @@
+import { equalsAny } from '../../../platform/conditions.js';
 import {
   createForbiddenError,
   createValidationError,
 } from '../../../platform/errors.js';
 import { countRows } from '../../../platform/records.js';
-import { requireStoredImages } from '../../images/references.js';
-import { selectManagedPlaces } from './queries.js';
+import { isPlaceOwner } from './queries.js';
 
+/** Throws a 403 unless `member` is an admin or owns the place. */
 export async function requireManagedPlace(db, member, placeId) {
-  const places = selectManagedPlaces(db, member).where('id', '=', placeId);
-  if ((await countRows(places)) === 0) {
+  if (
+    member.role !== 'admin' &&
+    !(await isPlaceOwner(db, placeId, member.id))
+  ) {
     throw createForbiddenError();
   }
 }
@@ -20,12 +23,9 @@ export async function requireManagedPlace(db, member, placeId) {
 export async function requireNoUnfinishedShifts(trx, placeIds, field, now) {
   const shifts = trx
     .selectFrom('duty_shifts')
-    .where(eb => eb('pharmacy_place_id', '=', eb.fn.any(eb.val(placeIds))))
+    .where(equalsAny('pharmacy_place_id', placeIds))
     .where('ends_at', '>', now);
   if ((await countRows(shifts)) > 0) {
     throw createValidationError({ [field]: 'has_shifts' });
   }
 }
-
-export const requireStoredPhotos = (db, photos) =>
-  requireStoredImages(db, 'photos', photos);

@@ -1,20 +1,19 @@
+import { equalsAny } from '../../../platform/conditions.js';
 import {
   createValidationError,
   mapConstraintErrors,
   requireFound,
 } from '../../../platform/errors.js';
-import { lockRecord } from '../../../platform/records.js';
+import { lockRecord } from '../../../platform/locks.js';
+import { deleteRecord } from '../../../platform/records.js';
+import { requireStoredImages } from '../../images/references.js';
 import {
   deleteEditsOfFormerOwners,
   selectEdits,
 } from '../../pendingEdits/queries.js';
 import { insertPlaces } from '../queries.js';
 import { findPlace, listOwners, updatePlaceRow } from './queries.js';
-import {
-  requireManagedPlace,
-  requireNoUnfinishedShifts,
-  requireStoredPhotos,
-} from './rules.js';
+import { requireManagedPlace, requireNoUnfinishedShifts } from './rules.js';
 
 const throwFieldError = mapConstraintErrors({
   places_category_id_fkey: { category_id: 'unknown_category' },
@@ -37,7 +36,7 @@ export async function getManagedPlace(db, member, id) {
 }
 
 export async function createPlace({ db, clock }, fields) {
-  await requireStoredPhotos(db, fields.photos);
+  await requireStoredImages(db, 'photos', fields.photos);
   const [place] = await insertPlaces(db, [fields], clock.now()).catch(
     throwFieldError,
   );
@@ -55,7 +54,7 @@ export const updatePlace = ({ db, clock }, id, { updated_at, ...fields }) =>
     if (after.category_id !== before.category_id) {
       await requireNoUnfinishedShifts(trx, [id], 'category_id', now);
     }
-    await requireStoredPhotos(trx, fields.photos);
+    await requireStoredImages(trx, 'photos', fields.photos);
     return attachOwners(
       trx,
       await updatePlaceRow(trx, id, fields, now).catch(throwFieldError),
@@ -66,7 +65,7 @@ export const deletePlace = ({ db, clock }, id) =>
   db.transaction().execute(async trx => {
     await lockRecord(trx, 'places', id);
     await requireNoUnfinishedShifts(trx, [id], 'id', clock.now());
-    await trx.deleteFrom('places').where('id', '=', id).execute();
+    await deleteRecord(trx, 'places', id);
   });
 
 export const replaceOwners = ({ db, clock }, id, { emails, updated_at }) =>
@@ -75,7 +74,7 @@ export const replaceOwners = ({ db, clock }, id, { emails, updated_at }) =>
     const owners = await trx
       .selectFrom('profiles')
       .select('id')
-      .where(eb => eb('email', '=', eb.fn.any(eb.val(emails))))
+      .where(equalsAny('email', emails))
       .forKeyShare()
       .execute();
     if (owners.length < new Set(emails).size) {
