@@ -26,6 +26,12 @@ const folders = (...names) => ({
   message: 'Imports run one way: src → domain ← server.',
 });
 
+const SCREEN_IMPORTS = {
+  regex: '/screens/',
+  message:
+    'Shared code cannot import from screens/: move the module out of its feature.',
+};
+
 const forbid = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
@@ -62,6 +68,12 @@ module.exports = [
     rules: { 'no-script-url': 'off' },
   },
   forbid(APP, folders('server', 'dev', 'test', 'bench'), NATIVE_ONLY),
+  forbid(
+    ['src/{api,components,hooks,notifications,redux,styles,utils}/**'],
+    folders('server', 'dev', 'test', 'bench'),
+    NATIVE_ONLY,
+    SCREEN_IMPORTS,
+  ),
   forbid(
     ['index.js', 'src/device/native/**'],
     folders('server', 'dev', 'test', 'bench'),

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import ProfileScreen from '../screens/account/ProfileScreen';
+import ProfileScreen from '../screens/account/profile/ProfileScreen';
 import EventsScreen from '../screens/events/EventsScreen';
 import GuideScreen from '../screens/guide/GuideScreen';
 import { listScreens } from '../screens/guide/screens';

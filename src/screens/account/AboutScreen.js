@@ -7,8 +7,8 @@ import Screen from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/scrollViews';
 import ThemedText from '../../components/ThemedText';
 import { useLinks } from '../../hooks/useLinks';
-import ProfileGroup from './ProfileGroup';
-import ProfileRow from './ProfileRow';
+import ProfileGroup from './profile/ProfileGroup';
+import ProfileRow from './profile/ProfileRow';
 import Wordmark from './Wordmark';
 
 const CREDITS = {

@@ -12,9 +12,12 @@ import { usePositionRefresh } from '../../hooks/usePositionRefresh';
 import { openTab } from '../../navigation/openTab';
 import { useSearchAction } from '../../navigation/useSearchAction';
 import { CARD_GAP, HEADER_HEIGHT } from '../../styles/metrics';
-import ListControls, { NoMatch } from './ListControls';
-import { OriginPlaceBanner, PositionBanner } from './originBanners';
-import { usePlaceFilters } from './usePlaceFilters';
+import ListControls, { NoMatch } from '../../components/places/ListControls';
+import {
+  OriginPlaceBanner,
+  PositionBanner,
+} from '../../components/places/originBanners';
+import { usePlaceFilters } from '../../components/places/usePlaceFilters';
 
 const MIN_TOOLBAR_HEIGHT = 63;
 

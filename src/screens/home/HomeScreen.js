@@ -9,7 +9,7 @@ import QueryView from '../../components/states/QueryView';
 import { CardsSkeleton } from '../../components/states/skeletons';
 import { usePositionRefresh } from '../../hooks/usePositionRefresh';
 import { useSearchAction } from '../../navigation/useSearchAction';
-import { useNotificationsAction } from '../notifications/useNotificationsAction';
+import { useNotificationsAction } from '../../navigation/useNotificationsAction';
 import CategoryGrid from './CategoryGrid';
 import DutyToday from './DutyToday';
 import LatestNews from './LatestNews';

@@ -11,16 +11,16 @@ import EventEditorScreen from './events/EventEditorScreen';
 import ManagedEventScreen from './events/ManagedEventScreen';
 import ManagedEventsScreen from './events/ManagedEventsScreen';
 import HubScreen from './hub/HubScreen';
-import { restrictScreens } from './kit/restrictScreens';
+import { restrictScreens } from './restrictScreens';
 import ManagedPlacesScreen from './places/ManagedPlacesScreen';
 import PlaceEditorScreen from './places/PlaceEditorScreen';
 import ModerationScreen from './reviews/ModerationScreen';
 import OwnerReviewsScreen from './reviews/OwnerReviewsScreen';
-import DayByDayScreen from './roster/DayByDayScreen';
-import ImportScreen from './roster/ImportScreen';
-import PreviewScreen from './roster/preview/PreviewScreen';
+import DayByDayScreen from './roster/dayByDay/DayByDayScreen';
+import RosterImportScreen from './roster/RosterImportScreen';
+import RosterPreviewScreen from './roster/preview/RosterPreviewScreen';
 import RosterScreen from './roster/RosterScreen';
-import ShiftScreen from './roster/ShiftScreen';
+import ShiftEditorScreen from './roster/ShiftEditorScreen';
 
 export const manageScreens = {
   ...restrictScreens('owner', {
@@ -42,10 +42,10 @@ export const manageScreens = {
     ManagedAuthors: ManagedAuthorsScreen,
     AuthorEditor: AuthorEditorScreen,
     Roster: RosterScreen,
-    ShiftEditor: ShiftScreen,
-    RosterImport: ImportScreen,
+    ShiftEditor: ShiftEditorScreen,
+    RosterImport: RosterImportScreen,
     RosterDayByDay: DayByDayScreen,
-    RosterPreview: PreviewScreen,
+    RosterPreview: RosterPreviewScreen,
     Moderation: ModerationScreen,
     Broadcast: BroadcastScreen,
   }),

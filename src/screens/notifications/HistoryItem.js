@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CardListItem } from '../../components/Card';
 import ThemedText from '../../components/ThemedText';
 import { useDates } from '../../hooks/useDates';
-import NotificationRow from './NotificationRow';
+import NotificationRow from '../../components/notifications/NotificationRow';
 
 /** Returns the section of `items[index]`, and the item's index within it. */
 function getSection(items, index, { getDay, today }) {

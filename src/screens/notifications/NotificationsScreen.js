@@ -11,8 +11,8 @@ import TextLink from '../../components/TextLink';
 import { useProfile } from '../../hooks/useProfile';
 import { useOpenNotification } from '../../notifications/useOpenNotification';
 import HistoryItem from './HistoryItem';
-import PermissionBanner from './PermissionBanner';
-import { useUnreadCount } from './useNotificationsAction';
+import PermissionBanner from '../../components/notifications/PermissionBanner';
+import { useUnreadCount } from '../../hooks/useUnreadCount';
 
 function MarkAllReadLink() {
   const { t } = useTranslation();

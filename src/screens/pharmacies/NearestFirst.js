@@ -6,7 +6,10 @@ import Banner from '../../components/Banner';
 import TextLink from '../../components/TextLink';
 import { useOrigin } from '../../hooks/useOrigin';
 import { changeSort } from '../../redux/slices/location';
-import { OriginPlaceBanner, PositionBanner } from '../guide/originBanners';
+import {
+  OriginPlaceBanner,
+  PositionBanner,
+} from '../../components/places/originBanners';
 
 /**
  * Shows the distance origin, or offers to request the position while the origin

@@ -8,8 +8,8 @@ import { ScreenList } from '../../components/layout/scrollViews';
 import ListRow from '../../components/ListRow';
 import MemberGate from '../../components/MemberGate';
 import QueryView from '../../components/states/QueryView';
-import { getAuthorName } from './authorName';
-import { useBlockedMembers } from './useBlockedMembers';
+import { getAuthorName } from '../../components/reviews/authorName';
+import { useBlockedMembers } from '../../hooks/useBlockedMembers';
 
 function BlockedMemberRow({ member }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
-import ReviewItem from './ReviewItem';
+import ReviewItem from '../../components/reviews/ReviewItem';
 
 /** The member's own review. Other props go to `ReviewItem`. */
 export default function OwnReviewItem({ review, onEdit, children, ...props }) {

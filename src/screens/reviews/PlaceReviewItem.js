@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/useProfile';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
-import { getAuthorName } from './authorName';
+import { getAuthorName } from '../../components/reviews/authorName';
 import OwnReviewItem from './OwnReviewItem';
 import ReplyButton from './ReplyButton';
-import ReviewItem from './ReviewItem';
+import ReviewItem from '../../components/reviews/ReviewItem';
 import ReportSheet from './sheets/ReportSheet';
 import { useSheet } from './sheets/useSheet';
 

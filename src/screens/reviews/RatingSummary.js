@@ -4,7 +4,7 @@ import { formatRating } from '@civar/domain/format/text';
 import { STAR_VALUES } from '@civar/domain/schemas/review';
 import ThemedText from '../../components/ThemedText';
 import { createThemedStyles } from '../../styles/theme';
-import StarRating from './StarRating';
+import StarRating from '../../components/reviews/StarRating';
 
 const DESCENDING_STAR_VALUES = [...STAR_VALUES].reverse();
 

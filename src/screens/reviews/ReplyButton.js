@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import TextLink from '../../components/TextLink';
-import { getAuthorName } from './authorName';
+import { getAuthorName } from '../../components/reviews/authorName';
 import ReplyEditor from './sheets/ReplyEditor';
 import { useSheet } from './sheets/useSheet';
 

@@ -5,7 +5,7 @@ import PaginatedList from '../../components/layout/PaginatedList';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import { CARD_GAP } from '../../styles/metrics';
-import { usePlace } from '../guide/place/usePlace';
+import { usePlace } from '../../hooks/usePlace';
 import PlaceReviewItem from './PlaceReviewItem';
 import RatingCard from './RatingCard';
 import { useSheet } from './sheets/useSheet';

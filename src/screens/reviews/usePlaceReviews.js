@@ -5,7 +5,7 @@ import {
   useReviewStatusQuery,
 } from '../../api/reviews';
 import { useProfile } from '../../hooks/useProfile';
-import { useBlockedMembers } from './useBlockedMembers';
+import { useBlockedMembers } from '../../hooks/useBlockedMembers';
 
 /** Merges `pages` into one list: `ownReview` first, blocked authors removed. */
 function personalizeReviews(pages, ownReview, blockedMembers = []) {

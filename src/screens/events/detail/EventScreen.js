@@ -4,7 +4,7 @@ import { selectCachedEvent } from '../../../api/cachedEvents';
 import { useEventQuery } from '../../../api/events';
 import Banner from '../../../components/Banner';
 import AttendanceBar from './AttendanceBar';
-import EventLayout from './EventLayout';
+import EventLayout from '../../../components/events/EventLayout';
 import MutedBanner from './MutedBanner';
 import ReminderCard from './ReminderCard';
 import { useAttendance } from './useAttendance';

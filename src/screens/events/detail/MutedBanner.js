@@ -8,7 +8,7 @@ import {
   selectTopicsEnabled,
   topicToggled,
 } from '../../../redux/slices/notifications';
-import PermissionBanner from '../../notifications/PermissionBanner';
+import PermissionBanner from '../../../components/notifications/PermissionBanner';
 
 /** Warns a follower of `event` if the topic or the system blocks its alerts. */
 export default function MutedBanner({ event }) {

@@ -11,7 +11,7 @@ import Hours from './Hours';
 import Location from './Location';
 import Nearby from './Nearby';
 import Summary from './Summary';
-import { usePlace } from './usePlace';
+import { usePlace } from '../../../hooks/usePlace';
 
 const renderCover = place =>
   place.photos.length > 0 && <Gallery place={place} />;

@@ -5,7 +5,7 @@ import {
   MAX_NOTE_LENGTH,
   editDecisionSchema,
 } from '@civar/domain/schemas/place';
-import { useDecideEditMutation } from '../../../api/pendingEdits';
+import { useDecideEditMutation } from '../../../api/manage/pendingEdits';
 import FormField from '../../../components/form/FormField';
 import ConfirmSheet from '../../../components/modals/ConfirmSheet';
 import FormBody from '../kit/FormBody';

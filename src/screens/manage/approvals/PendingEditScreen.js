@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   usePendingEditQuery,
   useWithdrawEditMutation,
-} from '../../../api/pendingEdits';
+} from '../../../api/manage/pendingEdits';
 import { ScreenScroll } from '../../../components/layout/scrollViews';
 import { useHasRole } from '../../../components/RoleGate';
 import ConfirmButton from '../kit/ConfirmButton';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EDIT_STATUSES } from '@civar/domain/schemas/place';
-import { usePendingEditsInfiniteQuery } from '../../../api/pendingEdits';
+import { usePendingEditsInfiniteQuery } from '../../../api/manage/pendingEdits';
 import { useHasRole } from '../../../components/RoleGate';
 import ListScreen from '../kit/ListScreen';
 import EditRow from './EditRow';

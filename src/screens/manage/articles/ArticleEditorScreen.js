@@ -3,7 +3,7 @@ import { articleSchema } from '@civar/domain/schemas/article';
 import {
   useAllAuthorsQuery,
   useManagedArticleQuery,
-} from '../../../api/managedNews';
+} from '../../../api/manage/news';
 import ScreenStack from '../../../navigation/ScreenStack';
 import FormScreen, { RefetchRecordContext } from '../kit/FormScreen';
 import { useCloseWithToast } from '../kit/useCloseWithToast';

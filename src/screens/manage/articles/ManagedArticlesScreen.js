@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useManagedArticlesInfiniteQuery } from '../../../api/managedNews';
+import { useManagedArticlesInfiniteQuery } from '../../../api/manage/news';
 import ListScreen from '../kit/ListScreen';
 import ManagedArticleRow from './ManagedArticleRow';
 import UnsentArticleBanner from './UnsentArticleBanner';

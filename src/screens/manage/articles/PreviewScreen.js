@@ -7,8 +7,8 @@ import Button from '../../../components/Button';
 import Footer from '../../../components/layout/Footer';
 import ArticleReader from '../../../components/news/reader/ArticleReader';
 import { selectCardsById } from '../../../redux/guide';
-import ArticleFooter from '../../news/article/ArticleFooter';
-import ArticleLayout from '../../news/article/ArticleLayout';
+import ArticleFooter from '../../../components/news/reader/ArticleFooter';
+import ArticleLayout from '../../../components/news/reader/ArticleLayout';
 import { useArticleEditor } from './EditorContext';
 import { useImageSizes } from './useImageSizes';
 

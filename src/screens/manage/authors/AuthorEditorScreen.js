@@ -9,14 +9,14 @@ import {
   useDeleteAuthorMutation,
   useManagedAuthorQuery,
   useSaveAuthorMutation,
-} from '../../../api/managedNews';
+} from '../../../api/manage/news';
 import Banner from '../../../components/Banner';
 import FormField from '../../../components/form/FormField';
 import DeleteButton from '../kit/DeleteButton';
 import FormBody from '../kit/FormBody';
 import FormScreen from '../kit/FormScreen';
 import FormSection from '../kit/FormSection';
-import ImageField from '../kit/ImageField';
+import ImageField from '../kit/fields/ImageField';
 import { useCloseWithToast } from '../kit/useCloseWithToast';
 import { useDraftForm } from '../kit/useDraftForm';
 import AuthorNameFields from './AuthorNameFields';

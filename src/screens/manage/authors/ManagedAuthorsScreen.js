@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { joinWithDot } from '@civar/domain/format/text';
-import { useManagedAuthorsInfiniteQuery } from '../../../api/managedNews';
+import { useManagedAuthorsInfiniteQuery } from '../../../api/manage/news';
 import Avatar from '../../../components/Avatar';
 import ListRow from '../../../components/ListRow';
 import ListScreen from '../kit/ListScreen';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { authorSchema } from '@civar/domain/schemas/author';
-import { useSaveAuthorMutation } from '../../../api/managedNews';
+import { useSaveAuthorMutation } from '../../../api/manage/news';
 import Button from '../../../components/Button';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import BottomSheet from '../../../components/modals/BottomSheet';

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
 import { useNow } from '../../../hooks/useNow';
-import NotificationRow from '../../notifications/NotificationRow';
+import NotificationRow from '../../../components/notifications/NotificationRow';
 
 /** Shows the form's values as the row that members will see. */
 export default function BroadcastPreview({ form }) {

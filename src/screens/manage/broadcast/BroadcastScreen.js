@@ -7,14 +7,14 @@ import {
   TOPICS,
   broadcastSchema,
 } from '@civar/domain/schemas/notification';
-import { useSendBroadcastMutation } from '../../../api/broadcasts';
+import { useSendBroadcastMutation } from '../../../api/manage/broadcasts';
 import FormField from '../../../components/form/FormField';
 import ConfirmSheet from '../../../components/modals/ConfirmSheet';
-import { TOPIC_ICONS } from '../../notifications/icons';
+import { TOPIC_ICONS } from '../../../components/notifications/icons';
 import FormBody from '../kit/FormBody';
 import FormScreen from '../kit/FormScreen';
 import FormSection from '../kit/FormSection';
-import SelectField from '../kit/SelectField';
+import SelectField from '../kit/fields/SelectField';
 import { useCloseWithToast } from '../kit/useCloseWithToast';
 import { useDraftForm } from '../kit/useDraftForm';
 import BroadcastPreview from './BroadcastPreview';

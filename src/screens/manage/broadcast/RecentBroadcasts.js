@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useRecentBroadcastsQuery } from '../../../api/broadcasts';
+import { useRecentBroadcastsQuery } from '../../../api/manage/broadcasts';
 import Card from '../../../components/Card';
 import Section from '../../../components/layout/Section';
-import NotificationRow from '../../notifications/NotificationRow';
+import NotificationRow from '../../../components/notifications/NotificationRow';
 
 export default function RecentBroadcasts() {
   const { t } = useTranslation();

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import {
   useBroadcastTargetQuery,
   useBroadcastTargetsQuery,
-} from '../../../api/broadcasts';
+} from '../../../api/manage/broadcasts';
 import Button from '../../../components/Button';
 import { useDates } from '../../../hooks/useDates';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import PlaceField from '../kit/PlaceField';
-import SelectField from '../kit/SelectField';
+import PlaceField from '../kit/fields/PlaceField';
+import SelectField from '../kit/fields/SelectField';
 
 const TARGET_TYPES = ['event', 'article', 'place', 'author', 'duty'];
 

@@ -6,7 +6,7 @@ import {
   useDeleteCategoryMutation,
   useManagedCategoryQuery,
   useSaveCategoryMutation,
-} from '../../../api/managedCategories';
+} from '../../../api/manage/categories';
 import FormField from '../../../components/form/FormField';
 import ThemedText from '../../../components/ThemedText';
 import { CATEGORY_ICONS } from '../../../utils/categories';
@@ -14,8 +14,8 @@ import DeleteButton from '../kit/DeleteButton';
 import FormBody from '../kit/FormBody';
 import FormScreen from '../kit/FormScreen';
 import FormSection from '../kit/FormSection';
-import SelectField from '../kit/SelectField';
-import SwitchField from '../kit/SwitchField';
+import SelectField from '../kit/fields/SelectField';
+import SwitchField from '../kit/fields/SwitchField';
 import { useCloseWithToast } from '../kit/useCloseWithToast';
 import { useDraftForm } from '../kit/useDraftForm';
 

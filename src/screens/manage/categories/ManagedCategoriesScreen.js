@@ -5,7 +5,7 @@ import { joinWithDot } from '@civar/domain/format/text';
 import {
   useManagedCategoriesQuery,
   useReorderCategoriesMutation,
-} from '../../../api/managedCategories';
+} from '../../../api/manage/categories';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
 import Screen from '../../../components/layout/Screen';

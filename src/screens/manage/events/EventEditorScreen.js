@@ -8,13 +8,13 @@ import {
 import {
   useManagedEventQuery,
   useSaveEventMutation,
-} from '../../../api/managedEvents';
+} from '../../../api/manage/events';
 import FormField from '../../../components/form/FormField';
 import { useProfile } from '../../../hooks/useProfile';
 import FormBody from '../kit/FormBody';
 import FormScreen from '../kit/FormScreen';
 import FormSection from '../kit/FormSection';
-import ImageField from '../kit/ImageField';
+import ImageField from '../kit/fields/ImageField';
 import { useCloseWithToast } from '../kit/useCloseWithToast';
 import { useDraftForm } from '../kit/useDraftForm';
 import EventTimeFields from './EventTimeFields';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getEndAfterMove } from '@civar/domain/events';
-import DateTimeField, { DateTimeInput } from '../kit/DateTimeField';
+import DateTimeField, { DateTimeInput } from '../kit/fields/DateTimeField';
 
 /** The start and end of an event. Changing the start moves the end with it. */
 export default function EventTimeFields({ form }) {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import {
   useDeleteEventMutation,
   useManagedEventQuery,
-} from '../../../api/managedEvents';
+} from '../../../api/manage/events';
 import { useHasRole } from '../../../components/RoleGate';
-import EventLayout from '../../events/detail/EventLayout';
+import EventLayout from '../../../components/events/EventLayout';
 import DeleteButton from '../kit/DeleteButton';
 import { DecisionActions, EventActions } from './EventActions';
 import StatusBanner from './StatusBanner';

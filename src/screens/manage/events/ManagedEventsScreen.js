@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { EVENT_STATUSES } from '@civar/domain/events';
 import { formatEventSchedule } from '@civar/domain/format/events';
 import { joinWithDot } from '@civar/domain/format/text';
-import { useManagedEventsInfiniteQuery } from '../../../api/managedEvents';
+import { useManagedEventsInfiniteQuery } from '../../../api/manage/events';
 import EventImage from '../../../components/events/EventImage';
 import ListRow from '../../../components/ListRow';
 import { useDates } from '../../../hooks/useDates';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EVENT_LIMITS, eventNoteSchema } from '@civar/domain/schemas/event';
-import { useSetEventStatusMutation } from '../../../api/managedEvents';
+import { useSetEventStatusMutation } from '../../../api/manage/events';
 import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';

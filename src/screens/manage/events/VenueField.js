@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useProfile } from '../../../hooks/useProfile';
 import { selectCardsById } from '../../../redux/guide';
-import PlaceField from '../kit/PlaceField';
+import PlaceField from '../kit/fields/PlaceField';
 
 /** `savedPlace` names the current venue if it is not published. */
 export default function VenueField({ form, savedPlace }) {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useManageSummaryQuery } from '../../../api/manage';
+import { useManageSummaryQuery } from '../../../api/manage/summary';
 import Badge from '../../../components/Badge';
 import Screen from '../../../components/layout/Screen';
 import { ScreenScroll } from '../../../components/layout/scrollViews';

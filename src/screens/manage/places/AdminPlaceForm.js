@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   useDeletePlaceMutation,
   useSavePlaceMutation,
-} from '../../../api/managedPlaces';
+} from '../../../api/manage/places';
 import ConfirmButton from '../kit/ConfirmButton';
 import DeleteButton from '../kit/DeleteButton';
 import FormBody from '../kit/FormBody';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useManagedPlacesInfiniteQuery } from '../../../api/managedPlaces';
+import { useManagedPlacesInfiniteQuery } from '../../../api/manage/places';
 import Badge from '../../../components/Badge';
 import { useHasRole } from '../../../components/RoleGate';
 import ListScreen from '../kit/ListScreen';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getPlaceChanges } from '@civar/domain/placeEdits';
-import { useSubmitEditMutation } from '../../../api/pendingEdits';
+import { useSubmitEditMutation } from '../../../api/manage/pendingEdits';
 import Banner from '../../../components/Banner';
 import { describeChangedFields } from '../approvals/changedFields';
 import FormBody from '../kit/FormBody';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { email } from '@civar/domain/schemas/account';
-import { useReplaceOwnersMutation } from '../../../api/managedPlaces';
+import { useReplaceOwnersMutation } from '../../../api/manage/places';
 import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';

@@ -5,7 +5,7 @@ import { MAX_PERIODS_PER_DAY } from '@civar/domain/schemas/place';
 import Button from '../../../components/Button';
 import HelperText from '../../../components/form/HelperText';
 import IconButton from '../../../components/IconButton';
-import { WallClockInput } from '../kit/DateTimeField';
+import { WallClockInput } from '../kit/fields/DateTimeField';
 
 function PeriodRow({ period, number, onChange, onRemove }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
-import { useManagedPlaceQuery } from '../../../api/managedPlaces';
+import { useManagedPlaceQuery } from '../../../api/manage/places';
 import { useHasRole } from '../../../components/RoleGate';
 import FormScreen from '../kit/FormScreen';
 import StatusBadge from '../kit/StatusBadge';

@@ -7,8 +7,8 @@ import RoleGate from '../../../components/RoleGate';
 import { selectCategories } from '../../../redux/guide';
 import { CATEGORY_ICONS } from '../../../utils/categories';
 import FormSection from '../kit/FormSection';
-import PhotosField from '../kit/PhotosField';
-import SelectField from '../kit/SelectField';
+import PhotosField from '../kit/fields/PhotosField';
+import SelectField from '../kit/fields/SelectField';
 import HoursField from './HoursField';
 import LocationFields from './LocationFields';
 

@@ -7,7 +7,7 @@ import {
   typedPinSchema,
 } from '@civar/domain/schemas/place';
 import { validate } from '@civar/domain/schemas/validate';
-import { useGeocodeAddressMutation } from '../../../api/managedPlaces';
+import { useGeocodeAddressMutation } from '../../../api/manage/places';
 import { useArea } from '../../../hooks/useArea';
 import { updatePosition } from '../../../redux/slices/location';
 

@@ -4,7 +4,7 @@ import { joinWithDot } from '@civar/domain/format/text';
 import { MODERATION_STATUSES } from '@civar/domain/schemas/review';
 import { useModerationReviewsInfiniteQuery } from '../../../api/moderation';
 import Badge from '../../../components/Badge';
-import ReviewItem from '../../reviews/ReviewItem';
+import ReviewItem from '../../../components/reviews/ReviewItem';
 import ListScreen from '../kit/ListScreen';
 import StatusBadge from '../kit/StatusBadge';
 import ModerationActions from './ModerationActions';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { REPLY_STATUSES } from '@civar/domain/schemas/review';
 import { useOwnerReviewsInfiniteQuery } from '../../../api/reviews';
 import ReplyButton from '../../reviews/ReplyButton';
-import ReviewItem from '../../reviews/ReviewItem';
+import ReviewItem from '../../../components/reviews/ReviewItem';
 import ListScreen from '../kit/ListScreen';
 
 export default function OwnerReviewsScreen() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listCoverageDays, mergeGaps } from '@civar/domain/rosterCoverage';
 import { matchesQuery } from '@civar/domain/text';
-import { usePlannedShiftsQuery } from '../../../api/shifts';
+import { usePlannedShiftsQuery } from '../../../api/manage/shifts';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import SearchField from '../../../components/form/SearchField';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { changeShiftEnd, changeShiftStart } from '@civar/domain/shiftTimes';
 import FormField from '../../../components/form/FormField';
 import { useArea } from '../../../hooks/useArea';
-import DateTimeField from '../kit/DateTimeField';
-import PlaceField from '../kit/PlaceField';
+import DateTimeField from '../kit/fields/DateTimeField';
+import PlaceField from '../kit/fields/PlaceField';
 import { formatDuration } from './formatting';
 import { usePharmacyPredicate } from './usePharmacyPredicate';
 

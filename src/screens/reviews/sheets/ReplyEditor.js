@@ -4,8 +4,8 @@ import { replyFormSchema } from '@civar/domain/schemas/review';
 import { useSaveReplyMutation } from '../../../api/reviews';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import ThemedText from '../../../components/ThemedText';
-import { getAuthorName } from '../authorName';
-import StarRating from '../StarRating';
+import { getAuthorName } from '../../../components/reviews/authorName';
+import StarRating from '../../../components/reviews/StarRating';
 import EditorSheet from './EditorSheet';
 import ReviewTextField from './ReviewTextField';
 

@@ -8,7 +8,7 @@ import RadioGroup from '../../../components/form/RadioGroup';
 import RadioOption from '../../../components/form/RadioOption';
 import TextLink from '../../../components/TextLink';
 import { showToast } from '../../../utils/toast';
-import { getAuthorName } from '../authorName';
+import { getAuthorName } from '../../../components/reviews/authorName';
 import InlineConfirmSheet from './InlineConfirmSheet';
 
 /** Reports `review` or blocks its author. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../../../components/Banner';
 import NewAuthorButton from '../../authors/NewAuthorButton';
 import FormSection from '../../kit/FormSection';
-import SelectField from '../../kit/SelectField';
+import SelectField from '../../kit/fields/SelectField';
 import { useArticleEditor } from '../EditorContext';
 
 function useOnlyAuthorDefault({ getValues, setValue }, authors) {

@@ -9,7 +9,7 @@ import IconButton from '../../../../components/IconButton';
 import ListRow from '../../../../components/ListRow';
 import { selectCardsById } from '../../../../redux/guide';
 import FormSection from '../../kit/FormSection';
-import { PlaceSheet } from '../../kit/PlaceField';
+import { PlaceSheet } from '../../kit/fields/PlaceField';
 import { useArticleEditor } from '../EditorContext';
 
 function LinkedPlaceRow({ id, onRemove }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../../../../components/layout/Screen';
 import FormBody from '../../kit/FormBody';
 import FormSection from '../../kit/FormSection';
-import ImageField from '../../kit/ImageField';
+import ImageField from '../../kit/fields/ImageField';
 import { useArticleEditor } from '../EditorContext';
 import AuthorSection from './AuthorSection';
 import PlacesSection from './PlacesSection';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   useDeleteArticleMutation,
   useSaveArticleMutation,
-} from '../../../../api/managedNews';
+} from '../../../../api/manage/news';
 import ConfirmButton from '../../kit/ConfirmButton';
 import DeleteButton from '../../kit/DeleteButton';
 import { useArticleEditor } from '../EditorContext';

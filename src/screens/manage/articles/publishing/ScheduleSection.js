@@ -5,9 +5,9 @@ import { estimatePublicationState } from '@civar/domain/articles';
 import IconLabel from '../../../../components/IconLabel';
 import SegmentedControl from '../../../../components/SegmentedControl';
 import { useDates } from '../../../../hooks/useDates';
-import { DateTimeInput } from '../../kit/DateTimeField';
+import { DateTimeInput } from '../../kit/fields/DateTimeField';
 import FormSection from '../../kit/FormSection';
-import SwitchField from '../../kit/SwitchField';
+import SwitchField from '../../kit/fields/SwitchField';
 import { useArticleEditor } from '../EditorContext';
 import { formatDayAndTime } from '../formatting';
 

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toMs } from '@civar/domain/areaTime';
 import { estimatePublicationState } from '@civar/domain/articles';
-import { useSaveArticleMutation } from '../../../../api/managedNews';
+import { useSaveArticleMutation } from '../../../../api/manage/news';
 import { useNow } from '../../../../hooks/useNow';
 import { useArticleEditor } from '../EditorContext';
 

@@ -4,7 +4,7 @@ import { extractPlainText } from '@civar/domain/articles';
 import { getCategoryName } from '@civar/domain/format/categories';
 import { joinWithDot } from '@civar/domain/format/text';
 import { formatPhone } from '@civar/domain/phone';
-import { useAllAuthorsQuery } from '../../../../api/managedNews';
+import { useAllAuthorsQuery } from '../../../../api/manage/news';
 import { useDates } from '../../../../hooks/useDates';
 import { selectCardsById, selectCategories } from '../../../../redux/guide';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useSavePlaceMutation } from '../../../../api/managedPlaces';
+import { useSavePlaceMutation } from '../../../../api/manage/places';
 import Button from '../../../../components/Button';
 import FormField from '../../../../components/form/FormField';
 import BottomSheet from '../../../../components/modals/BottomSheet';

@@ -14,7 +14,7 @@ import { ScreenList } from '../../../../components/layout/scrollViews';
 import Touchable from '../../../../components/Touchable';
 import { selectCardsById } from '../../../../redux/guide';
 import { showToast } from '../../../../utils/toast';
-import { PlaceSheet } from '../../kit/PlaceField';
+import { PlaceSheet } from '../../kit/fields/PlaceField';
 import { usePharmacyPredicate } from '../usePharmacyPredicate';
 import NewPharmacySheet from './NewPharmacySheet';
 import RowHeading from './RowHeading';

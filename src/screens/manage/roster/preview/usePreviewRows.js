@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { removePharmacies } from '@civar/domain/rosterEdits';
 import { buildBatch, classifyRows } from '@civar/domain/rosterPreview';
-import { useSaveShiftBatchMutation } from '../../../../api/shifts';
+import { useSaveShiftBatchMutation } from '../../../../api/manage/shifts';
 
 /**
  * Holds the editable rows of `preview`. `rows` is always classified. `result` is
