@@ -1,32 +1,32 @@
 import { createContext, useContext } from 'react';
 
 /**
- * All that the app needs from the device it runs on. The entry point hands one
- * object of this shape to `App`; `native/` builds the phone's.
+ * The device interface. The entry point passes an implementation to `App`;
+ * `native/` is the phone's.
  *
  * serverUrl     The server's origin, with no trailing slash.
- * platform      'ios' or 'android': whose maps links to build.
+ * platform      'ios' or 'android'. It selects the directions links.
  * storage       getItem, setItem, removeItem, getAllKeys, getMany(keys) →
  *               {key: text}, setMany({key: text}), removeMany(keys). All return
  *               promises and may reject.
  * tokens        read() → {access_token, refresh_token} or null; write(tokens);
  *               clear(). All return promises.
  * connectivity  subscribe(listener) → unsubscribe. Calls listener(online) with
- *               the present state and on each change. Unknown is online.
- * system        language() → a tag such as 'tr-TR'; scheme() → 'light' or
+ *               the current state and on each change. Unknown is online.
+ * system        getLanguage() → a tag such as 'tr-TR'; getScheme() → 'light' or
  *               'dark'; overrideScheme(scheme or null), which themes system
  *               bars and dialogs; subscribe(listener) → unsubscribe.
  * location      locate({ask}) → {status: 'found', position: {lat, lng,
  *               accuracy}} or {status: 'denied' | 'off' | 'timeout'}. Never
  *               rejects, and shows no prompt unless `ask` is set. The app makes
  *               a call without `ask` only after it has made one with it.
- * links         open(url), which rejects when nothing handles it;
- *               openSettings(); share({title, message}); initial() → the link
- *               that launched the app or null; subscribe(listener) →
+ * links         open(url), which rejects when no app handles it;
+ *               openSettings(); share({title, message}); getInitialUrl() → the
+ *               link that launched the app or null; subscribe(listener) →
  *               unsubscribe.
- * pickers       photos({limit}) → files; table() → a CSV or XLSX file. A file is
- *               {name, size, part}, where `part` goes into FormData. Cancelling
- *               gives [] or null; a failure rejects.
+ * pickers       pickPhotos({limit}) → files; pickSpreadsheet() → a CSV or XLSX
+ *               file. A file is {name, size, part}, where `part` goes into
+ *               FormData. Cancelling resolves to [] or null; a failure rejects.
  * push          The PushChannel: requestPermission(); register() → a device
  *               token, connecting if needed; onMessage(handler) → unsubscribe;
  *               unregister().

@@ -20,7 +20,7 @@ export function useImageUpload(mutate) {
   const sendUpload = mutate ?? uploadImage;
 
   const pickFiles = limit =>
-    pickers.photos({ limit }).catch(() => {
+    pickers.pickPhotos({ limit }).catch(() => {
       showToast('bad', t('common.cannotOpen'));
       return [];
     });

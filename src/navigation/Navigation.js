@@ -44,7 +44,7 @@ export default function Navigation() {
   useEffect(() => {
     if (ready) {
       const open = url => openLink(navigation, url);
-      links.initial().then(open);
+      links.getInitialUrl().then(open);
       return links.subscribe(open);
     }
   }, [ready, links, navigation]);

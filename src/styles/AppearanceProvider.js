@@ -23,8 +23,8 @@ function useSystemReducedMotion() {
 /** Provides theme, language and reduced motion from preferences or the system. */
 export default function AppearanceProvider({ children }) {
   const { system } = useDevice();
-  const systemScheme = useSyncExternalStore(system.subscribe, system.scheme);
-  const systemTag = useSyncExternalStore(system.subscribe, system.language);
+  const systemScheme = useSyncExternalStore(system.subscribe, system.getScheme);
+  const systemTag = useSyncExternalStore(system.subscribe, system.getLanguage);
   const preferredScheme = useSelector(state => state.prefs.theme);
   const scheme = preferredScheme ?? systemScheme;
   const language =

@@ -15,7 +15,7 @@ export const links = {
   open: recordOpened,
   openSettings: () => recordOpened('app-settings:'),
   share: ({ message }) => recordOpened(message),
-  initial: async () => consumeHashLink(),
+  getInitialUrl: async () => consumeHashLink(),
   subscribe(listener) {
     const notifyListener = () => listener(consumeHashLink());
     window.addEventListener('hashchange', notifyListener);

@@ -18,11 +18,11 @@ const openFileDialog = attributes =>
   });
 
 export const pickers = {
-  photos: async ({ limit }) =>
+  pickPhotos: async ({ limit }) =>
     (await openFileDialog({ accept: 'image/*', multiple: limit > 1 })).slice(
       0,
       limit,
     ),
-  table: async () =>
+  pickSpreadsheet: async () =>
     (await openFileDialog({ accept: '.csv,.xlsx,.txt' }))[0] ?? null,
 };

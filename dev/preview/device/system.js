@@ -25,8 +25,8 @@ export const connectivity = {
 };
 
 export const system = {
-  language: () => controls.get().language || navigator.language,
-  scheme: () =>
+  getLanguage: () => controls.get().language || navigator.language,
+  getScheme: () =>
     controls.get().scheme || (prefersDark.matches ? 'dark' : 'light'),
   // The preview has no system bars or dialogs.
   overrideScheme() {},

@@ -27,7 +27,7 @@ export function countCardsToFill(places, height) {
   return count;
 }
 
-function CoverCard({ place, where }) {
+function CoverCard({ place, where: locationLabel }) {
   const navigation = useNavigation();
   const status = useStatusLabel(place);
   return (
@@ -49,7 +49,7 @@ function CoverCard({ place, where }) {
             lines={1}
             style={styles.grow}
           >
-            {where}
+            {locationLabel}
           </ThemedText>
           <Distance place={place} />
         </View>
@@ -64,12 +64,12 @@ function CoverCard({ place, where }) {
 /** A place list item: a cover card, or a compact row if it has no photo. */
 export default memo(function PlaceCard({ place }) {
   const centreDistance = useCentreDistanceLabel(place);
-  const where = place.address || place.landmark || centreDistance;
+  const locationLabel = place.address || place.landmark || centreDistance;
   return hasCover(place) ? (
-    <CoverCard place={place} where={where} />
+    <CoverCard place={place} where={locationLabel} />
   ) : (
     <Card style={styles.card}>
-      <PlaceRow place={place} {...(where && { hint: where })} />
+      <PlaceRow place={place} {...(locationLabel && { hint: locationLabel })} />
     </Card>
   );
 });

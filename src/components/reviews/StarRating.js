@@ -14,7 +14,7 @@ export default function StarRating({ value, label }) {
       style={styles.stars}
     >
       {STAR_VALUES.map((stars, index) => (
-        <Star key={stars} share={Math.min(1, Math.max(0, value - index))} />
+        <Star key={stars} fraction={Math.min(1, Math.max(0, value - index))} />
       ))}
     </View>
   );

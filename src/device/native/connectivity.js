@@ -1,11 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
-// NetInfo says null for "not known yet".
+// NetInfo reports an unknown state as null.
 const isOnline = state =>
   state.isConnected !== false && state.isInternetReachable !== false;
 
-/** Online means that our server answers. NetInfo would otherwise ask Google's. */
+/** Probes `serverUrl` for reachability, instead of NetInfo's default Google URL. */
 export function createConnectivity(serverUrl) {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/api/ping`,
@@ -15,11 +15,11 @@ export function createConnectivity(serverUrl) {
 
   return {
     subscribe(listener) {
-      let last;
+      let wasOnline;
       const unsubscribe = NetInfo.addEventListener(state => {
         const online = isOnline(state);
-        if (online !== last) {
-          last = online;
+        if (online !== wasOnline) {
+          wasOnline = online;
           listener(online);
         }
       });

@@ -13,7 +13,7 @@ import DatePicker from './views/DatePicker';
 import Gradient from './views/Gradient';
 import { createMap } from './views/createMap';
 
-/** The device that DeviceContext describes, given the values of `.env`. */
+/** Implements the interface of DeviceContext with the `.env` values in `env`. */
 export function createPhone(env) {
   const { serverUrl, mapboxToken } = readSettings(env);
   const notifier = createNotifier();
@@ -21,7 +21,7 @@ export function createPhone(env) {
     serverUrl,
     platform: Platform.OS,
     storage: createAsyncStorage('civar'),
-    // A store of its own, so that emptying the app's does not sign anyone out.
+    // A separate database, so that clearing `storage` keeps the session.
     tokens: createTokens(createAsyncStorage('installation')),
     connectivity: createConnectivity(serverUrl),
     system,

@@ -9,7 +9,7 @@ export const links = {
   share: ({ title, message }) =>
     Share.share({ title, message }, { subject: title }),
 
-  initial: async () => (await Linking.getInitialURL()) ?? null,
+  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
 
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) =>

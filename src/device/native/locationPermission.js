@@ -1,40 +1,44 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 
-const IOS_ANSWERS = { granted: 'granted', disabled: 'off' };
+const IOS_PERMISSIONS = { granted: 'granted', disabled: 'off' };
 
-async function askIos() {
-  const answer = await Geolocation.requestAuthorization('whenInUse');
-  return IOS_ANSWERS[answer] ?? 'denied';
+async function requestIosPermission() {
+  const authorization = await Geolocation.requestAuthorization('whenInUse');
+  return IOS_PERMISSIONS[authorization] ?? 'denied';
 }
 
-async function askAndroid() {
+async function requestAndroidPermission() {
   const { ACCESS_COARSE_LOCATION: coarse, ACCESS_FINE_LOCATION: fine } =
     PermissionsAndroid.PERMISSIONS;
 
-  // Someone who chose "approximate" is not asked again for "precise".
+  // A coarse grant is final: fine location is not requested again.
   if (await PermissionsAndroid.check(coarse)) {
     return 'granted';
   }
-  const answers = await PermissionsAndroid.requestMultiple([fine, coarse]);
-  return Object.values(answers).includes(PermissionsAndroid.RESULTS.GRANTED)
+  const results = await PermissionsAndroid.requestMultiple([fine, coarse]);
+  return Object.values(results).includes(PermissionsAndroid.RESULTS.GRANTED)
     ? 'granted'
     : 'denied';
 }
 
-let prompt = null;
+let pendingPrompt = null;
 
 /**
- * Resolves to 'granted', 'denied' or 'off', or to null when nobody is asking.
+ * Resolves to 'granted', 'denied' or 'off', or to null if no prompt is pending.
  * Callers share one prompt: on iOS a second would leave the first unanswered.
  */
-export async function permissionAnswer({ ask }) {
-  if (ask && !prompt) {
-    prompt = (Platform.OS === 'ios' ? askIos() : askAndroid())
+export async function resolvePermission({ ask }) {
+  if (ask && !pendingPrompt) {
+    pendingPrompt = (
+      Platform.OS === 'ios'
+        ? requestIosPermission()
+        : requestAndroidPermission()
+    )
       .catch(() => 'denied')
       .finally(() => {
-        prompt = null;
+        pendingPrompt = null;
       });
   }
-  return prompt;
+  return pendingPrompt;
 }

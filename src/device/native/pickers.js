@@ -6,16 +6,16 @@ import {
 } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 
-const PHOTO_EDGE = 2048;
+const MAX_PHOTO_DIMENSION = 2048;
 
-// Android fails an upload whose part has no type. The server judges by bytes.
+// Android fails an upload whose part has no type. The server sniffs the content.
 const toFile = ({ uri, name, size, type }) => ({
   name,
   size,
   part: { uri, name, type: type || 'application/octet-stream' },
 });
 
-async function photos({ limit = 1 } = {}) {
+async function pickPhotos({ limit = 1 } = {}) {
   const {
     assets = [],
     errorCode,
@@ -23,11 +23,11 @@ async function photos({ limit = 1 } = {}) {
   } = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit: limit,
-    // Together these four turn HEIC, which the server cannot read, into JPEG.
+    // These four options convert HEIC, which the server cannot decode, to JPEG.
     assetRepresentationMode: 'compatible',
     quality: 0.8,
-    maxWidth: PHOTO_EDGE,
-    maxHeight: PHOTO_EDGE,
+    maxWidth: MAX_PHOTO_DIMENSION,
+    maxHeight: MAX_PHOTO_DIMENSION,
   });
   if (errorCode) {
     throw new Error(errorMessage || errorCode);
@@ -41,7 +41,7 @@ async function photos({ limit = 1 } = {}) {
     );
 }
 
-async function chooseTable() {
+async function selectDocument() {
   try {
     const [selected] = await pick({ type: [types.csv, types.xlsx] });
     return selected;
@@ -53,13 +53,13 @@ async function chooseTable() {
   }
 }
 
-async function table() {
-  const selected = await chooseTable();
+async function pickSpreadsheet() {
+  const selected = await selectDocument();
   if (!selected) {
     return null;
   }
 
-  // The picker only lends the file, and may take it back before the upload.
+  // Access to the picked URI can be revoked before the upload.
   const name = selected.name ?? 'table';
   const [copy] = await keepLocalCopy({
     files: [{ uri: selected.uri, fileName: name }],
@@ -71,4 +71,4 @@ async function table() {
   return toFile({ ...selected, name, uri: copy.localUri });
 }
 
-export const pickers = { photos, table };
+export const pickers = { pickPhotos, pickSpreadsheet };

@@ -1,6 +1,6 @@
 const ORIGIN = /^https?:\/\/[^\s/?#]+$/;
 
-/** Throws on a wrong setting, so that a bad build stops at its first launch. */
+/** Throws on an invalid setting, so that a misconfigured build fails at launch. */
 export function readSettings({ SERVER_URL = '', MAPBOX_TOKEN = '' }) {
   const serverUrl = SERVER_URL.trim().replace(/\/+$/, '');
   if (!ORIGIN.test(serverUrl)) {

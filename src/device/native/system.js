@@ -1,9 +1,9 @@
 import { Appearance, AppState } from 'react-native';
 
 export const system = {
-  language: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+  getLanguage: () => new Intl.DateTimeFormat().resolvedOptions().locale,
 
-  scheme: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
+  getScheme: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
 
   overrideScheme: scheme => Appearance.setColorScheme(scheme ?? 'unspecified'),
 

@@ -6,21 +6,21 @@ import {
 } from 'react-native-keychain';
 
 const service = 'app.civar.session';
-const LAUNCHED = 'launched';
+const LAUNCHED_KEY = 'launched';
 
 // iOS keeps the keychain through an uninstall, but not the app's storage.
-async function forgetEarlierInstall(storage) {
-  if (await storage.getItem(LAUNCHED)) {
+async function clearTokensOnFirstLaunch(storage) {
+  if (await storage.getItem(LAUNCHED_KEY)) {
     return;
   }
   await resetGenericPassword({ service });
-  await storage.setItem(LAUNCHED, 'true');
+  await storage.setItem(LAUNCHED_KEY, 'true');
 }
 
-/** Both tokens share one entry, so that neither is ever saved without the other. */
+/** Stores both tokens in one keychain entry, so that writes are atomic. */
 export function createTokens(storage) {
   // A storage failure must not lock a member out of the keychain.
-  const ready = forgetEarlierInstall(storage).catch(() => {});
+  const ready = clearTokensOnFirstLaunch(storage).catch(() => {});
 
   return {
     async read() {

@@ -12,14 +12,14 @@ import CategoryCard from './CategoryCard';
 export default function GuideScreen({ navigation }) {
   const { t } = useTranslation();
   const home = useHomeQuery();
-  const saved = {
+  const savedAction = {
     icon: 'bookmark-outline',
     label: t('saved.title'),
     onPress: () => navigation.navigate('SavedPlaces'),
   };
 
   return (
-    <Screen title={t('tabs.guide')} actions={[saved, useSearchAction()]}>
+    <Screen title={t('tabs.guide')} actions={[savedAction, useSearchAction()]}>
       <QueryView
         query={home}
         skeleton={<CardsSkeleton height={100} />}

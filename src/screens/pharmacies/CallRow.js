@@ -6,11 +6,11 @@ import { useLinks } from '../../hooks/useLinks';
 import { usePushScreen } from '../../navigation/usePushScreen';
 
 /**
- * A row with a Call button if `to.phone` is set, followed by `extra`. If
- * `to.id` is set, pressing the row opens that place.
+ * A row with a Call button if `contact.phone` is set, followed by `extra`. If
+ * `contact.id` is set, pressing the row opens that place.
  */
 export default function CallRow({
-  to: { id, name, phone },
+  contact: { id, name, phone },
   extra,
   ...rowProps
 }) {

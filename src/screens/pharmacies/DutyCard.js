@@ -28,7 +28,7 @@ export default function DutyCard({ shift, duty }) {
   const openDirections = useDirections();
   const { pharmacy } = shift;
   const { id, name, phone } = pharmacy;
-  const where = pharmacy.landmark || pharmacy.address;
+  const locationLabel = pharmacy.landmark || pharmacy.address;
   const handover = describeHandover(shift, duty, t, dates);
 
   return (
@@ -46,9 +46,9 @@ export default function DutyCard({ shift, duty }) {
             </ThemedText>
             <Distance place={pharmacy} />
           </View>
-          {Boolean(where) && (
+          {Boolean(locationLabel) && (
             <ThemedText variant="meta" color="muted">
-              {where}
+              {locationLabel}
             </ThemedText>
           )}
           <Badge

@@ -14,7 +14,7 @@ export default memo(function PharmacyRow({ place }) {
   const centreDistance = useCentreDistanceLabel(place);
   return (
     <CallRow
-      to={place}
+      contact={place}
       hint={joinWithDot(
         distance?.label,
         place.landmark || place.address || centreDistance,

@@ -21,7 +21,7 @@ function TaxiRow({ taxi }) {
   const distance = useDistance(taxi);
   return (
     <CallRow
-      to={taxi}
+      contact={taxi}
       leading={<IconTile {...CATEGORY_ICONS.taxi} />}
       hint={
         distance
@@ -44,7 +44,7 @@ export default function UrgentContacts({ from }) {
     <Card divided>
       {taxi && <TaxiRow taxi={taxi} />}
       <CallRow
-        to={{ name: t('duty.emergency'), phone: '112' }}
+        contact={{ name: t('duty.emergency'), phone: '112' }}
         leading={<IconTile icon="ambulance" tone="bad" />}
         hint={t('duty.emergencyHint')}
       />

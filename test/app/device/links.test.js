@@ -15,7 +15,7 @@ test.each([
 ])('a launch with %p gives %p', async (url, link) => {
   Linking.getInitialURL.mockResolvedValueOnce(url);
 
-  expect(await links.initial()).toBe(link);
+  expect(await links.getInitialUrl()).toBe(link);
 });
 
 test('later links reach a listener until it unsubscribes', () => {

@@ -12,7 +12,7 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
 }));
 
-describe('photos', () => {
+describe('pickPhotos', () => {
   const asset = fileName => ({
     uri: `file:///${fileName}`,
     type: 'image/jpg',
@@ -23,7 +23,7 @@ describe('photos', () => {
   test('a photo becomes a part for FormData', async () => {
     launchImageLibrary.mockResolvedValue({ assets: [asset('a.jpg')] });
 
-    expect(await pickers.photos({ limit: 1 })).toEqual([
+    expect(await pickers.pickPhotos({ limit: 1 })).toEqual([
       {
         name: 'a.jpg',
         size: 900,
@@ -37,24 +37,26 @@ describe('photos', () => {
       assets: ['a', 'b', 'c'].map(asset),
     });
 
-    expect(await pickers.photos({ limit: 2 })).toHaveLength(2);
+    expect(await pickers.pickPhotos({ limit: 2 })).toHaveLength(2);
     expect(launchImageLibrary.mock.lastCall[0].selectionLimit).toBe(2);
   });
 
   test('cancelling gives none', async () => {
     launchImageLibrary.mockResolvedValue({ didCancel: true });
 
-    expect(await pickers.photos({ limit: 1 })).toEqual([]);
+    expect(await pickers.pickPhotos({ limit: 1 })).toEqual([]);
   });
 
   test('an error code rejects', async () => {
     launchImageLibrary.mockResolvedValue({ errorCode: 'permission' });
 
-    await expect(pickers.photos({ limit: 1 })).rejects.toThrow('permission');
+    await expect(pickers.pickPhotos({ limit: 1 })).rejects.toThrow(
+      'permission',
+    );
   });
 });
 
-describe('table', () => {
+describe('pickSpreadsheet', () => {
   const CHOSEN = {
     uri: 'content://7',
     name: 'nöbet.csv',
@@ -70,7 +72,7 @@ describe('table', () => {
   });
 
   test("the part is the app's own copy", async () => {
-    expect(await pickers.table()).toEqual({
+    expect(await pickers.pickSpreadsheet()).toEqual({
       name: 'nöbet.csv',
       size: 40,
       part: { uri: 'file:///copy', name: 'nöbet.csv', type: 'text/csv' },
@@ -81,7 +83,7 @@ describe('table', () => {
   test('a file with no name or type is given both', async () => {
     pick.mockResolvedValue([{ ...CHOSEN, name: null, type: null }]);
 
-    expect((await pickers.table()).part).toMatchObject({
+    expect((await pickers.pickSpreadsheet()).part).toMatchObject({
       name: 'table',
       type: 'application/octet-stream',
     });
@@ -90,14 +92,14 @@ describe('table', () => {
   test('cancelling gives null', async () => {
     pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
-    expect(await pickers.table()).toBeNull();
+    expect(await pickers.pickSpreadsheet()).toBeNull();
   });
 
   test('any other error rejects', async () => {
     const error = { code: 'UNABLE_TO_OPEN_FILE_TYPE' };
     pick.mockRejectedValue(error);
 
-    await expect(pickers.table()).rejects.toBe(error);
+    await expect(pickers.pickSpreadsheet()).rejects.toBe(error);
   });
 
   test('a failed copy rejects', async () => {
@@ -105,6 +107,6 @@ describe('table', () => {
       { status: 'error', copyError: 'No space' },
     ]);
 
-    await expect(pickers.table()).rejects.toThrow('No space');
+    await expect(pickers.pickSpreadsheet()).rejects.toThrow('No space');
   });
 });

@@ -6,7 +6,7 @@ test("the language is the phone's", () => {
     .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
     .mockReturnValueOnce({ locale: 'tr-TR' });
 
-  expect(system.language()).toBe('tr-TR');
+  expect(system.getLanguage()).toBe('tr-TR');
 });
 
 test.each([
@@ -17,7 +17,7 @@ test.each([
 ])('the appearance %p is %p', (appearance, scheme) => {
   jest.spyOn(Appearance, 'getColorScheme').mockReturnValueOnce(appearance);
 
-  expect(system.scheme()).toBe(scheme);
+  expect(system.getScheme()).toBe(scheme);
 });
 
 test.each([

@@ -15,11 +15,11 @@ export const createTestDevice = ({ serverUrl, tokens }) => ({
   connectivity: { subscribe },
   system: {
     subscribe,
-    language: () => 'en-GB',
-    scheme: () => 'light',
+    getLanguage: () => 'en-GB',
+    getScheme: () => 'light',
     overrideScheme: jest.fn(),
   },
-  links: { subscribe, initial: createAsyncMock(null) },
+  links: { subscribe, getInitialUrl: createAsyncMock(null) },
   push: {
     onMessage: subscribe,
     requestPermission: createAsyncMock('denied'),

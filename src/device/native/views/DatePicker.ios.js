@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import BottomSheet from '../../../components/modals/BottomSheet';
 import { useTheme } from '../../../styles/theme';
-import { wallClock } from './wallClock';
+import { createWallClockAdapter } from './wallClock';
 
 // British English has Turkey's 24-hour clock and its week from Monday.
 const LOCALES = { en: 'en-GB', tr: 'tr-TR' };
@@ -21,8 +21,8 @@ export default function DatePicker({
 }) {
   const { t, i18n } = useTranslation();
   const { colors, dark } = useTheme();
-  const clock = wallClock({ mode, min, max });
-  const [selected, setChosen] = useState(() => clock.toDate(value));
+  const adapter = createWallClockAdapter({ mode, min, max });
+  const [selected, setSelected] = useState(() => adapter.toDate(value));
 
   return (
     <BottomSheet
@@ -31,9 +31,9 @@ export default function DatePicker({
       onClose={onDismiss}
     >
       <DateTimePicker
-        {...clock.pickerProps}
+        {...adapter.pickerProps}
         value={selected}
-        onValueChange={(event, date) => setChosen(date)}
+        onValueChange={(event, date) => setSelected(date)}
         display={mode === 'date' ? 'inline' : 'spinner'}
         locale={LOCALES[i18n.language]}
         accentColor={colors.link}
@@ -42,7 +42,7 @@ export default function DatePicker({
       />
       <Button
         label={t('common.done')}
-        onPress={() => onPick(clock.toText(selected))}
+        onPress={() => onPick(adapter.toText(selected))}
       />
     </BottomSheet>
   );

@@ -3,7 +3,7 @@ import { useTheme } from '../../../styles/theme';
 
 export const PIN_TIP = { x: 0.5, y: 1 };
 
-/** Plain views, as Mapbox takes one picture of the pin and waits for nothing. */
+/** Uses only views, because Mapbox snapshots the pin before images or fonts load. */
 export default function MapPin() {
   const { colors } = useTheme();
   return (

@@ -13,7 +13,7 @@ export default function PinMap({ pin, label, onMovePin, onLoad }) {
   // A new array would pull the camera back to the pin on every render.
   const coordinate = useMemo(() => [pin.lng, pin.lat], [pin.lng, pin.lat]);
 
-  function moveTo({ geometry }) {
+  function movePin({ geometry }) {
     const [lng, lat] = geometry.coordinates;
     onMovePin?.({ lat, lng });
   }
@@ -31,7 +31,7 @@ export default function PinMap({ pin, label, onMovePin, onLoad }) {
       scrollEnabled={movable}
       zoomEnabled={movable}
       requestDisallowInterceptTouchEvent={movable}
-      onPress={moveTo}
+      onPress={movePin}
       onDidFinishLoadingMap={onLoad}
     >
       <Camera
@@ -47,7 +47,7 @@ export default function PinMap({ pin, label, onMovePin, onLoad }) {
         coordinate={coordinate}
         anchor={PIN_TIP}
         draggable={movable}
-        onDragEnd={moveTo}
+        onDragEnd={movePin}
       >
         <MapPin />
       </PointAnnotation>

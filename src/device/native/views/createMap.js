@@ -5,7 +5,7 @@ import PinMap from './PinMap';
 
 // Android never reports a map that fails to load, and iOS reports every missing
 // tile, so on both a failure is a map that has not loaded in time.
-const LOAD_DEADLINE_MS = 15_000;
+const LOAD_TIMEOUT_MS = 15_000;
 
 /** The device's Map, or null with no token: Mapbox would crash without one. */
 export function createMap(token) {
@@ -15,18 +15,20 @@ export function createMap(token) {
 
   // Started by the first map rather than at launch, since switching telemetry
   // off makes Android build a hidden map, which also needs the token.
-  let started;
-  const start = () =>
-    (started ??= setAccessToken(token).then(() => setTelemetryEnabled(false)));
+  let initialization;
+  const initializeMapbox = () =>
+    (initialization ??= setAccessToken(token).then(() =>
+      setTelemetryEnabled(false),
+    ));
 
   return function DeviceMap({ onFail, style, ...props }) {
     const [ready, setReady] = useState(false);
     const [loaded, setLoaded] = useState(false);
-    const fail = useEffectEvent(() => onFail?.());
+    const reportFailure = useEffectEvent(() => onFail?.());
 
     useEffect(() => {
-      // A start that fails runs into the deadline.
-      start().then(
+      // A failed initialisation is reported by the load timeout.
+      initializeMapbox().then(
         () => setReady(true),
         () => {},
       );
@@ -34,8 +36,8 @@ export function createMap(token) {
 
     useEffect(() => {
       if (!loaded) {
-        const deadline = setTimeout(() => fail(), LOAD_DEADLINE_MS);
-        return () => clearTimeout(deadline);
+        const timer = setTimeout(() => reportFailure(), LOAD_TIMEOUT_MS);
+        return () => clearTimeout(timer);
       }
     }, [loaded]);
 

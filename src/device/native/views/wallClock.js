@@ -8,7 +8,7 @@ const MODES = {
     toDate: text => new Date(`${text}T12:00:00`),
     toText: date => lightFormat(date, 'yyyy-MM-dd'),
   },
-  // UTC has no hour that summer time skips.
+  // UTC has no daylight-saving gap.
   time: {
     timeZoneName: 'UTC',
     fallback: () => '12:00',
@@ -21,16 +21,16 @@ const MODES = {
  * Translates between wall-clock text and the Dates that the pickers work in.
  * Text is kept within the bounds here, as Android ignores them for a time.
  */
-export function wallClock({ mode, min, max }) {
+export function createWallClockAdapter({ mode, min, max }) {
   const { timeZoneName, fallback, toDate, toText } = MODES[mode];
-  // The picker throws when its bounds cross.
-  const last = min && max && max < min ? min : max;
+  // The picker throws if `max` is before `min`.
+  const validMax = min && max && max < min ? min : max;
 
-  function clamp(text) {
+  function clampText(text) {
     if (min && text < min) {
       return min;
     }
-    return last && text > last ? last : text;
+    return validMax && text > validMax ? validMax : text;
   }
 
   return {
@@ -38,9 +38,9 @@ export function wallClock({ mode, min, max }) {
       mode,
       timeZoneName,
       minimumDate: min ? toDate(min) : undefined,
-      maximumDate: last ? toDate(last) : undefined,
+      maximumDate: validMax ? toDate(validMax) : undefined,
     },
-    toDate: text => toDate(clamp(text || fallback())),
-    toText: date => clamp(toText(date)),
+    toDate: text => toDate(clampText(text || fallback())),
+    toText: date => clampText(toText(date)),
   };
 }

@@ -58,7 +58,7 @@ export default function RosterImportScreen({ navigation }) {
 
   async function pickFile() {
     const file = await pickers
-      .table()
+      .pickSpreadsheet()
       .catch(() => setErrors({ file: 'unreadable_file' }));
     if (file) {
       await openPreview('file', file, { sourceName: file.name });

@@ -19,7 +19,7 @@ function StarOption({ stars, value, onChange }) {
       style={styles.option}
     >
       <Animated.View style={popStyle}>
-        <Star size={44} share={stars <= value ? 1 : 0} />
+        <Star size={44} fraction={stars <= value ? 1 : 0} />
       </Animated.View>
     </Touchable>
   );
