@@ -1,6 +1,6 @@
 import { toMs } from './areaTime.js';
-import { parseMarkdown } from './markdown.js';
-import { joinSpans } from './spans.js';
+import { parseMarkdown } from './markdown/parser.js';
+import { joinSpans } from './markdown/spans.js';
 
 const WORDS_PER_MINUTE = 180;
 const MAX_EXCERPT_LENGTH = 200;

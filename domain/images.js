@@ -2,7 +2,7 @@ export const IMAGE_WIDTHS = { small: 320, medium: 800, large: 1400 };
 
 const PREFIX = '/api/images/';
 
-/** Records hold this path, so that a town can move to another address. */
+/** Records store this relative path, so that the server's origin can change. */
 export const buildImagePath = id => PREFIX + id;
 
 /** `size` is a key of IMAGE_WIDTHS. */

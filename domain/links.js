@@ -1,7 +1,7 @@
 const WEBSITE =
   /^(https?:\/\/)?((?:[\p{L}\d-]+\.)+\p{L}[\p{L}\d-]+(?::\d+)?(?:[/?#][^\s<>"]*)?)$/iu;
 
-/** A typed web address with its scheme, or null if it is not one. */
+/** Returns `text` as an http(s) URL, or null if it is not a web address. */
 export function normalizeWebsite(text) {
   const parts = WEBSITE.exec(text.trim());
   return parts && (parts[1]?.toLowerCase() ?? 'https://') + parts[2];
@@ -15,7 +15,7 @@ const formatPoint = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 export const buildWebDirectionsLink = place =>
   `https://www.google.com/maps/dir/?api=1&destination=${formatPoint(place)}`;
 
-/** Links that hand a place to a maps app, to be tried in turn. */
+/** Returns maps URLs for directions to `place`, in order of preference. */
 export function buildDirectionsLinks(place, mode, platform) {
   const point = formatPoint(place);
   const flag = mode === 'walking' ? 'w' : 'd';
@@ -33,7 +33,7 @@ export function buildDirectionsLinks(place, mode, platform) {
 export const APP_SCHEME = 'civar://';
 
 /**
- * The path that names a thing both on the server and after `APP_SCHEME`. `type`
+ * Returns a record's path, for both its web page and `APP_SCHEME`. `type`
  * is 'place', 'event', 'article', 'author' or, with no id, 'duty'.
  */
 export const buildSharePath = (type, id) => (id ? `${type}s/${id}` : type);

@@ -26,18 +26,18 @@ const collator = new Intl.Collator('tr');
 /** A–Z by the Turkish alphabet. */
 export const compareNames = (a, b) => collator.compare(a, b);
 
-const SMALL_WORDS = new Set(['ve', 'ile']);
+const CONJUNCTIONS = new Set(['ve', 'ile']);
 const ABBREVIATION = /^[^aeıioöuüâîû]{2,}$/;
 const ROMAN_NUMERAL = /^[IVX]+$/;
 // The linking vowel in 'Mekan-ı Şifa'.
 const LINKING_VOWEL = /^\p{L}-[ıiuü] $/u;
 
-function capitalise(word, index, name) {
+function recaseWord(word, index, name) {
   const lower = word.toLocaleLowerCase('tr');
   const next = name[index + word.length];
   const prefix = name.slice(Math.max(0, index - 2), index);
   if (
-    (index > 0 && SMALL_WORDS.has(lower)) ||
+    (index > 0 && CONJUNCTIONS.has(lower)) ||
     LINKING_VOWEL.test(prefix + lower + next)
   ) {
     return lower;
@@ -52,7 +52,7 @@ function capitalise(word, index, name) {
 }
 
 /** Turns 'IŞIK ECZANESİ' into 'Işık Eczanesi'. Mixed case is left as written. */
-export const fromCapitals = name =>
+export const recaseUpperCase = name =>
   name === name.toUpperCase()
-    ? name.replace(/\p{L}[\p{L}'’]*/gu, capitalise)
+    ? name.replace(/\p{L}[\p{L}'’]*/gu, recaseWord)
     : name;

@@ -1,4 +1,4 @@
-import { parseMarkdown } from '../markdown.js';
+import { parseMarkdown } from '../markdown/parser.js';
 import { closeTrailingSpans } from './emphasis.js';
 import { removeEmptySpans } from './emptySpans.js';
 

@@ -1,4 +1,4 @@
-import { WORD_CHARACTER } from '../prose.js';
+import { WORD_CHARACTER } from '../markdown/prose.js';
 import { findLinks } from './link.js';
 import {
   applyEdits,

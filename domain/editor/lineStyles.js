@@ -1,4 +1,4 @@
-import { isNumberedList } from '../prose.js';
+import { isNumberedList } from '../markdown/prose.js';
 import {
   applyEdits,
   createInsertion,

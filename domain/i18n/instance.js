@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import { withClockSuffix } from '../clockSuffix.js';
+import { appendClockSuffix } from './clockSuffix.js';
 import en from './en.js';
 import tr from './tr.js';
 
@@ -28,7 +28,7 @@ export function createI18n(bundlesByLanguage) {
   // Turkish case suffixes: {{time, to}} renders as 18:30’a.
   ['to', 'at', 'from'].forEach(relation =>
     i18n.services.formatter.add(relation, time =>
-      withClockSuffix(time, relation),
+      appendClockSuffix(time, relation),
     ),
   );
   return i18n;

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import {
   distanceBetween,
   formatDistance,
-  walkingMinutes,
+  getWalkingMinutes,
 } from '@civar/domain/distance';
 import { selectOriginPlace } from '../redux/guide';
 import { useArea } from './useArea';
@@ -31,7 +31,7 @@ export function useDistance(place) {
     : {
         metres,
         label: formatDistance(metres, language),
-        walkMinutes: walkingMinutes(metres),
+        walkMinutes: getWalkingMinutes(metres),
       };
 }
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {
   distanceBetween,
   formatDistance,
-  walkingMinutes,
+  getWalkingMinutes,
 } from '@civar/domain/distance';
 import { assertProperty } from '../support/property.js';
 
@@ -65,5 +65,10 @@ test('Turkish uses a decimal comma', () => {
 });
 
 test('a walking time is returned only under 2 km', () => {
-  assert.deepEqual([5, 450, 1999, 2000].map(walkingMinutes), [1, 7, 31, null]);
+  assert.deepEqual([5, 450, 1999, 2000].map(getWalkingMinutes), [
+    1,
+    7,
+    31,
+    null,
+  ]);
 });

@@ -22,7 +22,7 @@ import {
   undoChange,
 } from '@civar/domain/editor/history';
 import { createCursor } from '@civar/domain/editor/textEdits';
-import { parseMarkdown } from '@civar/domain/markdown';
+import { parseMarkdown } from '@civar/domain/markdown/parser';
 import { assertProperty } from '../support/property.js';
 
 const IMAGE = '/api/images/8e57e80f-30a5-4a6f-91ef-83af4c7c4dd6';

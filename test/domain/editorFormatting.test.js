@@ -9,8 +9,8 @@ import {
 } from '@civar/domain/editor/emphasis';
 import { continueList, toggleLineStyle } from '@civar/domain/editor/lineStyles';
 import { insertLink } from '@civar/domain/editor/link';
-import { parseMarkdown } from '@civar/domain/markdown';
-import { joinSpans } from '@civar/domain/spans';
+import { parseMarkdown } from '@civar/domain/markdown/parser';
+import { joinSpans } from '@civar/domain/markdown/spans';
 import { assertProperty } from '../support/property.js';
 
 /** In `notation`, '|' is a cursor and a pair of them is a selection. */

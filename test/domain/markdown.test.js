@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { IMAGE_PATH } from '@civar/domain/images';
-import { parseMarkdown } from '@civar/domain/markdown';
-import { joinSpans } from '@civar/domain/spans';
+import { parseMarkdown } from '@civar/domain/markdown/parser';
+import { joinSpans } from '@civar/domain/markdown/spans';
 import { assertProperty } from '../support/property.js';
 
 const IMAGE = '/api/images/8e57e80f-30a5-4a6f-91ef-83af4c7c4dd6';

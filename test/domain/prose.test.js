@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { extractPlainText } from '@civar/domain/articles';
-import { parseMarkdown } from '@civar/domain/markdown';
-import { joinSpans } from '@civar/domain/spans';
+import { parseMarkdown } from '@civar/domain/markdown/parser';
+import { joinSpans } from '@civar/domain/markdown/spans';
 import { assertProperty } from '../support/property.js';
 
 const LONG_LINE = 'Hamamın külhanı her sabah dörtte yakılır. '.repeat(3).trim();

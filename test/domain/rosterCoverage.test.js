@@ -6,7 +6,7 @@ import {
   getLastCoveredDay,
   listCoverageDays,
   mergeGaps,
-} from '@civar/domain/rosterCoverage';
+} from '@civar/domain/roster/coverage';
 import { NOW, area, parseAreaTime } from '../support/area.js';
 import { assertProperty } from '../support/property.js';
 import { buildShift } from '../support/roster.js';

@@ -7,13 +7,13 @@ import {
   removePharmacies,
   setPharmacy,
   setSkipped,
-} from '@civar/domain/rosterEdits';
+} from '@civar/domain/roster/edits';
 import {
   buildBatch,
   classifyRows,
   createRow,
-} from '@civar/domain/rosterPreview';
-import { createShiftTimes } from '@civar/domain/shiftTimes';
+} from '@civar/domain/roster/preview';
+import { createShiftTimes } from '@civar/domain/roster/shiftTimes';
 import { area } from '../support/area.js';
 import { buildShift, summarizeRow } from '../support/roster.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { createClashDetector } from '@civar/domain/shiftClashes';
+import { createClashDetector } from '@civar/domain/roster/shiftClashes';
 import { assertProperty } from '../support/property.js';
 
 const anyShift = fc

@@ -4,7 +4,7 @@ import {
   changeShiftEnd,
   changeShiftStart,
   createShiftTimes,
-} from '@civar/domain/shiftTimes';
+} from '@civar/domain/roster/shiftTimes';
 import { area, parseAreaTime } from '../support/area.js';
 
 const toIso = text => parseAreaTime(`2026-${text}`).toISOString();

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { withClockSuffix } from '@civar/domain/clockSuffix';
+import { appendClockSuffix } from '@civar/domain/i18n/clockSuffix';
 import {
   compareNames,
   foldText,
-  fromCapitals,
+  recaseUpperCase,
   matchesQuery,
 } from '@civar/domain/text';
 import { assertProperty } from '../support/property.js';
@@ -56,7 +56,7 @@ test('an uppercase name is converted to Turkish title case', () => {
     ['OVA CAD. NO:4/AB', 'Ova Cad. No:4/AB'],
     ['McKinley CAFE', 'McKinley CAFE'],
   ]) {
-    assert.equal(fromCapitals(input), expected);
+    assert.equal(recaseUpperCase(input), expected);
   }
 });
 
@@ -71,6 +71,6 @@ test('a time takes the suffix of its last spoken number', () => {
     ['00:00', 'at', 'da'],
     ['21:40', 'from', 'tan'],
   ]) {
-    assert.equal(withClockSuffix(time, relation), `${time}’${suffix}`);
+    assert.equal(appendClockSuffix(time, relation), `${time}’${suffix}`);
   }
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { buildBatch } from '@civar/domain/rosterPreview';
+import { buildBatch } from '@civar/domain/roster/preview';
 import { getPointNorth } from '../support/area.js';
 import { addPlaces, addShift } from '../support/factories/guide.js';
 import { addAdmin } from '../support/factories/members.js';

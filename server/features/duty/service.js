@@ -1,8 +1,8 @@
 import { toMs } from '@civar/domain/areaTime';
-import { getMissingDetails } from '@civar/domain/rosterPreview';
+import { getMissingDetails } from '@civar/domain/roster/preview';
 import { shiftSchema } from '@civar/domain/schemas/shift';
 import { validate } from '@civar/domain/schemas/validate';
-import { createClashDetector } from '@civar/domain/shiftClashes';
+import { createClashDetector } from '@civar/domain/roster/shiftClashes';
 import { writeInBatches } from '../../platform/bulk.js';
 import { requireFound, createValidationError } from '../../platform/errors.js';
 import { lockRecord } from '../../platform/locks.js';

@@ -4,7 +4,7 @@ import {
   MAX_PLANNED_DAYS,
   getLastCoveredDay,
   listCoverageDays,
-} from '@civar/domain/rosterCoverage';
+} from '@civar/domain/roster/coverage';
 import { listPublicShifts } from './queries.js';
 
 /** Returns the `roster` field of GET /manage/summary. */

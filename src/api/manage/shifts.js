@@ -1,5 +1,5 @@
 import { DAY } from '@civar/domain/areaTime';
-import { MAX_PLANNED_DAYS } from '@civar/domain/rosterCoverage';
+import { MAX_PLANNED_DAYS } from '@civar/domain/roster/coverage';
 import { defineAllPagesQuery } from '../allPages';
 import { api } from '../api';
 import { buildUploadRequest } from '../images';

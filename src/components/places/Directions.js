@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { walkingMinutes } from '@civar/domain/distance';
+import { getWalkingMinutes } from '@civar/domain/distance';
 import { joinWithDot } from '@civar/domain/format/text';
 import { buildDirectionsLinks } from '@civar/domain/links';
 import { useDevice } from '../../device/DeviceContext';
@@ -30,7 +30,7 @@ function useTravelMode(distance) {
   const dispatch = useDispatch();
   const storedMode = useSelector(state => state.prefs.travelMode);
   const [wasSelected, setWasSelected] = useState(false);
-  const isTooFarToWalk = distance && !walkingMinutes(distance.metres);
+  const isTooFarToWalk = distance && !getWalkingMinutes(distance.metres);
 
   function selectMode(travelMode) {
     setWasSelected(true);

@@ -1,4 +1,4 @@
-import { ROSTER_LIMITS } from '@civar/domain/rosterPreview';
+import { ROSTER_LIMITS } from '@civar/domain/roster/preview';
 import { foldText } from '@civar/domain/text';
 import { checkRowCount } from '../../../platform/files/contents.js';
 import { mentionsTime, scanCalendar } from './calendarText.js';

@@ -1,4 +1,4 @@
-import { ROSTER_LIMITS } from '@civar/domain/rosterPreview';
+import { ROSTER_LIMITS } from '@civar/domain/roster/preview';
 import {
   CONTACT_HEADINGS,
   NAME_WORDS,

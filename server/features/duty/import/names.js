@@ -1,4 +1,4 @@
-import { foldText, fromCapitals } from '@civar/domain/text';
+import { foldText, recaseUpperCase } from '@civar/domain/text';
 
 // 'Eczanesi', 'Ecz.' and their common misspellings, but not 'Eczacıbaşı'.
 const PHARMACY_WORD = /^(ecz|e(cz|zc)[aehn]{2,5}(si)?|pharmacy)$/;
@@ -22,7 +22,7 @@ export const isFullName = (name, pharmacy) =>
 
 /** Returns 'Şifa Eczanesi' for 'ŞİFA', 'Şifa Ecz.' and 'Eczane Şifa'. */
 export function toFullName(name) {
-  const words = fromCapitals(name)
+  const words = recaseUpperCase(name)
     .split(/\s+/)
     .filter(word => getNameKey(word) || !hasPharmacyWord(word))
     .join(' ');

@@ -1,5 +1,5 @@
 import { getAreaTime, toMs } from '@civar/domain/areaTime';
-import { classifyRows } from '@civar/domain/rosterPreview';
+import { classifyRows } from '@civar/domain/roster/preview';
 import { FileError } from '../../../platform/files/FileError.js';
 import { readTable } from '../../../platform/files/table.js';
 import { computeDigest } from '../../../platform/cachedHandler.js';
@@ -40,7 +40,7 @@ function buildPreviewRow(entry, pharmacy, shift, area) {
   };
 }
 
-/** Returns the response documented in `domain/rosterPreview.js`. */
+/** Returns the response documented in `domain/roster/preview.js`. */
 export async function previewRoster({ db, area, clock }, bytes) {
   const now = clock.now();
   const table = await readTable(bytes, createRosterLayout(area));

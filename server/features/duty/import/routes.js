@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ROSTER_LIMITS } from '@civar/domain/rosterPreview';
+import { ROSTER_LIMITS } from '@civar/domain/roster/preview';
 import { id } from '@civar/domain/schemas/fields';
 import { createPlaceTextEntries } from '@civar/domain/schemas/placeTexts';
 import { shiftSchema } from '@civar/domain/schemas/shift';

@@ -7,7 +7,7 @@ import {
   getNextTimeOfDay,
 } from '@civar/domain/areaTime';
 import { MAX_SHIFT_NOTE_LENGTH } from '@civar/domain/schemas/shift';
-import { MIN_USUAL_DURATION } from '@civar/domain/shiftTimes';
+import { MIN_USUAL_DURATION } from '@civar/domain/roster/shiftTimes';
 import { mentionsTime, scanCalendar, parseUntilTime } from './calendarText.js';
 import { isOnWeekday, resolveDay, isMonthFirst } from './days.js';
 

@@ -1,4 +1,4 @@
-import { fromCapitals } from '@civar/domain/text';
+import { recaseUpperCase } from '@civar/domain/text';
 import { isJson } from '../../../platform/files/contents.js';
 import {
   POINT_HEADINGS,
@@ -93,8 +93,8 @@ function readAddress({ fields, point, problem, course }) {
     return { field: 'door number', problem: 'invalid' };
   }
   const names = {
-    street_name: fromCapitals(fields.street ?? '') || null,
-    neighbourhood_name: fromCapitals(fields.neighbourhood ?? '') || null,
+    street_name: recaseUpperCase(fields.street ?? '') || null,
+    neighbourhood_name: recaseUpperCase(fields.neighbourhood ?? '') || null,
   };
   return { address: { ...keys, ...names, ...point, course } };
 }

@@ -2,7 +2,7 @@ import { DAY, getAreaDay } from '@civar/domain/areaTime';
 import {
   getLastCoveredDay,
   listCoverageDays,
-} from '@civar/domain/rosterCoverage';
+} from '@civar/domain/roster/coverage';
 import { listPublicShifts } from '../../duty/queries.js';
 import { isNotYetNotified, notifyMembers } from '../create.js';
 

@@ -1,6 +1,6 @@
 import { joinWithDot } from '@civar/domain/format/text';
 import { buildSharePath } from '@civar/domain/links';
-import { parseMarkdown } from '@civar/domain/markdown';
+import { parseMarkdown } from '@civar/domain/markdown/parser';
 import { loadPublicArticle } from '../../news/articleDetail.js';
 import { loadArticlePage } from '../../news/articleLists.js';
 import { loadPublicAuthor } from '../../news/authors/publicAuthors.js';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { createPlaceTextEntries } from '@civar/domain/schemas/placeTexts';
 import { validate } from '@civar/domain/schemas/validate';
-import { fromCapitals } from '@civar/domain/text';
+import { recaseUpperCase } from '@civar/domain/text';
 import { isJson } from '../../../platform/files/contents.js';
 import {
   CONTACT_HEADINGS,
@@ -45,7 +45,7 @@ export function createPlaceTextReader(area) {
   return fields => {
     const input = { ...fields };
     for (const field of RECASED.filter(name => input[name])) {
-      input[field] = fromCapitals(input[field]);
+      input[field] = recaseUpperCase(input[field]);
     }
     const { value, fields: errors = {} } = validate(schema, input);
     Object.keys(errors).forEach(field => delete input[field]);

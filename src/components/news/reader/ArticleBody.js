@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { parseMarkdown } from '@civar/domain/markdown';
+import { parseMarkdown } from '@civar/domain/markdown/parser';
 import { RADIUS } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import Icon from '../../Icon';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { mergeGaps } from '@civar/domain/rosterCoverage';
+import { mergeGaps } from '@civar/domain/roster/coverage';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import ThemedText from '../../../components/ThemedText';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { ROSTER_LIMITS } from '@civar/domain/rosterPreview';
+import { ROSTER_LIMITS } from '@civar/domain/roster/preview';
 import { describeFieldError } from '../../../api/errors';
 import { usePreviewRosterMutation } from '../../../api/manage/shifts';
 import Banner from '../../../components/Banner';

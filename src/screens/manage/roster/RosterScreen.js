@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { listCoverageDays, mergeGaps } from '@civar/domain/rosterCoverage';
+import { listCoverageDays, mergeGaps } from '@civar/domain/roster/coverage';
 import { matchesQuery } from '@civar/domain/text';
 import { usePlannedShiftsQuery } from '../../../api/manage/shifts';
 import Button from '../../../components/Button';

@@ -2,7 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { shiftSchema } from '@civar/domain/schemas/shift';
-import { createShiftTimes } from '@civar/domain/shiftTimes';
+import { createShiftTimes } from '@civar/domain/roster/shiftTimes';
 import {
   useDeleteShiftMutation,
   usePlannedShiftsQuery,

@@ -1,7 +1,10 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { changeShiftEnd, changeShiftStart } from '@civar/domain/shiftTimes';
+import {
+  changeShiftEnd,
+  changeShiftStart,
+} from '@civar/domain/roster/shiftTimes';
 import FormField from '../../../components/form/FormField';
 import { useArea } from '../../../hooks/useArea';
 import DateTimeField from '../kit/fields/DateTimeField';

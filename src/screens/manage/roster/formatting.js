@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@civar/domain/areaTime';
 import { joinWithDot } from '@civar/domain/format/text';
 import { formatPhone } from '@civar/domain/phone';
-import { getShiftDuration } from '@civar/domain/shiftTimes';
+import { getShiftDuration } from '@civar/domain/roster/shiftTimes';
 
 export const formatContact = ({ address, landmark, phone }) =>
   joinWithDot(address, landmark, phone && formatPhone(phone));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinWithDot } from '@civar/domain/format/text';
-import { createRow } from '@civar/domain/rosterPreview';
+import { createRow } from '@civar/domain/roster/preview';
 import Button from '../../../../components/Button';
 import Footer from '../../../../components/layout/Footer';
 import TextLink from '../../../../components/TextLink';

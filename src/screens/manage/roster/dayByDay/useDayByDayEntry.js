@@ -3,8 +3,8 @@ import { addCalendarDays } from '@civar/domain/areaTime';
 import {
   getLastCoveredDay,
   listCoverageDays,
-} from '@civar/domain/rosterCoverage';
-import { createShiftTimes } from '@civar/domain/shiftTimes';
+} from '@civar/domain/roster/coverage';
+import { createShiftTimes } from '@civar/domain/roster/shiftTimes';
 import { useDates } from '../../../../hooks/useDates';
 import { useDraftState } from '../useDraftState';
 

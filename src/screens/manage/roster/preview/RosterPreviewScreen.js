@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { isUnresolved, listFills } from '@civar/domain/rosterPreview';
+import { isUnresolved, listFills } from '@civar/domain/roster/preview';
 import Banner from '../../../../components/Banner';
 import Screen from '../../../../components/layout/Screen';
 import DiscardGuard from '../../../../components/modals/DiscardGuard';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getRowPharmacy } from '@civar/domain/rosterPreview';
+import { getRowPharmacy } from '@civar/domain/roster/preview';
 import Badge from '../../../../components/Badge';
 import ThemedText from '../../../../components/ThemedText';
 import { useDates } from '../../../../hooks/useDates';

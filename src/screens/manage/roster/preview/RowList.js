@@ -7,8 +7,8 @@ import {
   findSimilarIndexes,
   setPharmacy,
   setSkipped,
-} from '@civar/domain/rosterEdits';
-import { hasPharmacyReason, isUnresolved } from '@civar/domain/rosterPreview';
+} from '@civar/domain/roster/edits';
+import { hasPharmacyReason, isUnresolved } from '@civar/domain/roster/preview';
 import { CardListItem } from '../../../../components/Card';
 import { ScreenList } from '../../../../components/layout/scrollViews';
 import Touchable from '../../../../components/Touchable';

@@ -10,9 +10,9 @@ import {
   setPharmacy,
   setShift,
   setSkipped,
-} from '@civar/domain/rosterEdits';
+} from '@civar/domain/roster/edits';
 import { shiftSchema } from '@civar/domain/schemas/shift';
-import { createShiftTimes } from '@civar/domain/shiftTimes';
+import { createShiftTimes } from '@civar/domain/roster/shiftTimes';
 import Button from '../../../../components/Button';
 import SwitchRow from '../../../../components/form/SwitchRow';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';

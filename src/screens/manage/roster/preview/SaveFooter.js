@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { setSkipped } from '@civar/domain/rosterEdits';
-import { isUnresolved } from '@civar/domain/rosterPreview';
+import { setSkipped } from '@civar/domain/roster/edits';
+import { isUnresolved } from '@civar/domain/roster/preview';
 import Button from '../../../../components/Button';
 import Footer from '../../../../components/layout/Footer';
 import ThemedText from '../../../../components/ThemedText';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance } from '@civar/domain/distance';
 import { joinWithDot } from '@civar/domain/format/text';
-import { hasPharmacyReason } from '@civar/domain/rosterPreview';
+import { hasPharmacyReason } from '@civar/domain/roster/preview';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import RadioGroup from '../../../../components/form/RadioGroup';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { removePharmacies } from '@civar/domain/rosterEdits';
-import { buildBatch, classifyRows } from '@civar/domain/rosterPreview';
+import { removePharmacies } from '@civar/domain/roster/edits';
+import { buildBatch, classifyRows } from '@civar/domain/roster/preview';
 import { useSaveShiftBatchMutation } from '../../../../api/manage/shifts';
 
 /**

@@ -1,5 +1,5 @@
-import { addCalendarDays, getAreaDay, toInstant, toMs } from './areaTime.js';
-import { ROSTER_DAYS, isShiftActive } from './duty.js';
+import { addCalendarDays, getAreaDay, toInstant, toMs } from '../areaTime.js';
+import { ROSTER_DAYS, isShiftActive } from '../duty.js';
 
 /** How many days ahead the roster editor shows. */
 export const MAX_PLANNED_DAYS = 730;

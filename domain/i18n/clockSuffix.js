@@ -1,5 +1,5 @@
 // A Turkish suffix follows the last number as it is spoken: 08:30'a, 18:00'e.
-const SPOKEN = {
+const SUFFIXES_BY_NUMBER = {
   0: { to: 'a', at: 'da' },
   1: { to: 'e', at: 'de' },
   2: { to: 'ye', at: 'de' },
@@ -18,8 +18,8 @@ const SPOKEN = {
 };
 
 /** Adds the suffix for 'to', 'at' or 'from' to text that ends in HH:MM. */
-export function withClockSuffix(text, relation) {
-  const last = Number(text.slice(-2)) || Number(text.slice(-5, -3));
-  const { to, at } = SPOKEN[last % 10 || last];
+export function appendClockSuffix(text, relation) {
+  const lastNumber = Number(text.slice(-2)) || Number(text.slice(-5, -3));
+  const { to, at } = SUFFIXES_BY_NUMBER[lastNumber % 10 || lastNumber];
   return `${text}’${{ to, at, from: `${at}n` }[relation]}`;
 }

@@ -1,5 +1,5 @@
 import MarkdownIt from 'markdown-it';
-import { IMAGE_PATH } from './images.js';
+import { IMAGE_PATH } from '../images.js';
 import { isNumberedList, normalizeProse } from './prose.js';
 import {
   LINE_BREAK,

@@ -8,7 +8,7 @@ import {
   getNextTimeOfDay,
   toInstant,
   toMs,
-} from './areaTime.js';
+} from '../areaTime.js';
 
 /** A shift up to this long probably ends on the next day: '08:30–09:00'. */
 export const MIN_USUAL_DURATION = HOUR;

@@ -1,4 +1,4 @@
-import { toMs } from './areaTime.js';
+import { toMs } from '../areaTime.js';
 
 /** Returns the index of the first span that ends after `instant`. */
 function findFirstEndingAfter(spans, instant) {

@@ -1,7 +1,7 @@
-import { getAreaDay } from './areaTime.js';
+import { getAreaDay } from '../areaTime.js';
 import { moveShiftToDay } from './shiftTimes.js';
 
-// Pure edits of the rows documented in `rosterPreview.js`. `indexes` selects the
+// Pure edits of the rows documented in `preview.js`. `indexes` selects the
 // rows to change.
 
 const updateRows = (rows, indexes, getChanges) => {

@@ -1,4 +1,4 @@
-import { APP_SCHEME } from './links.js';
+import { APP_SCHEME } from '../links.js';
 import { hasLiteralMarkers } from './prose.js';
 
 const ALLOWED_LINK = new RegExp(

@@ -1,7 +1,7 @@
 import { createClashDetector } from './shiftClashes.js';
 
 // `POST /duty-shifts/preview` returns `{rows, saved_shifts, sheet,
-// hours_caption}`. The app edits `rows` with `rosterEdits.js`, renders
+// hours_caption}`. The app edits `rows` with `edits.js`, renders
 // `classifyRows(rows, saved_shifts)` and posts `buildBatch` of the result.
 // Fields of a row:
 //
