@@ -36,6 +36,14 @@ test('a timeout discards a position older than 15 minutes', async () => {
   expect(await getPositionAfterTimeout(16 * MINUTE)).toBeNull();
 });
 
+test('an unchanged position keeps its identity', async () => {
+  locate.mockResolvedValue({ status: 'found', position: POSITION });
+  await store.dispatch(updatePosition({ ask: true }));
+  locate.mockResolvedValue({ status: 'found', position: { ...POSITION } });
+  await store.dispatch(updatePosition({ ask: false }));
+  expect(store.getState().location.position).toBe(POSITION);
+});
+
 test('lists sort by name if the origin place is no longer in the guide', () => {
   store.dispatch(originPlaceChanged('deleted-place'));
   expect(selectSort(store.getState())).toBe('name');
