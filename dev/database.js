@@ -1,4 +1,3 @@
-import { userInfo } from 'node:os';
 import { openConnection } from '../server/platform/database.js';
 import { CommandError } from '../server/platform/errors.js';
 import { loadEnvironment, readSettings } from '../server/platform/settings.js';
@@ -18,18 +17,16 @@ export function getDatabaseUrl(name) {
     ['DATABASE_URL'],
   );
   const url = new URL(DATABASE_URL);
-  // pg would take the user from $USER, which may be unset.
-  url.username ||= process.env.PGUSER ?? userInfo().username;
   url.pathname = name ?? url.pathname;
   return url.href;
 }
 
 function throwConnectionError({ cause }) {
-  const { host, username } = new URL(getDatabaseUrl());
+  const { host } = new URL(getDatabaseUrl());
   const refused = /^28/.test(cause.code) || /password/.test(cause.message);
   throw new CommandError(
     refused
-      ? `PostgreSQL at ${host} refused the login "${username}".\n${LOGIN_ADVICE}`
+      ? `PostgreSQL at ${host} refused the login: ${cause.message}.\n${LOGIN_ADVICE}`
       : `PostgreSQL cannot be reached at ${host} (${cause.code ?? cause.message}).\n` +
           'Start it, or put its address in server/.env as DATABASE_URL.',
   );

@@ -101,6 +101,7 @@ async function main() {
   console.log(`Civar is running for ${settings.AREA_NAME}.`);
   console.log(`  App     ${preview}`);
   console.log(`  Server  ${server.url}`);
+  console.log('  Admin   npm run dev:admin -- --help');
 }
 
 main().catch(exitWithError);

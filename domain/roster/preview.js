@@ -40,6 +40,7 @@ const STATUS_BY_REASON = {
   bad_date: 'invalid',
   bad_time: 'invalid',
   ends_before_start: 'invalid',
+  shift_too_long: 'invalid',
   long_note: 'invalid',
   month_first: 'needs_choice',
   wrong_weekday: 'needs_choice',

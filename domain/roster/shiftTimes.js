@@ -13,6 +13,9 @@ import {
 /** A shift up to this long probably ends on the next day: '08:30–09:00'. */
 export const MIN_USUAL_DURATION = HOUR;
 
+/** Allows a month-long shift, but not a mistyped year. */
+export const MAX_SHIFT_DAYS = 31;
+
 const toShiftTimes = (start, end) => ({
   starts_at: new Date(start).toISOString(),
   ends_at: new Date(end).toISOString(),

@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { id, image, instant, line, orNull, text } from './fields.js';
+import {
+  boundedArray,
+  id,
+  image,
+  instant,
+  line,
+  orNull,
+  text,
+} from './fields.js';
 
 export const ARTICLE_TYPES = ['news', 'story'];
 const MAX_ARTICLE_TITLE_LENGTH = 200;
@@ -14,8 +22,7 @@ const entries = {
   author_id: id,
   place_ids: v.optional(
     v.pipe(
-      v.array(id),
-      v.maxLength(MAX_ARTICLE_PLACES),
+      boundedArray(id, MAX_ARTICLE_PLACES),
       v.transform(ids => [...new Set(ids)]),
     ),
   ),

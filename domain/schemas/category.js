@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, instant, integerFrom, line } from './fields.js';
+import { boundedArray, id, instant, integerFrom, line } from './fields.js';
 
 /** The default `reviews_enabled` of each category kind. */
 export const REVIEWS_ENABLED_BY_KIND = {
@@ -27,5 +27,5 @@ export const categoryChangesSchema = v.partial(
 );
 
 export const categoryOrderSchema = v.object({
-  ids: v.pipe(v.array(id), v.minLength(1), v.maxLength(500)),
+  ids: v.pipe(boundedArray(id, 500), v.minLength(1)),
 });

@@ -47,6 +47,13 @@ export const orNull = schema =>
 export const normalized = (max, normalize, code) =>
   v.pipe(line(max), v.transform(normalize), v.string(code));
 
+/**
+ * An array of up to `max` items. The length is checked first, because valibot
+ * allocates an issue for every invalid item.
+ */
+export const boundedArray = (itemSchema, max) =>
+  v.pipe(v.array(v.unknown()), v.maxLength(max), v.array(itemSchema));
+
 export const id = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 
 export const image = v.pipe(v.string(), v.regex(IMAGE_PATH, 'bad_image'));

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LANGUAGES } from './account.js';
-import { id, line, text } from './fields.js';
+import { boundedArray, id, line, text } from './fields.js';
 
 /** The topics that a member can turn off. 'system' is always on. */
 export const OPTIONAL_TOPICS = ['events', 'news', 'pharmacy'];
@@ -17,10 +17,7 @@ export const deviceTokenSchema = v.pipe(v.string(), v.regex(/^[\w-]{32,200}$/));
 
 export const deviceSchema = v.object({
   token: deviceTokenSchema,
-  topics: v.pipe(
-    v.array(v.picklist(OPTIONAL_TOPICS)),
-    v.maxLength(OPTIONAL_TOPICS.length),
-  ),
+  topics: boundedArray(v.picklist(OPTIONAL_TOPICS), OPTIONAL_TOPICS.length),
   language: languageSchema,
 });
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { WEEKDAYS } from '../hours.js';
 import {
+  boundedArray,
   id,
   image,
   instant,
@@ -27,8 +28,10 @@ const closingTime = v.pipe(
 );
 
 const periods = v.pipe(
-  v.array(v.object({ open: time, close: closingTime })),
-  v.maxLength(MAX_PERIODS_PER_DAY),
+  boundedArray(
+    v.object({ open: time, close: closingTime }),
+    MAX_PERIODS_PER_DAY,
+  ),
   v.sortItems((a, b) => (a.open < b.open ? -1 : 1)),
 );
 
@@ -42,8 +45,7 @@ const hours = v.nullable(
 );
 
 const photos = v.pipe(
-  v.array(image),
-  v.maxLength(MAX_PHOTOS),
+  boundedArray(image, MAX_PHOTOS),
   v.transform(paths => [...new Set(paths)]),
 );
 

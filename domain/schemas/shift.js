@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { DAY } from '../areaTime.js';
+import { MAX_SHIFT_DAYS, getShiftDuration } from '../roster/shiftTimes.js';
 import { id, instant, line, orNull } from './fields.js';
 
 export const MAX_SHIFT_NOTE_LENGTH = 300;
@@ -16,9 +18,16 @@ export const shiftSchema = v.pipe(
     v.check(shift => shift.ends_at > shift.starts_at, 'ends_before_start'),
     ['ends_at'],
   ),
+  v.forward(
+    v.check(
+      shift => getShiftDuration(shift) <= MAX_SHIFT_DAYS * DAY,
+      `shift_too_long:${MAX_SHIFT_DAYS}`,
+    ),
+    ['ends_at'],
+  ),
 );
 
-/** What a PUT may carry. The changed shift must pass `shiftSchema` as well. */
+/** The body of a PUT. The changed shift must pass `shiftSchema` as well. */
 export const shiftChangesSchema = v.partial(
   v.object({ ...fields.entries, updated_at: instant }),
 );

@@ -1,20 +1,32 @@
 import { describeArea } from '../platform/area.js';
 import { systemClock } from '../platform/clock.js';
 import { runMigrations, openDatabase } from '../platform/database.js';
+import { CommandError } from '../platform/errors.js';
 import {
   ADMIN_SETTINGS,
   loadEnvironment,
   readSettings,
 } from '../platform/settings.js';
 
+function readAdminSettings() {
+  const env = loadEnvironment();
+  try {
+    return readSettings(env, ADMIN_SETTINGS);
+  } catch (error) {
+    throw new CommandError(
+      `${error.message} For the development database, use npm run dev:admin instead.`,
+    );
+  }
+}
+
 /**
- * Makes a command's action. `run` gets `{db, clock, settings, area}` on a
- * migrated database, and then the command's arguments and options.
+ * Returns a command's action. `run` receives `{db, clock, settings, area}` for a
+ * migrated database, followed by the command's arguments and options.
  */
 export const withServices =
   run =>
   async (...input) => {
-    const settings = readSettings(loadEnvironment(), ADMIN_SETTINGS);
+    const settings = readAdminSettings();
     await runMigrations(settings.DATABASE_URL);
     const db = openDatabase(settings.DATABASE_URL);
     const area = describeArea(settings, systemClock.now());

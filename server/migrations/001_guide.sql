@@ -28,6 +28,8 @@ CREATE TABLE images (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   width int NOT NULL,
   height int NOT NULL,
+  -- An avatar is deleted when it is replaced. Other images are never deleted.
+  is_avatar boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 

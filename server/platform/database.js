@@ -1,3 +1,4 @@
+import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { Kysely, PostgresDialect } from 'kysely';
 import { runner } from 'node-pg-migrate';
@@ -15,6 +16,18 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** Returns undefined if the process's uid has no name, as in some containers. */
+function getSystemUserName() {
+  try {
+    return userInfo().username;
+  } catch {
+    return undefined;
+  }
+}
+
+// pg reads its default user from $USER, which may be unset.
+pg.defaults.user ||= getSystemUserName();
 
 // A lost connection rejects its query. It also emits an 'error' event, which
 // would end the process if it had no listener.

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addPlace, addShift } from '../support/factories/guide.js';
 import { addAdmin } from '../support/factories/members.js';
@@ -11,7 +12,7 @@ const { api } = await addAdmin(server);
 const postCategory = async fields =>
   (
     await api.post('/categories', {
-      name: 'Kafeler',
+      name: randomUUID(),
       kind: 'restaurant',
       ...fields,
     })
@@ -38,6 +39,43 @@ test('the default slug is the folded name, made unique', async () => {
 test('a slug that is in use is a 422', async () => {
   const { error } = await postCategory({ slug: 'hotel' });
   assert.deepEqual(error.fields, { slug: 'slug_taken' });
+});
+
+for (const [description, name] of [
+  ['in use', 'HOTELS'],
+  ["a default category's Turkish name", 'Oteller'],
+]) {
+  test(`a name that is ${description} is a 422`, async () => {
+    const { error } = await postCategory({ name });
+    assert.deepEqual(error.fields, { name: 'name_taken' });
+  });
+}
+
+test('concurrent requests with one name create one category', async () => {
+  const results = await Promise.all(
+    Array.from({ length: 4 }, () => postCategory({ name: 'Kafeler' })),
+  );
+  assert.deepEqual(
+    results.map(({ error }) => error?.fields.name ?? 'created').sort(),
+    ['created', 'name_taken', 'name_taken', 'name_taken'],
+  );
+});
+
+test('a category cannot be renamed to the name of another', async () => {
+  const { id } = await postCategory();
+  const { body } = await api.put(`/categories/${id}`, { name: 'Taxis' });
+  assert.deepEqual(body.error.fields, { name: 'name_taken' });
+});
+
+test('a category can change the case of its own name', async () => {
+  const { id } = await postCategory({ name: 'parklar' });
+  const { body } = await api.put(`/categories/${id}`, { name: 'Parklar' });
+  assert.equal(body.name, 'Parklar');
+});
+
+test('a request with its own slug may repeat a name', async () => {
+  const { slug } = await postCategory({ name: 'Hotels', slug: 'spa-hotels' });
+  assert.equal(slug, 'spa-hotels');
 });
 
 test('reviews_enabled defaults by kind', async () => {

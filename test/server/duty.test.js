@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { parseAreaTime } from '../support/area.js';
 import { addPlace, addShift } from '../support/factories/guide.js';
+import { addAdmin } from '../support/factories/members.js';
 import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer();
@@ -46,6 +47,16 @@ test('the default range follows the clock', async () => {
   assert.deepEqual(await listStartDays(), ['15', '16', '29', '30']);
   server.clock.set(parseAreaTime('2026-10-16 09:00'));
   assert.deepEqual(await listStartDays(), ['16', '29', '30']);
+});
+
+test('a hidden former pharmacy leaves a cached past range', async () => {
+  const place = await addPlace(server, 'company', { name: 'Ova' });
+  await addShift(server, place, '2026-09-01 09:00', '2026-09-02 09:00');
+  const range = '?from=2026-09-01T00:00Z&to=2026-09-03T00:00Z';
+  assert.deepEqual(await listStartDays(range), ['01']);
+  const { api } = await addAdmin(server);
+  await api.put(`/places/${place.id}`, { status: 'hidden' });
+  assert.deepEqual(await listStartDays(range), []);
 });
 
 test('the database rejects one of two concurrent overlapping shifts', async () => {

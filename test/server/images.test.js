@@ -58,6 +58,15 @@ test('empty, truncated and SVG files are rejected', async () => {
   }
 });
 
+test('an SVG file is rejected without being parsed', async () => {
+  // Parsing these 1.2 MB takes about 500 MB.
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg">${'<g/>'.repeat(300_000)}</svg>`;
+  const getPeakMegabytes = () => process.resourceUsage().maxRSS / 1024;
+  const initialPeak = getPeakMegabytes();
+  await uploadImage(svg);
+  assert.ok(getPeakMegabytes() - initialPeak < 100);
+});
+
 test('a file over 10 MB gets a 413', async () => {
   const { status } = await uploadImage(Buffer.alloc(MAX_IMAGE_BYTES + 1));
   assert.equal(status, 413);
@@ -88,6 +97,12 @@ test('replacing an avatar deletes the previous image, even if cached', async () 
   assert.equal((await getImage(previousPath)).status, 200);
   await uploadAvatar(member);
   assert.equal((await getImage(previousPath)).status, 404);
+});
+
+test('an avatar, which its member can delete, is not a content image', async () => {
+  const photo_url = await uploadAvatar(await addMember(server));
+  const { body } = await admin.api.post('/authors', { name: 'Ece', photo_url });
+  assert.deepEqual(body.error.fields, { photo_url: 'bad_image' });
 });
 
 test('a rejected upload keeps the current avatar', async () => {

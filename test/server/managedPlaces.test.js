@@ -73,6 +73,12 @@ for (const [description, field, value, expectedCode] of [
     { mon: [{ open: '25:00', close: '04:00' }] },
     'bad_time',
   ],
+  [
+    'a long list, whose items are not read,',
+    'photos',
+    Array(11).fill(0),
+    'too_many:10',
+  ],
   ['an external photo', 'photos', ['https://a.example/a.jpg'], 'bad_image'],
   ['a photo that is not stored', 'photos', [createImagePath()], 'bad_image'],
   [
@@ -90,6 +96,17 @@ for (const [description, field, value, expectedCode] of [
     );
   });
 }
+
+test('a new place at 0,0 is a 422', async () => {
+  const { body } = await postHotel({ lat: 0, lng: 0 });
+  assert.deepEqual(body.error.fields, { lat: 'zero_coordinates' });
+});
+
+test('a PUT that results in a pin at 0,0 is a 422', async () => {
+  const hotel = await addHotel({ lng: 0 });
+  const { body } = await api.put(`/places/${hotel.id}`, { lat: 0 });
+  assert.deepEqual(body.error.fields, { lat: 'zero_coordinates' });
+});
 
 test('a PUT leaves omitted fields unchanged', async () => {
   const hotel = await addHotel({ phone: '+902585550112' });

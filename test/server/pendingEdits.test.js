@@ -38,6 +38,12 @@ test('an edit with no differing field is a 422', async () => {
   assert.deepEqual(body.error.fields, { changes: 'no_changes' });
 });
 
+test('an edit that moves the pin to 0,0 is a 422', async () => {
+  const { hotel, owner } = await addOwnedHotel(server);
+  const { body } = await submitEdit(owner, hotel, { lat: 0, lng: 0 });
+  assert.deepEqual(body.error.fields, { lat: 'zero_coordinates' });
+});
+
 test('resubmitting the published value withdraws the pending one', async () => {
   const { hotel, owner } = await addPendingEdit();
   const { status } = await submitEdit(owner, hotel, { phone: hotel.phone });

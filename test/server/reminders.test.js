@@ -110,6 +110,19 @@ test('no reminder is sent while the events topic is off', async () => {
   await assertRemindedAt();
 });
 
+test('a reminder with no recipient triggers no push lookup', async () => {
+  await followEvent();
+  await addDevice(member, { topics: ['news'] });
+  await runJobsAt(server, DAY_BEFORE);
+  await server.feed.flushChanges();
+  const tags = [];
+  server.feed.on('change', tag => tags.push(tag));
+
+  await server.awaitWrite(runJobsAt(server, DAY_BEFORE));
+
+  assert.deepEqual(tags, []);
+});
+
 test('moving an event moves its reminders', async () => {
   await followEvent();
   await runJobsAt(server, DAY_BEFORE);

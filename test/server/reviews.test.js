@@ -210,6 +210,16 @@ test('a blank reply notifies nobody', async () => {
   );
 });
 
+test('a reply does not reveal a hidden review to the owner', async () => {
+  const hotel = await addHotel();
+  const { api } = await addMember(server, { owns: [hotel] });
+  const review = await addReview(server, hotel, { hidden: true });
+  const { status } = await api.put(`/reviews/${review.id}/reply`, {
+    owner_reply: 'Thank you.',
+  });
+  assert.equal(status, 404);
+});
+
 test("another place's owner cannot reply", async () => {
   const review = await addReview(server, await addHotel());
   const { api } = await addMember(server, { owns: [await addHotel()] });

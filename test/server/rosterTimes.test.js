@@ -103,6 +103,7 @@ describe('a start and an end may have columns of their own', () => {
     ['Şifa,2026-11-01T15:30:00Z,2026-11-02T08:30:00+03:00', EVENING],
     ['Şifa,1.11.2026 6:30 PM,8.3', EVENING],
     ['Şifa,1.11.2026 18:30,1.11.2026 08:30', 'ends_before_start | 11-01 18:30'],
+    ['Şifa,1.11.2026 18:30,2.11.2027 08:30', 'shift_too_long | 11-01 18:30'],
   ]);
   testEach('Başlangıç Tarihi;Başlangıç Saati;Bitiş Tarihi;Bitiş Saati;ADI', [
     ['1.11.2026;18:30;2.11.2026;08:30;Şifa', EVENING],

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { sql } from 'kysely';
 import { lockRecord } from '../../server/platform/locks.js';
 import { addPlace } from '../support/factories/guide.js';
 import { addAdmin } from '../support/factories/members.js';
 import { buildShift } from '../support/roster.js';
 import { startTestServer } from '../support/server.js';
+import { waitForBlockedQueries } from '../support/wait.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -50,6 +50,21 @@ test('back-to-back shifts are accepted', async () => {
 test('a shift that ends when it starts is rejected', async () => {
   const { body } = await postShift(await addPharmacy(), NIGHT[0], NIGHT[0]);
   assert.deepEqual(body.error.fields, { ends_at: 'ends_before_start' });
+});
+
+test('a shift of 31 days is accepted', async () => {
+  const { status } = await postShift(
+    await addPharmacy(),
+    '10-20 09:00',
+    '11-20 09:00',
+  );
+  assert.equal(status, 201);
+});
+
+test('an update that makes a shift longer than 31 days is rejected', async () => {
+  const { path } = await createShift();
+  const { body } = await api.put(path, { ends_at: '2026-11-20T09:01+03:00' });
+  assert.deepEqual(body.error.fields, { ends_at: 'shift_too_long:31' });
 });
 
 test('an update keeps the fields that it omits', async () => {
@@ -103,26 +118,42 @@ test('only a published pharmacy gets a shift', async () => {
   }
 });
 
-test('a pharmacy that is being hidden gets no shift', async () => {
-  const sifa = await addPharmacy();
-  const lockWaitQuery = sql`SELECT FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  let posting;
+/** Posts a shift while another transaction holds the lock and runs `update`. */
+async function postShiftDuringUpdate(pharmacy, update) {
+  let response;
   await server.db.transaction().execute(async trx => {
-    await lockRecord(trx, 'places', sifa.id);
-    let isWaitingOrDone = false;
-    posting = postShift(sifa, ...NIGHT).finally(() => (isWaitingOrDone = true));
-    while (!isWaitingOrDone) {
-      const { rows } = await lockWaitQuery.execute(server.db);
-      isWaitingOrDone ||= rows.length > 0;
-    }
-    await trx
+    await lockRecord(trx, 'places', pharmacy.id);
+    response = postShift(pharmacy, ...NIGHT);
+    await waitForBlockedQueries(server.db);
+    await update(trx).execute();
+  });
+  return response;
+}
+
+test('a pharmacy that is being hidden gets no shift', async () => {
+  const pharmacy = await addPharmacy();
+  const { status } = await postShiftDuringUpdate(pharmacy, trx =>
+    trx
       .updateTable('places')
       .set({ status: 'hidden' })
-      .where('id', '=', sifa.id)
-      .execute();
+      .where('id', '=', pharmacy.id),
+  );
+  assert.equal(status, 422);
+});
+
+test('a pharmacy whose category is changing kind gets no shift', async () => {
+  const { body: category } = await api.post('/categories', {
+    name: 'Köy eczaneleri',
+    kind: 'pharmacy',
   });
-  assert.equal((await posting).status, 422);
+  const pharmacy = await addPlace(server, category.slug, { name: 'Ova' });
+  const { status } = await postShiftDuringUpdate(pharmacy, trx =>
+    trx
+      .updateTable('categories')
+      .set({ kind: 'company' })
+      .where('id', '=', category.id),
+  );
+  assert.equal(status, 422);
 });
 
 test('of overlapping batches sent at once, exactly one is saved', async () => {

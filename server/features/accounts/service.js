@@ -26,7 +26,12 @@ export async function replaceAvatar({ db, clock }, id, bytes) {
   const image = bytes && (await encodeImage(bytes));
   return db.transaction().execute(async trx => {
     await deleteAvatarImage(trx, await lockRecord(trx, 'profiles', id));
-    const avatar_url = image && (await saveEncodedImage(trx, image, now));
+    const avatar_url =
+      image &&
+      (await saveEncodedImage(trx, image, {
+        is_avatar: true,
+        created_at: now,
+      }));
     await updateProfileRow(trx, id, { avatar_url }, now);
     return findProfile(trx, id);
   });

@@ -62,7 +62,7 @@ export function registerCategoryRoutes(app, services) {
   app.post(
     '/categories',
     requireAdmin(
-      'Creates a category. By default `slug` follows the name, `reviews_enabled` follows the kind, and it sorts last.',
+      'Creates a category. By default `slug` follows the name, `reviews_enabled` follows the kind, and it sorts last. Without a `slug`, the name must be unused.',
       { body: categorySchema },
     ),
     async ({ body }, reply) => {

@@ -1,14 +1,18 @@
 import { sql } from 'kysely';
 import { REVIEWS_ENABLED_BY_KIND } from '@civar/domain/schemas/category';
-import { foldText } from '@civar/domain/text';
-import { mapConstraintErrors } from '../../platform/errors.js';
-import { lockRecord } from '../../platform/locks.js';
+import {
+  createValidationError,
+  mapConstraintErrors,
+} from '../../platform/errors.js';
+import { acquireAdvisoryLock, lockRecord } from '../../platform/locks.js';
 import {
   buildRecordUpdate,
   deleteRecord,
   getNextUpdatedAt,
 } from '../../platform/records.js';
+import { lockPlaces } from '../places/manage/queries.js';
 import { requireNoUnfinishedShifts } from '../places/manage/rules.js';
+import { generateSlug, hasDuplicateName } from './names.js';
 import { listCategories } from './queries.js';
 
 const throwFieldError = mapConstraintErrors({
@@ -16,53 +20,50 @@ const throwFieldError = mapConstraintErrors({
   places_category_id_fkey: { id: 'has_places' },
 });
 
-function generateSlug({ name, kind }, categories) {
-  const usedSlugs = new Set(categories.map(({ slug }) => slug));
-  const baseSlug =
-    foldText(name)
-      .match(/[a-z\d]+/g)
-      ?.join('-') ?? kind;
-  let slug = baseSlug;
-  for (let suffix = 2; usedSlugs.has(slug); suffix += 1) {
-    slug = `${baseSlug}-${suffix}`;
+/**
+ * Throws a 422 if another category has the name in `fields`. A request with its
+ * own `slug` is exempt, because API clients identify categories by slug.
+ */
+async function requireUniqueName(trx, fields, before = {}) {
+  if (fields.slug || !fields.name || fields.name === before.name) {
+    return;
   }
-  return slug;
+  const categories = await listCategories(trx);
+  const others = categories.filter(({ id }) => id !== before.id);
+  if (hasDuplicateName({ ...before, ...fields }, others)) {
+    throw createValidationError({ name: 'name_taken' });
+  }
 }
 
-export async function createCategory({ db, clock }, fields) {
-  const categories = await listCategories(db);
-  return db
-    .insertInto('categories')
-    .values({
-      slug: generateSlug(fields, categories),
-      reviews_enabled: REVIEWS_ENABLED_BY_KIND[fields.kind],
-      sort: (categories.at(-1)?.sort ?? 0) + 1,
-      ...fields,
-      updated_at: clock.now(),
-    })
-    .returningAll()
-    .executeTakeFirst()
-    .catch(throwFieldError);
-}
+const lockCategoryNames = trx => acquireAdvisoryLock(trx, 'category names');
 
-/** Locks in id order, as the writers of shifts do, and returns the ids. */
-async function lockCategoryPlaces(trx, categoryId) {
-  const places = await trx
-    .selectFrom('places')
-    .select('id')
-    .where('category_id', '=', categoryId)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  return places.map(({ id }) => id);
-}
+export const createCategory = ({ db, clock }, fields) =>
+  db.transaction().execute(async trx => {
+    await lockCategoryNames(trx);
+    await requireUniqueName(trx, fields);
+    const categories = await listCategories(trx);
+    return trx
+      .insertInto('categories')
+      .values({
+        slug: generateSlug(fields, categories),
+        reviews_enabled: REVIEWS_ENABLED_BY_KIND[fields.kind],
+        sort: (categories.at(-1)?.sort ?? 0) + 1,
+        ...fields,
+        updated_at: clock.now(),
+      })
+      .returningAll()
+      .executeTakeFirst()
+      .catch(throwFieldError);
+  });
 
 export const updateCategory = ({ db, clock }, id, { updated_at, ...fields }) =>
   db.transaction().execute(async trx => {
     const now = clock.now();
+    await lockCategoryNames(trx);
     const before = await lockRecord(trx, 'categories', id, updated_at);
+    await requireUniqueName(trx, fields, before);
     if (fields.kind && fields.kind !== before.kind) {
-      const placeIds = await lockCategoryPlaces(trx, id);
+      const placeIds = await lockPlaces(trx, eb => eb('category_id', '=', id));
       await requireNoUnfinishedShifts(trx, placeIds, 'kind', now);
     }
     return buildRecordUpdate(trx, 'categories', id, fields, now)

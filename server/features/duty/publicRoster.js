@@ -1,12 +1,11 @@
 import { getEndOfDay } from '@civar/domain/areaTime';
 import { getRosterEnd } from '@civar/domain/duty';
 import { computeDigest } from '../../platform/cachedHandler.js';
-import { loadCategoryRows } from '../places/cachedCards.js';
-import { listPublicShifts } from './queries.js';
+import { attachPharmacies, getPharmacyIds, listShifts } from './queries.js';
 
 /**
- * The shifts that touch a range, by default from now to the end of the roster's
- * last day, with a version that changes when any of them does.
+ * Loads the `shifts` that overlap a range, by default from now to the end of the
+ * roster's last day, and a `version` that changes with any of them.
  */
 export const loadPublicRoster = (
   { db, area },
@@ -15,22 +14,19 @@ export const loadPublicRoster = (
 ) =>
   parentScope.loadPart(`roster:${from}:${to}`, async scope => {
     const { now } = scope;
-    const shifts = await listPublicShifts(
+    const rows = await listShifts(
       db,
       from ?? now,
       to ?? getRosterEnd(now, area),
     );
-    scope.addTags('duty_shifts', ...(await getPharmacyTags(db, scope)));
+    const shifts = await attachPharmacies(db, rows);
+    scope.addTags(
+      'duty_shifts',
+      ...getPharmacyIds(rows).map(id => `places.id:${id}`),
+    );
     scope.expireAt(getEndOfDay(now, area));
     if (!from) {
       shifts.forEach(shift => scope.expireAt(shift.ends_at));
     }
     return { shifts, version: computeDigest(JSON.stringify(shifts)) };
   });
-
-async function getPharmacyTags(db, scope) {
-  const categories = await loadCategoryRows(db, scope);
-  return categories
-    .filter(({ kind }) => kind === 'pharmacy')
-    .map(({ id }) => `places.category_id:${id}`);
-}

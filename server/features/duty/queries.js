@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { equalsAny } from '../../platform/conditions.js';
 import { buildRecordUpdate, getNextUpdatedAt } from '../../platform/records.js';
+import { lockPlaces } from '../places/manage/queries.js';
 import { selectCards } from '../places/queries.js';
 
-/** The shifts that touch a range, in order, each with its pharmacy's card. */
-export async function listPublicShifts(db, from, to) {
-  const shifts = await db
+/** Lists the shifts that overlap a range, whatever their pharmacy's status. */
+export const listShifts = (db, from, to) =>
+  db
     .selectFrom('duty_shifts')
     .selectAll()
     .where('ends_at', '>', new Date(from))
@@ -13,16 +14,27 @@ export async function listPublicShifts(db, from, to) {
     .orderBy('starts_at')
     .orderBy('id')
     .execute();
-  const ids = [...new Set(shifts.map(shift => shift.pharmacy_place_id))];
-  const cards = await selectCards(db).where(equalsAny('id', ids)).execute();
-  const pharmacies = new Map(cards.map(card => [card.id, card]));
+
+export const getPharmacyIds = shifts => [
+  ...new Set(shifts.map(shift => shift.pharmacy_place_id)),
+];
+
+/** Adds each shift's `pharmacy` card, and drops shifts of unpublished places. */
+export async function attachPharmacies(db, shifts) {
+  const cards = await selectCards(db)
+    .where(equalsAny('id', getPharmacyIds(shifts)))
+    .execute();
+  const cardsById = new Map(cards.map(card => [card.id, card]));
   return shifts
     .map(shift => ({
       ...shift,
-      pharmacy: pharmacies.get(shift.pharmacy_place_id),
+      pharmacy: cardsById.get(shift.pharmacy_place_id),
     }))
     .filter(shift => shift.pharmacy);
 }
+
+export const listPublicShifts = async (db, from, to) =>
+  attachPharmacies(db, await listShifts(db, from, to));
 
 export const insertShifts = (db, shifts, now) =>
   db
@@ -66,15 +78,15 @@ export const listPublishedPharmacies = db =>
   selectPharmacies(db).orderBy('name_folded').orderBy('id').execute();
 
 /**
- * Locks those of `ids` that are published pharmacies, and gives them. Whoever
- * writes a shift holds this lock, so its pharmacy cannot be hidden or given
- * another shift meanwhile. Locking in id order rules out a deadlock.
+ * Locks the places `ids` and returns the published pharmacies among them, by id.
+ * Every writer of shifts holds this lock, so a pharmacy cannot be hidden or
+ * given another shift concurrently.
  */
 export async function lockPharmacies(trx, ids) {
+  await lockPlaces(trx, equalsAny('id', ids));
+  // A separate statement also sees a category that changed during the wait.
   const rows = await selectPharmacies(trx)
     .where(equalsAny('id', ids))
-    .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
   return new Map(rows.map(row => [row.id, row]));
 }

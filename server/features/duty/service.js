@@ -8,14 +8,13 @@ import { requireFound, createValidationError } from '../../platform/errors.js';
 import { lockRecord } from '../../platform/locks.js';
 import {
   findShift,
+  getPharmacyIds,
   insertShifts,
-  lockPharmacies,
   listShiftTimesAfter,
+  lockPharmacies,
   updatePharmacyDetails,
   updateShiftRow,
 } from './queries.js';
-
-const getPharmacyId = row => row.pharmacy_place_id;
 
 /**
  * Returns each shift's violation, if any: `{index, fields}`, and for an overlap
@@ -120,7 +119,7 @@ export const createShiftBatch = ({ db, clock }, { shifts, fills }) =>
     const now = clock.now();
     const pharmacies = await lockPharmacies(
       trx,
-      [...shifts, ...fills].map(getPharmacyId),
+      getPharmacyIds([...shifts, ...fills]),
     );
     const violations = await findViolations(trx, shifts, pharmacies);
     rejectInvalidRows(

@@ -59,13 +59,15 @@ export async function notifyMembers(trx, userIds, message, now) {
     .where('id', 'not in', selectMutedMembers(trx, row.topic))
     .orderBy('id')
     .forKeyShare();
-  await trx
+  const { numInsertedOrUpdatedRows } = await trx
     .insertInto('notifications')
     .columns(['user_id', ...Object.keys(row)])
     .expression(recipientRows)
     .onConflict(conflict => conflict.doNothing())
-    .execute();
-  await announceBatch(trx, row.batch_id);
+    .executeTakeFirst();
+  if (numInsertedOrUpdatedRows > 0) {
+    await announceBatch(trx, row.batch_id);
+  }
 }
 
 /**

@@ -9,7 +9,10 @@ import { deleteRecord } from '../../platform/records.js';
 import { requireStoredImages } from '../images/references.js';
 import { notifyMembers } from '../notifications/create.js';
 import { updatePlaceRow } from '../places/manage/queries.js';
-import { requireManagedPlace } from '../places/manage/rules.js';
+import {
+  requireManagedPlace,
+  requireNonZeroPin,
+} from '../places/manage/rules.js';
 import {
   findEdit,
   insertEdit,
@@ -40,6 +43,7 @@ export const submitEdit = ({ db, clock }, member, body) =>
     );
     await requireManagedPlace(trx, member, place.id);
     const changes = getPlaceChanges(place, body.changes);
+    requireNonZeroPin(changes);
     await requireStoredImages(trx, 'photos', changes.photos);
     const origin = { place_id: place.id, submitted_by: member.id };
     const submittedFields = listSubmittedFields(body.changes);

@@ -1,5 +1,6 @@
 import {
   createForbiddenError,
+  createNotFoundError,
   createValidationError,
   requireFound,
 } from '../../platform/errors.js';
@@ -73,7 +74,10 @@ export const saveReply = ({ db, clock }, member, id, body) =>
     const { owner_reply, updated_at } = body;
     const { place_id } = requireFound(await findReview(trx, { id }));
     await requireManagedPlace(trx, member, place_id);
-    await lockReview(trx, { id }, updated_at);
+    const { hidden } = await lockReview(trx, { id }, updated_at);
+    if (hidden && member.role !== 'admin') {
+      throw createNotFoundError();
+    }
     const now = clock.now();
     const review = await updateReviewRow(trx, id, { owner_reply }, now);
     if (owner_reply && review.user_id !== member.id) {

@@ -166,7 +166,7 @@ export const ROUTE_CASES = [
     'PUT /api/categories/order': async get => ({
       body: { ids: [(await get('category')).id] },
     }),
-    'PUT /api/categories/:id': sendId('category', { name: 'Parks' }),
+    'PUT /api/categories/:id': sendId('category', { reviews_enabled: false }),
     'DELETE /api/categories/:id': sendId('category'),
     'POST /api/places': async get => ({
       body: {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { ROSTER_LIMITS } from '@civar/domain/roster/preview';
-import { id } from '@civar/domain/schemas/fields';
+import { boundedArray, id } from '@civar/domain/schemas/fields';
 import { createPlaceTextEntries } from '@civar/domain/schemas/placeTexts';
 import { shiftSchema } from '@civar/domain/schemas/shift';
 import { validate } from '@civar/domain/schemas/validate';
@@ -16,21 +16,14 @@ const MAX_BYTES = ROSTER_LIMITS.megabytes * MEGABYTE;
 // JSON escapes each tab, quote and newline as two bytes.
 const bodyLimit = 2 * MAX_BYTES;
 
-const createRowListSchema = schema =>
-  v.pipe(
-    v.array(v.unknown()),
-    v.maxLength(ROSTER_LIMITS.rows),
-    v.array(schema),
-  );
-
 function createBatchSchema(area) {
   const { phone, address, landmark } = v.partial(
     v.object(createPlaceTextEntries(area.phone_code)),
   ).entries;
   const fill = v.object({ pharmacy_place_id: id, phone, address, landmark });
   return v.object({
-    shifts: createRowListSchema(shiftSchema),
-    fills: v.optional(createRowListSchema(fill), []),
+    shifts: boundedArray(shiftSchema, ROSTER_LIMITS.rows),
+    fills: v.optional(boundedArray(fill, ROSTER_LIMITS.rows), []),
   });
 }
 

@@ -7,7 +7,10 @@ import {
   getNextTimeOfDay,
 } from '@civar/domain/areaTime';
 import { MAX_SHIFT_NOTE_LENGTH } from '@civar/domain/schemas/shift';
-import { MIN_USUAL_DURATION } from '@civar/domain/roster/shiftTimes';
+import {
+  MAX_SHIFT_DAYS,
+  MIN_USUAL_DURATION,
+} from '@civar/domain/roster/shiftTimes';
 import { mentionsTime, scanCalendar, parseUntilTime } from './calendarText.js';
 import { isOnWeekday, resolveDay, isMonthFirst } from './days.js';
 
@@ -87,6 +90,13 @@ function findAmbiguity(
   return Object.keys(ambiguities).find(reason => ambiguities[reason]) ?? null;
 }
 
+function findSpanProblem({ start, end }) {
+  if (end <= start) {
+    return 'ends_before_start';
+  }
+  return end - start > MAX_SHIFT_DAYS * DAY ? 'shift_too_long' : null;
+}
+
 const createInvalidShift = problem => ({
   starts_at: null,
   ends_at: null,
@@ -130,9 +140,10 @@ function readShift(entry, context) {
     includesLastDay ? [days[0], addCalendarDays(days[1])] : days,
     area,
   );
-  if (span.end <= span.start) {
+  const spanProblem = findSpanProblem(span);
+  if (spanProblem) {
     return {
-      ...createInvalidShift('ends_before_start'),
+      ...createInvalidShift(spanProblem),
       starts_at: new Date(span.start).toISOString(),
     };
   }

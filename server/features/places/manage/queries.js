@@ -74,3 +74,15 @@ export async function isPlaceOwner(db, placeId, userId) {
     .executeTakeFirst();
   return Boolean(row);
 }
+
+/** Locks the matching places and returns their ids. Id order prevents deadlocks. */
+export async function lockPlaces(trx, condition) {
+  const places = await trx
+    .selectFrom('places')
+    .select('id')
+    .where(condition)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return places.map(({ id }) => id);
+}

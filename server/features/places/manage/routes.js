@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { email } from '@civar/domain/schemas/account';
-import { instant } from '@civar/domain/schemas/fields';
+import { boundedArray, instant } from '@civar/domain/schemas/fields';
 import {
   PLACE_STATUSES,
   createPlaceChangesSchema,
@@ -24,7 +24,7 @@ import {
 const MAX_OWNERS = 20;
 
 const ownersSchema = v.object({
-  emails: v.pipe(v.array(email), v.maxLength(MAX_OWNERS)),
+  emails: boundedArray(email, MAX_OWNERS),
   updated_at: v.optional(instant),
 });
 

@@ -29,3 +29,10 @@ export async function requireNoUnfinishedShifts(trx, placeIds, field, now) {
     throw createValidationError({ [field]: 'has_shifts' });
   }
 }
+
+/** Throws a 422 for 0,0, which clients send when they have no position. */
+export function requireNonZeroPin({ lat, lng }) {
+  if (lat === 0 && lng === 0) {
+    throw createValidationError({ lat: 'zero_coordinates' });
+  }
+}

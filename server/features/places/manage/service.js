@@ -13,7 +13,11 @@ import {
 } from '../../pendingEdits/queries.js';
 import { insertPlaces } from '../queries.js';
 import { findPlace, listOwners, updatePlaceRow } from './queries.js';
-import { requireManagedPlace, requireNoUnfinishedShifts } from './rules.js';
+import {
+  requireManagedPlace,
+  requireNoUnfinishedShifts,
+  requireNonZeroPin,
+} from './rules.js';
 
 const throwFieldError = mapConstraintErrors({
   places_category_id_fkey: { category_id: 'unknown_category' },
@@ -36,6 +40,7 @@ export async function getManagedPlace(db, member, id) {
 }
 
 export async function createPlace({ db, clock }, fields) {
+  requireNonZeroPin(fields);
   await requireStoredImages(db, 'photos', fields.photos);
   const [place] = await insertPlaces(db, [fields], clock.now()).catch(
     throwFieldError,
@@ -48,6 +53,7 @@ export const updatePlace = ({ db, clock }, id, { updated_at, ...fields }) =>
     const now = clock.now();
     const before = await lockRecord(trx, 'places', id, updated_at);
     const after = { ...before, ...fields };
+    requireNonZeroPin(after);
     if (after.status !== 'published') {
       await requireNoUnfinishedShifts(trx, [id], 'status', now);
     }
