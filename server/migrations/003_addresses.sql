@@ -1,7 +1,7 @@
 -- Up Migration
 
--- What the geocoder searches. A row is a door, a stretch of street (no door) or
--- the middle of a village or neighbourhood (no street). Names are search keys.
+-- The geocoder's data. A row is a door, a street segment (no door) or the centre
+-- of a village or neighbourhood (no street). Names are normalized search keys.
 CREATE TABLE addresses (
   street text NOT NULL,
   street_type text NOT NULL,
@@ -12,7 +12,7 @@ CREATE TABLE addresses (
   neighbourhood_name text,
   lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
   lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
-  -- Points along a stretch, which tell one long street from two of one name.
+  -- Points along a segment, used to separate streets with the same name.
   course jsonb,
   PRIMARY KEY (street, street_type, neighbourhood, door, lat, lng)
 );

@@ -5,7 +5,7 @@ CREATE TABLE reviews (
   place_id uuid NOT NULL REFERENCES places ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
   stars int NOT NULL CHECK (stars BETWEEN 1 AND 5),
-  body text NOT NULL DEFAULT '',
+  body text NOT NULL DEFAULT '' CHECK (char_length(body) <= 1000),
   body_folded text NOT NULL DEFAULT '',
   owner_reply text,
   hidden boolean NOT NULL DEFAULT false,
@@ -80,28 +80,3 @@ CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON reviews
 CREATE TRIGGER announce_review_author
   AFTER UPDATE OF display_name, avatar_url ON profiles
   FOR EACH ROW EXECUTE FUNCTION announce_change('id');
-
--- Emits 'place_details.category_id:<id>' unless only the rating changed, so
--- that a review does not invalidate the other columns of a category's cards.
--- Always emits 'place_ratings:<category id>:<first character of the place id>'.
-CREATE FUNCTION announce_place_details() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  rating_columns text[] := '{rating_avg, rating_count}';
-  is_rating_only boolean := TG_OP = 'UPDATE'
-    AND to_jsonb(OLD) - rating_columns = to_jsonb(NEW) - rating_columns;
-  id_prefix text := left(coalesce(NEW.id, OLD.id)::text, 1);
-  category_id uuid;
-BEGIN
-  FOREACH category_id IN ARRAY ARRAY[OLD.category_id, NEW.category_id] LOOP
-    CONTINUE WHEN category_id IS NULL;
-    PERFORM pg_notify('changes', format('place_ratings:%s:%s', category_id, id_prefix));
-    CONTINUE WHEN is_rating_only;
-    PERFORM pg_notify('changes', 'place_details.category_id:' || category_id);
-  END LOOP;
-  RETURN NULL;
-END $$;
-
-CREATE INDEX ON places (category_id, left(id::text, 1));
-
-CREATE TRIGGER announce_details AFTER INSERT OR UPDATE OR DELETE ON places
-  FOR EACH ROW EXECUTE FUNCTION announce_place_details();

@@ -16,7 +16,7 @@ CREATE TABLE events (
   title_folded text NOT NULL,
   body_folded text NOT NULL DEFAULT '',
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
-  CONSTRAINT event_ends_after_start CHECK (ends_at > starts_at)
+  CONSTRAINT events_end_after_start CHECK (ends_at > starts_at)
 );
 CREATE INDEX ON events (starts_at, id);
 CREATE INDEX ON events (ends_at);

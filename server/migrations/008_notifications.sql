@@ -4,7 +4,8 @@
 CREATE TABLE devices (
   session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
-  token_hash text NOT NULL CONSTRAINT device_token_is_unique UNIQUE,
+  -- Hexadecimal, because it is part of a change tag.
+  token_hash text NOT NULL UNIQUE,
   topics text[] NOT NULL CHECK (topics <@ '{events,news,pharmacy}'),
   language text NOT NULL CHECK (language IN ('en', 'tr')),
   created_at timestamptz(3) NOT NULL
@@ -42,6 +43,7 @@ CREATE TABLE broadcast_receipts (
   read_at timestamptz(3),
   PRIMARY KEY (user_id, notification_id)
 );
+CREATE INDEX ON broadcast_receipts (notification_id);
 
 CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON devices
   FOR EACH ROW EXECUTE FUNCTION announce_change('token_hash');

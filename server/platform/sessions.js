@@ -6,7 +6,7 @@ const ACCESS_LIFETIME_MS = 15 * MINUTE;
 const IDLE_TIMEOUT_MS = 180 * DAY;
 const MAX_UNUSED_REFRESH_TOKENS = 5;
 
-export const roleColumn = sql`role_of(profiles)`.as('role');
+export const roleColumn = sql`get_role(profiles)`.as('role');
 
 // A session's refresh tokens share a `family` prefix, so a reused token
 // identifies its session without a record of every token issued.

@@ -80,6 +80,6 @@ test('the database accepts adjacent shifts', async () => {
 test('the database rejects a shift of zero duration', async () => {
   await assert.rejects(
     addShift(server, sifa, '2026-12-09 09:00', '2026-12-09 09:00'),
-    { constraint: 'shift_ends_after_start' },
+    { constraint: 'duty_shifts_end_after_start' },
   );
 });

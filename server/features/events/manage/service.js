@@ -15,7 +15,7 @@ import { notifyCreator, notifyFollowers } from './notifications.js';
 import { findManagedEvent, updateEventRow } from './queries.js';
 
 const throwFieldError = mapConstraintErrors({
-  event_ends_after_start: { ends_at: 'ends_before_start' },
+  events_end_after_start: { ends_at: 'ends_before_start' },
   events_place_id_fkey: { place_id: 'invalid' },
 });
 

@@ -31,7 +31,7 @@ export function saveDevice(db, member, { token, topics, language }, now) {
         : error;
     })
     .catch(
-      mapConstraintErrors({ device_token_is_unique: { token: 'invalid' } }),
+      mapConstraintErrors({ devices_token_hash_key: { token: 'invalid' } }),
     );
 }
 

@@ -31,7 +31,8 @@ CREATE TABLE articles (
   body_text text NOT NULL DEFAULT '',
   title_folded text NOT NULL,
   body_folded text NOT NULL DEFAULT '',
-  CHECK (status = 'draft' OR published_at IS NOT NULL)
+  CONSTRAINT articles_published_have_date
+    CHECK (status = 'draft' OR published_at IS NOT NULL)
 );
 CREATE INDEX ON articles (published_at, id) WHERE status = 'published';
 CREATE INDEX ON articles (type, published_at, id) WHERE status = 'published';
@@ -40,6 +41,7 @@ CREATE INDEX ON articles (updated_at, id);
 CREATE INDEX ON articles (published_at)
   WHERE notify_readers AND notified_at IS NULL;
 
+-- Has no announce trigger, because its article is updated with every change.
 CREATE TABLE article_places (
   article_id uuid NOT NULL REFERENCES articles ON DELETE CASCADE,
   place_id uuid NOT NULL REFERENCES places ON DELETE CASCADE,

@@ -1,46 +1,5 @@
 -- Up Migration
 
-CREATE EXTENSION IF NOT EXISTS btree_gist;
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
--- Tells every server process what changed, so that it drops the replies built
--- from it. The tags are the table's name and, for each column given as an
--- argument, 'table.column:value' of the old and the new row.
-CREATE FUNCTION announce_change() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  field text;
-  version jsonb;
-BEGIN
-  PERFORM pg_notify('changes', TG_TABLE_NAME);
-  FOREACH field IN ARRAY coalesce(TG_ARGV, '{}') LOOP
-    CONTINUE WHEN TG_OP = 'INSERT' AND field = 'id';
-    FOREACH version IN ARRAY ARRAY[to_jsonb(OLD), to_jsonb(NEW)] LOOP
-      CONTINUE WHEN version ->> field IS NULL;
-      PERFORM pg_notify(
-        'changes', format('%s.%s:%s', TG_TABLE_NAME, field, version ->> field)
-      );
-    END LOOP;
-  END LOOP;
-  RETURN NULL;
-END $$;
-
-CREATE TABLE images (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  width int NOT NULL,
-  height int NOT NULL,
-  -- An avatar is deleted when it is replaced. Other images are never deleted.
-  is_avatar boolean NOT NULL DEFAULT false,
-  created_at timestamptz(3) NOT NULL DEFAULT now()
-);
-
-CREATE TABLE image_files (
-  image_id uuid NOT NULL REFERENCES images ON DELETE CASCADE,
-  size text NOT NULL,
-  jpeg bytea NOT NULL,
-  PRIMARY KEY (image_id, size)
-);
-ALTER TABLE image_files ALTER jpeg SET STORAGE EXTERNAL;
-
 CREATE TABLE categories (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   slug text NOT NULL UNIQUE CHECK (slug ~ '^[a-z0-9]+(-[a-z0-9]+)*$'),
@@ -77,6 +36,7 @@ CREATE TABLE places (
   photos text[] NOT NULL DEFAULT '{}' CHECK (cardinality(photos) <= 10),
   status text NOT NULL DEFAULT 'draft'
     CHECK (status IN ('draft', 'pending', 'published', 'hidden')),
+  -- Maintained by the triggers on reviews.
   rating_avg numeric(2, 1) NOT NULL DEFAULT 0 CHECK (rating_avg BETWEEN 0 AND 5),
   rating_count int NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
   -- Folded in JavaScript, as PostgreSQL's lower() depends on its locale.
@@ -85,6 +45,8 @@ CREATE TABLE places (
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON places (category_id, status);
+-- Cached ratings are sharded by the first character of the id.
+CREATE INDEX ON places (category_id, left(id::text, 1));
 
 CREATE TABLE duty_shifts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -93,18 +55,39 @@ CREATE TABLE duty_shifts (
   ends_at timestamptz(3) NOT NULL,
   note text,
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
-  CONSTRAINT shift_ends_after_start CHECK (ends_at > starts_at),
-  CONSTRAINT shifts_do_not_overlap EXCLUDE USING gist (
+  CONSTRAINT duty_shifts_end_after_start CHECK (ends_at > starts_at),
+  CONSTRAINT duty_shifts_do_not_overlap EXCLUDE USING gist (
     pharmacy_place_id WITH =, tstzrange(starts_at, ends_at, '[)') WITH &&
   )
 );
 CREATE INDEX ON duty_shifts (ends_at);
 
-CREATE TRIGGER announce AFTER DELETE ON images
-  FOR EACH ROW EXECUTE FUNCTION announce_change('id');
 CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON categories
   FOR EACH ROW EXECUTE FUNCTION announce_change();
 CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON places
   FOR EACH ROW EXECUTE FUNCTION announce_change('id', 'category_id');
 CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON duty_shifts
   FOR EACH ROW EXECUTE FUNCTION announce_change();
+
+-- Emits 'place_details.category_id:<id>' unless only the rating changed, so
+-- that a review does not invalidate the other columns of a category's cards.
+-- Always emits 'place_ratings:<category id>:<first character of the place id>'.
+CREATE FUNCTION announce_place_details() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  rating_columns text[] := '{rating_avg, rating_count}';
+  is_rating_only boolean := TG_OP = 'UPDATE'
+    AND to_jsonb(OLD) - rating_columns = to_jsonb(NEW) - rating_columns;
+  id_prefix text := left(coalesce(NEW.id, OLD.id)::text, 1);
+  category_id uuid;
+BEGIN
+  FOREACH category_id IN ARRAY ARRAY[OLD.category_id, NEW.category_id] LOOP
+    CONTINUE WHEN category_id IS NULL;
+    PERFORM pg_notify('changes', format('place_ratings:%s:%s', category_id, id_prefix));
+    CONTINUE WHEN is_rating_only;
+    PERFORM pg_notify('changes', 'place_details.category_id:' || category_id);
+  END LOOP;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER announce_details AFTER INSERT OR UPDATE OR DELETE ON places
+  FOR EACH ROW EXECUTE FUNCTION announce_place_details();
