@@ -42,6 +42,8 @@ function PlaceList({ cards, rated, onRefresh }) {
         key={list.appliedSort}
         ref={listRef}
         initialNumToRender={countCardsToFill(list.places, maxListHeight)}
+        // Each key press can replace every mounted card.
+        {...(list.text && { windowSize: 3 })}
         data={list.places}
         renderItem={renderCard}
         onRefresh={onRefresh}
