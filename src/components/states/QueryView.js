@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useHomeQuery } from '../../api/home';
 import { useArea } from '../../hooks/useArea';
+import { useDates } from '../../hooks/useDates';
 import { ScreenScroll } from '../layout/scrollViews';
 import Loading from './Loading';
 import EmptyState from './EmptyState';
@@ -69,7 +70,11 @@ export default function QueryView({
   children,
 }) {
   const data = query.currentData;
-  if (!useArea()) {
+  const area = useArea();
+  // Store notifications are batched, so a render can read the area before
+  // `DatesProvider` has.
+  const dates = useDates();
+  if (!area || !dates) {
     return <AreaPendingState skeleton={skeleton} />;
   }
   if (query.error?.status === 404 || (data === null && !query.isFetching)) {
