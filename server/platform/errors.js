@@ -91,10 +91,15 @@ function toApiError(error) {
   return new ApiError(500, 'internal', 'Internal server error.');
 }
 
+// Shutdown waits for connections, not handlers, so the handler of an aborted
+// request can run after the database pool has closed.
+const isAbortedDuringShutdown = ({ socket, server: app }) =>
+  socket.destroyed && !app.server.listening;
+
 /** Returns `error` as an `ApiError`, and logs it if its status is 5xx. */
 export function reportError(error, request) {
   const apiError = toApiError(error);
-  if (apiError.status >= 500) {
+  if (apiError.status >= 500 && !isAbortedDuringShutdown(request)) {
     const route = request.routeOptions.url;
     request.log.error({ err: error, route }, apiError.code);
   }
