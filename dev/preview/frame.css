@@ -19,6 +19,14 @@ textarea {
   field-sizing: content;
 }
 
+/* An inactive screen keeps its layout and scroll offset on a phone. With
+   react-native-screens' `display: none`, a list would measure both as zero. */
+#app div[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  visibility: hidden;
+}
+
 #panel {
   display: none;
 }
