@@ -1,5 +1,5 @@
-// These ship ES modules or Flow to React Native, so Babel must read them too.
-const UNCOMPILED = [
+// These ship ES modules or Flow to React Native, so Babel must transform them too.
+const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@reduxjs',
@@ -16,10 +16,16 @@ const createProject = (platform, directory) => ({
   roots: [`<rootDir>/${directory}`],
   setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
   clearMocks: true,
-  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+  ],
 });
 
 module.exports = {
+  // On two cores the default is one worker.
+  maxWorkers: 2,
+  // With a cold cache, a test's first render waits for Babel.
+  testTimeout: 180_000,
   projects: [
     createProject('ios', 'test/app'),
     createProject('android', 'test/app/phone'),

@@ -14,8 +14,12 @@ import {
 } from './support/accountsServer';
 import { createTestDevice } from './support/testDevice';
 
-jest.setTimeout(120_000);
 configure({ asyncUtilTimeout: 30_000 });
+
+// Responses and the ends of transitions arrive outside `act`.
+beforeAll(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 let server;
 beforeEach(async () => {

@@ -7,7 +7,6 @@ import { THEMES, ThemeContext } from '../../../src/styles/theme';
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.useFakeTimers();
-jest.setTimeout(60_000);
 
 const onPick = jest.fn();
 const onDismiss = jest.fn();

@@ -6,7 +6,7 @@ import { createTestClient } from '../../support/client';
 export async function startDemoServer() {
   const child = fork(require.resolve('../../support/demoServerProcess'));
   const exited = once(child, 'exit');
-  const [{ url, tokensByRole }] = await Promise.race([
+  const [{ url, now, tokensByRole }] = await Promise.race([
     once(child, 'message'),
     exited.then(([code]) => {
       throw new Error(`The demo server exited with code ${code}.`);
@@ -14,6 +14,7 @@ export async function startDemoServer() {
   ]);
   return {
     url,
+    now: Date.parse(now),
     tokensByRole,
     api: createTestClient(url, tokensByRole.admin.access_token),
     async stop() {

@@ -45,5 +45,10 @@ jest.mock('react-native-notify-kit', () => {
   return library;
 });
 
+// The app reads the phone's language from Intl, which follows the machine's.
+jest
+  .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+  .mockReturnValue({ locale: 'en-GB' });
+
 // Node 20 has no WebSocket.
 global.WebSocket = require('ws');

@@ -13,6 +13,21 @@ const POLL_INTERVAL_MS = 10;
 // A response can mount a component that sends another request.
 const IDLE_POLL_COUNT = 4;
 
+const REAL_TIMER_APIS = [
+  'cancelAnimationFrame',
+  'clearImmediate',
+  'clearInterval',
+  'clearTimeout',
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'setImmediate',
+  'setInterval',
+  'setTimeout',
+];
+
 // Responses from a real server arrive outside `act`.
 global.IS_REACT_ACT_ENVIRONMENT = false;
 
@@ -26,6 +41,10 @@ function loadEntryPoint(serverUrl) {
   const [, getComponent] = registerComponent.mock.lastCall;
   return getComponent();
 }
+
+/** Starts `Date` at `now` (epoch ms). Timers stay real, as the server is real. */
+export const startClock = now =>
+  jest.useFakeTimers({ now, advanceTimers: true, doNotFake: REAL_TIMER_APIS });
 
 export const getStore = () => screen.UNSAFE_getByType(Provider).props.store;
 

@@ -9,11 +9,10 @@ import {
   launchApp,
   openScreen,
   pressButton,
+  startClock,
   waitForRequests,
 } from './phoneApp';
 import { loadRouteParams } from './routeParams';
-
-jest.setTimeout(180_000);
 
 const FAILURE_TEXT = new RegExp(
   ['states.failed', 'states.gone', 'manage.forbidden']
@@ -34,6 +33,7 @@ function expectValidScreen() {
 beforeAll(async () => {
   jest.spyOn(console, 'error');
   server = await startDemoServer();
+  startClock(server.now);
   paramsByScreen = await loadRouteParams(server.api);
 });
 

@@ -36,7 +36,7 @@ export const DEVICE_OPTIONS = {
   timezoneId: 'America/Los_Angeles',
 };
 
-export function getLaunchOptions() {
+export function getLaunchOptions(extraArguments = []) {
   const executablePath =
     process.env.CHROMIUM_PATH ||
     process.env.PATH.split(delimiter)
@@ -47,5 +47,5 @@ export function getLaunchOptions() {
       'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
     );
   }
-  return { executablePath, args: LAUNCH_ARGUMENTS };
+  return { executablePath, args: [...LAUNCH_ARGUMENTS, ...extraArguments] };
 }
