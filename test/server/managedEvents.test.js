@@ -105,6 +105,12 @@ test("an owner's cancellation may repeat unchanged fields", async () => {
   assert.equal(body.status, 'cancelled');
 });
 
+test('an admin cannot cancel an event that was never published', async () => {
+  const event = await addEvent(server, { place_id, status: 'pending' });
+  const { body } = await putEvent(admin, event, { status: 'cancelled' });
+  assert.deepEqual(body.error.fields, { status: 'invalid' });
+});
+
 test('resubmitting clears the rejection note', async () => {
   const event = await addEvent(server, {
     place_id,

@@ -20,7 +20,7 @@ function trackEvent(scope, { venue_id, ...event }) {
 }
 
 /** Expires `scope` when the next event moves from upcoming to past. */
-async function expireAtNextEnd(db, scope) {
+export async function expireAtNextEventEnd(db, scope) {
   const { nextEnd } = await db
     .selectFrom('events')
     .select(eb => eb.fn.min('ends_at').as('nextEnd'))
@@ -56,7 +56,7 @@ export async function loadEventPage(db, scope, query) {
   }
   const [page] = await Promise.all([
     selectPeriodPage(select, query, scope.now),
-    expireAtNextEnd(db, scope),
+    expireAtNextEventEnd(db, scope),
   ]);
   return { ...page, items: page.items.map(row => trackEvent(scope, row)) };
 }

@@ -26,12 +26,3 @@ export async function findSimilarWords(db, terms) {
   `.execute(db);
   return rows.map(row => row.words);
 }
-
-export async function findNextEventEnd(db, now) {
-  const { next } = await db
-    .selectFrom('events')
-    .select(eb => eb.fn.min('ends_at').as('next'))
-    .where('ends_at', '>', now)
-    .executeTakeFirst();
-  return next;
-}

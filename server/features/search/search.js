@@ -4,9 +4,10 @@ import {
   hasResults,
   parseTerms,
 } from '@civar/domain/search';
+import { expireAtNextEventEnd } from '../events/publicEvents.js';
 import { trackNewsChanges } from '../news/queries.js';
 import { loadPublicCards } from '../places/cachedCards.js';
-import { findMatches, findNextEventEnd, findSimilarWords } from './queries.js';
+import { findMatches, findSimilarWords } from './queries.js';
 
 const MAX_CORRECTED_TERMS = 4;
 const CORRECTION_RANKS = [0, 1, 2];
@@ -21,7 +22,7 @@ const loadCardsById = (db, parentScope) =>
 const trackSearchChanges = (db, parentScope) =>
   parentScope.loadPart('searchChanges', async scope => {
     scope.addTags('places', 'events');
-    scope.expireAt(await findNextEventEnd(db, scope.now));
+    await expireAtNextEventEnd(db, scope);
     await trackNewsChanges(db, scope);
     return null;
   });

@@ -72,6 +72,13 @@ function getChanges(event, fields) {
   return getChangedFields(savedFields, fields);
 }
 
+/** Cancelled events are public, so only a published one can be cancelled. */
+function validateStatusChange(event, { status }) {
+  if (status === 'cancelled' && event.status !== 'published') {
+    throw createValidationError({ status: 'invalid' });
+  }
+}
+
 export const updateEvent = ({ db, clock }, member, id, body) =>
   db.transaction().execute(async trx => {
     const now = clock.now();
@@ -84,6 +91,7 @@ export const updateEvent = ({ db, clock }, member, id, body) =>
       member.role === 'admin'
         ? { ...changes, ...(changes.status && { note: fields.note ?? null }) }
         : await authorizeOwnerChanges(trx, member, before, changes);
+    validateStatusChange(before, values);
     await requireStoredImages(trx, 'image_url', [values.image_url]);
     const after = await updateEventRow(trx, id, values, now).catch(
       throwFieldError,
