@@ -44,11 +44,7 @@ async function holdAttendanceRequests(page, handleRoute) {
   return releaseRequests;
 }
 
-test('Acceptance 8: Going makes the count 1, and Maybe returns it to 0', async ({
-  server,
-  app,
-  page,
-}) => {
+test('Acceptance 8: attendance count', async ({ server, app, page }) => {
   const { event } = await openEventAsMember(server, app);
   const getSavedCount = async () =>
     (await server.api.get(`/events/${event.id}`)).body.going_count;

@@ -33,11 +33,7 @@ async function openAsFollower({ page, app, server }) {
   return event;
 }
 
-test('Acceptance 9: the 1 h reminder is pushed, enters history and opens the event', async ({
-  page,
-  app,
-  server,
-}) => {
+test('Acceptance 9: reminder', async ({ page, app, server }) => {
   const event = await addEventInTwoHours(server);
   await openWithSocket({ page, app }, await addMember(server), {
     link: `events/${event.id}`,

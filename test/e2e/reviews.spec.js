@@ -11,7 +11,7 @@ async function saveReview(app, starsLabel, body) {
   await app.getButton('Save review').click();
 }
 
-test('Acceptance 4: reviews of 4 and 2 stars show as 3.0 (2)', async ({
+test('Acceptance 4: review and average', async ({
   server,
   app,
   page,
@@ -30,7 +30,7 @@ test('Acceptance 4: reviews of 4 and 2 stars show as 3.0 (2)', async ({
   await expectAccessible(page);
 });
 
-test('Acceptance 5: a second save updates the review', async ({
+test('Acceptance 5: review updates, not duplicates', async ({
   server,
   app,
   hotel,
@@ -44,7 +44,7 @@ test('Acceptance 5: a second save updates the review', async ({
   await expect(app.getText('5.0 (1)')).toBeVisible();
 });
 
-test('Acceptance 6: a taxi has no "Write review" button', async ({
+test('Acceptance 6: reviews disabled', async ({
   server,
   app,
   hotel,
@@ -58,7 +58,7 @@ test('Acceptance 6: a taxi has no "Write review" button', async ({
   await expect(app.getButton('Write review')).toBeHidden();
 });
 
-test('Acceptance 11: offline, cached reviews show and posting one shows a toast', async ({
+test('Acceptance 11: offline cache', async ({
   server,
   app,
   page,

@@ -11,7 +11,7 @@ test.beforeEach(async ({ server, app }) => {
   await openRoster(server, app);
 });
 
-test('Acceptance 7: an overlapping shift is rejected, naming the other shift', async ({
+test('Acceptance 7: duty now (an overlapping shift is rejected)', async ({
   server,
   app,
   page,

@@ -17,11 +17,7 @@ async function openSearch(app, query) {
   await typeQuery(app, query);
 }
 
-test('Acceptance 12: "kaplica" finds Kaplıca Otel under Places', async ({
-  server,
-  app,
-  page,
-}) => {
+test('Acceptance 12: search', async ({ server, app, page }) => {
   await addHotel(server);
   await app.open();
   await openSearch(app, 'kaplica');
