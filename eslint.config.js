@@ -21,7 +21,7 @@ const NATIVE_ONLY = {
   message: 'Native services are handed in: take them from useDevice().',
 };
 
-const folders = (...names) => ({
+const createDirectoryPattern = (...names) => ({
   regex: `^(\\.{1,2}/)+(${names.join('|')})(/|$)`,
   message: 'Imports run one way: src → domain ← server.',
 });
@@ -32,7 +32,7 @@ const SCREEN_IMPORTS = {
     'Shared code cannot import from screens/: move the module out of its feature.',
 };
 
-const forbid = (files, ...patterns) => ({
+const restrictImports = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
@@ -67,22 +67,33 @@ module.exports = [
     languageOptions: { globals: globals.browser },
     rules: { 'no-script-url': 'off' },
   },
-  forbid(APP, folders('server', 'dev', 'test', 'bench'), NATIVE_ONLY),
-  forbid(
+  restrictImports(
+    APP,
+    createDirectoryPattern('server', 'dev', 'test', 'bench'),
+    NATIVE_ONLY,
+  ),
+  restrictImports(
     ['src/{api,components,hooks,notifications,redux,styles,utils}/**'],
-    folders('server', 'dev', 'test', 'bench'),
+    createDirectoryPattern('server', 'dev', 'test', 'bench'),
     NATIVE_ONLY,
     SCREEN_IMPORTS,
   ),
-  forbid(
+  restrictImports(
     ['index.js', 'src/device/native/**'],
-    folders('server', 'dev', 'test', 'bench'),
+    createDirectoryPattern('server', 'dev', 'test', 'bench'),
   ),
-  forbid(['server/**'], folders('src', 'dev', 'test', 'bench')),
-  forbid(['domain/**'], folders('src', 'server', 'dev', 'test', 'bench'), {
-    regex: '^(node:|react)',
-    message: 'The domain has no I/O and no interface.',
-  }),
+  restrictImports(
+    ['server/**'],
+    createDirectoryPattern('src', 'dev', 'test', 'bench'),
+  ),
+  restrictImports(
+    ['domain/**'],
+    createDirectoryPattern('src', 'server', 'dev', 'test', 'bench'),
+    {
+      regex: '^(node:|react)',
+      message: 'The domain has no I/O and no interface.',
+    },
+  ),
   {
     files: [...APP, 'domain/**'],
     rules: {

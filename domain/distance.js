@@ -5,7 +5,7 @@ const MAX_WALKING_DISTANCE_M = 2000;
 const STRAIGHT_METRES_PER_MINUTE = 64;
 
 /** The haversine distance between two `{lat, lng}` points, in metres. */
-export function distanceBetween(a, b) {
+export function getDistanceMetres(a, b) {
   const latSine = Math.sin(((b.lat - a.lat) * RADIANS_PER_DEGREE) / 2);
   const lngSine = Math.sin(((b.lng - a.lng) * RADIANS_PER_DEGREE) / 2);
   const haversine =
@@ -18,14 +18,14 @@ export function distanceBetween(a, b) {
 }
 
 /**
- * Returns upper bounds for the difference in `lat` and in `lng` between `centre`
+ * Returns upper bounds for the difference in `lat` and in `lng` between `center`
  * and any point less than `metres` from it.
  */
-export function getDegreeSpans(centre, metres) {
+export function getDegreeSpans(center, metres) {
   const lat = metres / (EARTH_RADIUS_M * RADIANS_PER_DEGREE);
-  const polewardLat = Math.min(90, Math.abs(centre.lat) + lat);
+  const polewardLat = Math.min(90, Math.abs(center.lat) + lat);
   const lng = lat / Math.cos(polewardLat * RADIANS_PER_DEGREE);
-  const crossesAntimeridian = Math.abs(centre.lng) + lng >= 180;
+  const crossesAntimeridian = Math.abs(center.lng) + lng >= 180;
   return { lat, lng: crossesAntimeridian ? Infinity : lng };
 }
 

@@ -1,4 +1,4 @@
-import { distanceBetween, getDegreeSpans } from './distance.js';
+import { getDistanceMetres, getDegreeSpans } from './distance.js';
 import { memoizeByReference } from './memoize.js';
 import { compareNames, foldText, hasAllWords, tokenizeQuery } from './text.js';
 
@@ -46,7 +46,7 @@ function findNearest(places, origin, limit, maxMetres = Infinity) {
       continue;
     }
     const place = places[index];
-    const metres = distanceBetween(origin, place);
+    const metres = getDistanceMetres(origin, place);
     if (metres < maxMetres) {
       candidates.push({ place, metres });
     }
@@ -87,11 +87,11 @@ export function filterAndSortPlaces(
   };
 }
 
-/** Returns the places nearest to `centre`, as `{place, metres}`. */
-export const findNearbyPlaces = (centre, places) =>
+/** Returns the places nearest to `center`, as `{place, metres}`. */
+export const findNearbyPlaces = (center, places) =>
   findNearest(
-    places.filter(({ id }) => id !== centre.id),
-    centre,
+    places.filter(({ id }) => id !== center.id),
+    center,
     NEARBY_LIMIT,
     NEARBY_RADIUS_M,
   );
@@ -110,6 +110,6 @@ export function sortNamesakesByDistance(places, origin) {
   return [...places].sort(
     (a, b) =>
       names.indexOf(a.name) - names.indexOf(b.name) ||
-      distanceBetween(origin, a) - distanceBetween(origin, b),
+      getDistanceMetres(origin, a) - getDistanceMetres(origin, b),
   );
 }

@@ -6,7 +6,7 @@ import {
   updateProfileRow,
 } from '../features/accounts/queries.js';
 import { CommandError } from '../platform/errors.js';
-import { withServices } from './withServices.js';
+import { runWithServices } from './services.js';
 
 async function grantAdmin({ db, clock }, input) {
   const { value: email } = validate(emailSchema, input);
@@ -21,4 +21,4 @@ async function grantAdmin({ db, clock }, input) {
 export const grantCommand = new Command('grant')
   .description('make an account an admin, creating it if necessary')
   .argument('<email>', "the account's e-mail address")
-  .action(withServices(grantAdmin));
+  .action(runWithServices(grantAdmin));

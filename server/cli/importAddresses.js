@@ -3,7 +3,7 @@ import { readAddresses } from '../features/geocoding/import/read.js';
 import { saveAddresses } from '../features/geocoding/queries.js';
 import { readInput } from './readInput.js';
 import { printReport } from './report.js';
-import { withServices } from './withServices.js';
+import { runWithServices } from './services.js';
 
 const LIMITS = { megabytes: 30, rows: 200_000 };
 
@@ -18,4 +18,4 @@ export const importAddressesCommand = new Command('import-addresses')
   .description('add the streets and doors in a file to the geocoder')
   .argument('<file>', 'Overpass JSON, or a CSV or XLSX of door numbers')
   .option('--dry-run', 'report what would happen, and save nothing')
-  .action(withServices(importAddresses));
+  .action(runWithServices(importAddresses));

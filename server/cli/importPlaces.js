@@ -5,7 +5,7 @@ import { savePlaces } from '../features/places/import/save.js';
 import { CommandError } from '../platform/errors.js';
 import { readInput } from './readInput.js';
 import { printReport } from './report.js';
-import { withServices } from './withServices.js';
+import { runWithServices } from './services.js';
 
 const LIMITS = { megabytes: 10, rows: 50_000 };
 
@@ -38,4 +38,4 @@ export const importPlacesCommand = new Command('import-places')
   .argument('<file>', 'a CSV, XLSX or GeoJSON file')
   .requiredOption('--category <slug>', 'their category, such as pharmacy')
   .option('--dry-run', 'report what would happen, and save nothing')
-  .action(withServices(importPlaces));
+  .action(runWithServices(importPlaces));

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { getDutyState } from '@civar/domain/duty';
 import { selectShifts } from '../redux/guide';
 import { useDates } from './useDates';
@@ -15,7 +15,7 @@ export function useDuty() {
   const from = useOrigin() ?? area.center;
   const cachedShifts = useSelector(selectShifts);
   return useMemo(() => {
-    const getDistance = shift => distanceBetween(from, shift.pharmacy);
+    const getDistance = shift => getDistanceMetres(from, shift.pharmacy);
     const shifts = [...cachedShifts].sort(
       (a, b) => getDistance(a) - getDistance(b),
     );

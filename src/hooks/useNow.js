@@ -8,16 +8,19 @@ let appState;
 
 const getCurrentMinute = () => Math.floor(Date.now() / MINUTE) * MINUTE;
 
-function tick() {
+function handleMinuteChange() {
   clearTimeout(timer);
-  timer = setTimeout(tick, getCurrentMinute() + MINUTE - Date.now());
+  timer = setTimeout(
+    handleMinuteChange,
+    getCurrentMinute() + MINUTE - Date.now(),
+  );
   listeners.forEach(listener => listener());
 }
 
 function subscribe(listener) {
   if (listeners.size === 0) {
-    appState = AppState.addEventListener('change', tick);
-    tick();
+    appState = AppState.addEventListener('change', handleMinuteChange);
+    handleMinuteChange();
   }
   listeners.add(listener);
   return () => {

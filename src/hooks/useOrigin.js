@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
-  distanceBetween,
+  getDistanceMetres,
   formatDistance,
   getWalkingMinutes,
 } from '@civar/domain/distance';
@@ -25,7 +25,7 @@ export function useDistance(place) {
   if (!origin || origin.id === place.id) {
     return null;
   }
-  const metres = distanceBetween(origin, place);
+  const metres = getDistanceMetres(origin, place);
   return origin.accuracy > COARSE_ACCURACY_M
     ? { metres, label: `~${formatDistance(Math.max(metres, 1000), language)}` }
     : {
@@ -39,15 +39,15 @@ export function useDistance(place) {
  * Returns the distance of `place` from the area's centre in words, or null if
  * there is an origin. It distinguishes namesakes that have no address.
  */
-export function useCentreDistanceLabel(place) {
+export function useCenterDistanceLabel(place) {
   const { t, i18n } = useTranslation();
   const { center } = useArea();
   if (useOrigin()) {
     return null;
   }
   const distance = formatDistance(
-    distanceBetween(center, place),
+    getDistanceMetres(center, place),
     i18n.language,
   );
-  return t('place.fromCentre', { distance });
+  return t('place.fromCenter', { distance });
 }

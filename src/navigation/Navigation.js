@@ -43,9 +43,9 @@ export default function Navigation() {
 
   useEffect(() => {
     if (ready) {
-      const open = url => openLink(navigation, url);
-      links.getInitialUrl().then(open);
-      return links.subscribe(open);
+      const handleLink = url => openLink(navigation, url);
+      links.getInitialUrl().then(handleLink);
+      return links.subscribe(handleLink);
     }
   }, [ready, links, navigation]);
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import {
-  distanceBetween,
+  getDistanceMetres,
   formatDistance,
   getWalkingMinutes,
 } from '@civar/domain/distance';
@@ -25,27 +25,27 @@ test('distances agree with the values in the tests of mapado/haversine', () => {
     [london, newYork, 5586484.47],
     [{ lat: 45, lng: 0 }, { lat: -45, lng: 180 }, Math.PI * 6371008.8],
   ]) {
-    assert.ok(Math.abs(distanceBetween(a, b) - expectedMetres) < 0.01);
+    assert.ok(Math.abs(getDistanceMetres(a, b) - expectedMetres) < 0.01);
   }
 });
 
 test('the distance from a point to itself is zero', () => {
   assertProperty(pointArbitrary, point => {
-    assert.equal(distanceBetween(point, point), 0);
+    assert.equal(getDistanceMetres(point, point), 0);
   });
 });
 
 test('distance is symmetric', () => {
   assertProperty(pointArbitrary, pointArbitrary, (a, b) => {
-    assert.ok(Math.abs(distanceBetween(a, b) - distanceBetween(b, a)) < 1);
+    assert.ok(Math.abs(getDistanceMetres(a, b) - getDistanceMetres(b, a)) < 1);
   });
 });
 
 test('distance satisfies the triangle inequality', () => {
   assertProperty(pointArbitrary, pointArbitrary, pointArbitrary, (a, b, c) => {
     assert.ok(
-      distanceBetween(a, c) <=
-        distanceBetween(a, b) + distanceBetween(b, c) + 1,
+      getDistanceMetres(a, c) <=
+        getDistanceMetres(a, b) + getDistanceMetres(b, c) + 1,
     );
   });
 });

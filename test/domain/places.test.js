@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import {
   PLACE_SORTS,
   filterAndSortPlaces,
@@ -82,7 +82,7 @@ test('a limit returns a prefix of the sorted list, for any input order', () => {
       );
       if (sort === 'nearest') {
         const metres = sortedPlaces.map(place =>
-          distanceBetween(origin, place),
+          getDistanceMetres(origin, place),
         );
         assert.deepEqual(
           metres,

@@ -1,4 +1,4 @@
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { fixedGeocoder } from '../../dev/standIns/geocoder.js';
 import { offsetPoint } from '../../dev/town/offset.js';
 import {
@@ -116,7 +116,7 @@ test('a pin taken from the position can be moved on the map', async ({
 
   const expectedPin = offsetPoint(server.area.center, [60, 1000]);
   expect(
-    distanceBetween(await getPublicPlace(server, hotel), expectedPin),
+    getDistanceMetres(await getPublicPlace(server, hotel), expectedPin),
   ).toBeLessThan(3);
 });
 

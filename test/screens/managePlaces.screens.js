@@ -8,7 +8,7 @@ import { addPlace } from '../support/factories/guide.js';
 import { signIn } from '../support/factories/members.js';
 import { test } from './fixtures.js';
 
-const startingWith = text => RegExp(`^${text}`);
+const createPrefixPattern = text => RegExp(`^${text}`);
 
 async function seedAndSignIn(server, role) {
   await sql.raw(CREATE_STEPS_TABLE).execute(server.db);
@@ -37,7 +37,8 @@ test('managing places as an admin', async ({
     status: 'draft',
   });
   const pressButton = key => app.getButton(t(key)).click();
-  const openTile = key => app.getButton(startingWith(`${t(key)}:`)).click();
+  const openTile = key =>
+    app.getButton(createPrefixPattern(`${t(key)}:`)).click();
   await app.open({ as: admin });
   await app.getTab(t('tabs.profile')).click();
   await pressButton('manage.title');
@@ -56,7 +57,7 @@ test('managing places as an admin', async ({
 
   await openTile('manageCategories.title');
   await takeScreenshot('manage-categories');
-  await app.getButton(startingWith(t('categories.hotel.name'))).click();
+  await app.getButton(createPrefixPattern(t('categories.hotel.name'))).click();
   await takeScreenshot('manage-category');
   await pressButton('common.back');
   await app.getHeading(t('manageCategories.title')).waitFor();
@@ -99,7 +100,7 @@ test('managing places as an owner', async ({
   await takeScreenshot('manage-owner-profile');
   await app.getButton(t('manage.title')).click();
   await takeScreenshot('manage-owner-hub');
-  await app.getButton(startingWith(t('managePlaces.mine'))).click();
+  await app.getButton(createPrefixPattern(t('managePlaces.mine'))).click();
   await app.getButton(/^Kaplıca Otel/).click();
   await takeScreenshot('manage-owner-place');
 });

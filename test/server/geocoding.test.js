@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import {
   getDoorKey,
   parseAddress,
@@ -74,7 +74,7 @@ async function expectPins(cases) {
     const { status, body } = await api.post('/geocode', { address });
     const pin = body.error
       ? status
-      : `${body.precision} ${Math.round(distanceBetween(CENTER, body))}`;
+      : `${body.precision} ${Math.round(getDistanceMetres(CENTER, body))}`;
     assert.deepEqual([address, pin], [address, expected]);
   }
 }
@@ -177,7 +177,7 @@ async function listCandidates(address) {
   const { body } = await api.post('/geocode', { address });
   return (body.error ?? body).candidates?.map(
     ({ street, locality, ...pin }) =>
-      `${street}, ${locality}, ${Math.round(distanceBetween(CENTER, pin))}`,
+      `${street}, ${locality}, ${Math.round(getDistanceMetres(CENTER, pin))}`,
   );
 }
 

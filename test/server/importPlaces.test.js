@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { removeDuplicates } from '../../server/features/places/import/save.js';
 import { runAdmin } from '../support/admin.js';
 import { getPointNorth } from '../support/area.js';
@@ -139,12 +139,12 @@ test('an input error ends the command with one line', async () => {
 });
 
 test('the search for duplicates agrees with comparing every pair', () => {
-  const anyDegreesNear = degrees =>
+  const createDegreesArbitrary = degrees =>
     fc.integer({ min: -80, max: 80 }).map(step => degrees + step / 1e5);
   const place = fc.record({
     name: fc.constantFrom('A', 'B'),
-    lat: anyDegreesNear(37.9),
-    lng: anyDegreesNear(29.1),
+    lat: createDegreesArbitrary(37.9),
+    lng: createDegreesArbitrary(29.1),
   });
   assertProperty(fc.array(place, { maxLength: 30 }), places => {
     const kept = [];
@@ -153,7 +153,7 @@ test('the search for duplicates agrees with comparing every pair', () => {
         !kept.some(
           other =>
             other.name === candidate.name &&
-            distanceBetween(candidate, other) <= 50,
+            getDistanceMetres(candidate, other) <= 50,
         )
       ) {
         kept.push(candidate);

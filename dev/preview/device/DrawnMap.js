@@ -36,15 +36,15 @@ const Streets = () => (
 /** A static street pattern. A click moves the pin by the scaled distance. */
 export default function DrawnMap({ pin, label, onMovePin, onFail, style }) {
   const { map, offline } = useControls();
-  const [centre, setCentre] = useState(pin);
-  const referencePoint = offsetPoint(centre, [
+  const [center, setCenter] = useState(pin);
+  const referencePoint = offsetPoint(center, [
     1000 * METRES_PER_PIXEL,
     -1000 * METRES_PER_PIXEL,
   ]);
-  const x = (1000 * (pin.lng - centre.lng)) / (referencePoint.lng - centre.lng);
-  const y = (1000 * (pin.lat - centre.lat)) / (referencePoint.lat - centre.lat);
+  const x = (1000 * (pin.lng - center.lng)) / (referencePoint.lng - center.lng);
+  const y = (1000 * (pin.lat - center.lat)) / (referencePoint.lat - center.lat);
   if (Math.abs(x) > 130 || Math.abs(y) > 60) {
-    setCentre(pin);
+    setCenter(pin);
   }
 
   const failing = offline || map === 'failing';
@@ -59,7 +59,7 @@ export default function DrawnMap({ pin, label, onMovePin, onFail, style }) {
     const pixels = [clientX - left - width / 2, top + height * 0.6 - clientY];
     onMovePin?.(
       offsetPoint(
-        centre,
+        center,
         pixels.map(pixelOffset => pixelOffset * METRES_PER_PIXEL),
       ),
     );

@@ -1,4 +1,4 @@
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { getLocalityKey, parseAddress } from './addressText.js';
 import { locateOnStreet } from './pin.js';
 import {
@@ -61,14 +61,14 @@ function findLocality(localities, { neighbourhood, after }, area) {
 
 const sortByDistance = (points, origin) =>
   points.toSorted(
-    (a, b) => distanceBetween(origin, a) - distanceBetween(origin, b),
+    (a, b) => getDistanceMetres(origin, a) - getDistanceMetres(origin, b),
   );
 
 /** Returns the pin of `door` on `street`, with the names that identify it. */
 function buildCandidate(street, door, localities) {
   const pin = locateOnStreet(street, door);
   const nearbyLocalities = sortByDistance(localities, pin).filter(
-    locality => distanceBetween(locality, pin) <= SAME_SETTLEMENT_M,
+    locality => getDistanceMetres(locality, pin) <= SAME_SETTLEMENT_M,
   );
   const findName = field =>
     [...street, ...nearbyLocalities].find(point => point[field])?.[field] ??

@@ -1,4 +1,4 @@
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 
 // Duplicate door numbers farther apart than this are ambiguous.
 const SAME_DOOR_M = 30;
@@ -11,7 +11,7 @@ export function findCentralPoint(points) {
   const getMean = axis =>
     points.reduce((sum, point) => sum + point[axis], 0) / points.length;
   const center = { lat: getMean('lat'), lng: getMean('lng') };
-  return findMinBy(points, point => distanceBetween(point, center));
+  return findMinBy(points, point => getDistanceMetres(point, center));
 }
 
 function findExactDoor(street, door) {
@@ -23,7 +23,7 @@ function findExactDoor(street, door) {
   const center = doors.length > 0 && findCentralPoint(doors);
   return (
     doors.every(
-      streetPoint => distanceBetween(streetPoint, center) <= SAME_DOOR_M,
+      streetPoint => getDistanceMetres(streetPoint, center) <= SAME_DOOR_M,
     ) && center
   );
 }

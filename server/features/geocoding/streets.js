@@ -1,4 +1,4 @@
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { hasExactSpelling } from './addressText.js';
 
 // Disambiguates streets with the same name. A street is a list of points:
@@ -66,7 +66,7 @@ const isNear = (street, point) =>
   street
     .flatMap(streetPoint => streetPoint.course ?? streetPoint)
     .some(
-      coursePoint => distanceBetween(coursePoint, point) <= SAME_SETTLEMENT_M,
+      coursePoint => getDistanceMetres(coursePoint, point) <= SAME_SETTLEMENT_M,
     );
 
 const filterIfAny = (streets, predicate) =>

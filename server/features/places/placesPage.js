@@ -1,4 +1,4 @@
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { memoizeByReference } from '@civar/domain/memoize';
 import { filterAndSortPlaces } from '@civar/domain/places';
 import { slicePage } from '../../platform/requests.js';
@@ -11,7 +11,7 @@ const prependJsonField = (objectJson, name, valueJson) =>
 /** Nearest pages are never cached, so they reuse the JSON of each card. */
 function serializeNearestPage({ items, ...paging }, origin) {
   const itemsJson = items.map(card => {
-    const metres = Math.round(distanceBetween(origin, card));
+    const metres = Math.round(getDistanceMetres(origin, card));
     return prependJsonField(serializeCard(card), 'distance_m', metres);
   });
   return prependJsonField(

@@ -1,4 +1,4 @@
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 
 export const MAX_CENTER_DISTANCE_KM = 200;
 const TOWN_RADIUS_KM = 10;
@@ -39,7 +39,7 @@ export function checkPoint({ lat, lng }, area) {
   }
   const point = { lat, lng };
   const [km, swappedKm] = [point, { lat: lng, lng: lat }].map(
-    candidate => distanceBetween(area.center, candidate) / 1000,
+    candidate => getDistanceMetres(area.center, candidate) / 1000,
   );
   // If latitude and longitude are similar, a swapped point is also in range.
   const isInTownIfSwapped =

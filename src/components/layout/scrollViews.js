@@ -15,7 +15,7 @@ function useScrollProps({ onRefresh, contentStyle, ...props }, spacing) {
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const [refreshing, setRefreshing] = useState(false);
 
-  async function refresh() {
+  async function handleRefresh() {
     setRefreshing(true);
     await onRefresh();
     setRefreshing(false);
@@ -32,7 +32,7 @@ function useScrollProps({ onRefresh, contentStyle, ...props }, spacing) {
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={refreshing}
-        onRefresh={refresh}
+        onRefresh={handleRefresh}
         tintColor={colors.link}
         colors={[colors.link]}
         progressBackgroundColor={colors.surface}

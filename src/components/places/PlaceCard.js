@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCentreDistanceLabel } from '../../hooks/useOrigin';
+import { useCenterDistanceLabel } from '../../hooks/useOrigin';
 import { useStatusLabel } from '../../hooks/useStatus';
 import { CARD_GAP } from '../../styles/metrics';
 import Badge from '../Badge';
@@ -63,8 +63,8 @@ function CoverCard({ place, where: locationLabel }) {
 
 /** A place list item: a cover card, or a compact row if it has no photo. */
 export default memo(function PlaceCard({ place }) {
-  const centreDistance = useCentreDistanceLabel(place);
-  const locationLabel = place.address || place.landmark || centreDistance;
+  const centerDistance = useCenterDistanceLabel(place);
+  const locationLabel = place.address || place.landmark || centerDistance;
   return hasCover(place) ? (
     <CoverCard place={place} where={locationLabel} />
   ) : (

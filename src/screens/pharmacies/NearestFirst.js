@@ -41,7 +41,7 @@ export default function NearestFirst({ shiftCount, visibleCount, children }) {
         <Banner
           icon="navigation-variant"
           title={t('duty.total', { count: shiftCount })}
-          hint={t('duty.sortedFromCentre')}
+          hint={t('duty.sortedFromCenter')}
           action={requestAction}
         />
       )}

@@ -4,20 +4,20 @@ import { joinWithDot } from '@civar/domain/format/text';
 import IconButton from '../../components/IconButton';
 import { useDirections } from '../../components/places/Directions';
 import StatusLine from '../../components/places/StatusLine';
-import { useCentreDistanceLabel, useDistance } from '../../hooks/useOrigin';
+import { useCenterDistanceLabel, useDistance } from '../../hooks/useOrigin';
 import CallRow from './CallRow';
 
 export default memo(function PharmacyRow({ place }) {
   const { t } = useTranslation();
   const openDirections = useDirections();
   const distance = useDistance(place);
-  const centreDistance = useCentreDistanceLabel(place);
+  const centerDistance = useCenterDistanceLabel(place);
   return (
     <CallRow
       contact={place}
       hint={joinWithDot(
         distance?.label,
-        place.landmark || place.address || centreDistance,
+        place.landmark || place.address || centerDistance,
       )}
       extra={
         <IconButton

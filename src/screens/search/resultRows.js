@@ -12,7 +12,7 @@ import PlaceImage from '../../components/places/PlaceImage';
 import StatusLine from '../../components/places/StatusLine';
 import { useDates } from '../../hooks/useDates';
 import { useCategory } from '../../hooks/useGuide';
-import { useCentreDistanceLabel, useDistance } from '../../hooks/useOrigin';
+import { useCenterDistanceLabel, useDistance } from '../../hooks/useOrigin';
 import { selectCardsById } from '../../redux/guide';
 import { RADIUS } from '../../styles/metrics';
 
@@ -32,7 +32,7 @@ export function PlaceResult({ item: place, children, ...rowProps }) {
   const { t } = useTranslation();
   const category = useCategory(place.category_id);
   const distance = useDistance(place);
-  const centreDistance = useCentreDistanceLabel(place);
+  const centerDistance = useCenterDistanceLabel(place);
   return (
     <ResultRow
       routeName="Place"
@@ -42,7 +42,7 @@ export function PlaceResult({ item: place, children, ...rowProps }) {
       }
       hint={joinWithDot(
         category && getCategoryName(category, t, 'one'),
-        distance?.label || place.address || centreDistance,
+        distance?.label || place.address || centerDistance,
       )}
       {...rowProps}
     >

@@ -15,11 +15,11 @@ jest.useFakeTimers();
 const LABEL = 'Map of Şifa Eczanesi';
 const onFail = jest.fn();
 
-const map = () => screen.queryByLabelText(LABEL);
-const pin = () => screen.UNSAFE_getByType('PointAnnotation');
-const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+const queryMap = () => screen.queryByLabelText(LABEL);
+const getPin = () => screen.UNSAFE_getByType('PointAnnotation');
+const advanceTimers = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
-async function show(props) {
+async function renderMap(props) {
   const Map = createMap('pk.token');
   render(
     <Map
@@ -29,7 +29,7 @@ async function show(props) {
       {...props}
     />,
   );
-  await wait(0);
+  await advanceTimers(0);
 }
 
 test('with no token there is no map, and Mapbox is left alone', () => {
@@ -42,23 +42,23 @@ test('the map and the telemetry switch wait for the token', async () => {
   setAccessToken.mockReturnValueOnce(
     new Promise(resolve => (accept = resolve)),
   );
-  await show();
-  expect(map()).toBeNull();
+  await renderMap();
+  expect(queryMap()).toBeNull();
   expect(setTelemetryEnabled).not.toHaveBeenCalled();
 
   await act(async () => accept());
-  expect(map()).toBeOnTheScreen();
+  expect(queryMap()).toBeOnTheScreen();
   expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 
 test('a fixed pin is at [lng, lat] and its map takes no gestures', async () => {
-  await show();
+  await renderMap();
 
-  expect(pin().props).toMatchObject({
+  expect(getPin().props).toMatchObject({
     coordinate: [29.4, 38.5],
     draggable: false,
   });
-  expect(map().props).toMatchObject({
+  expect(queryMap().props).toMatchObject({
     scrollEnabled: false,
     zoomEnabled: false,
   });
@@ -66,11 +66,11 @@ test('a fixed pin is at [lng, lat] and its map takes no gestures', async () => {
 
 test('a movable pin follows a tap and a drag', async () => {
   const onMovePin = jest.fn();
-  await show({ onMovePin });
-  fireEvent.press(map(), { geometry: { coordinates: [29.1, 38.1] } });
-  fireEvent(pin(), 'dragEnd', { geometry: { coordinates: [29.2, 38.2] } });
+  await renderMap({ onMovePin });
+  fireEvent.press(queryMap(), { geometry: { coordinates: [29.1, 38.1] } });
+  fireEvent(getPin(), 'dragEnd', { geometry: { coordinates: [29.2, 38.2] } });
 
-  expect(pin().props.draggable).toBe(true);
+  expect(getPin().props.draggable).toBe(true);
   expect(onMovePin.mock.calls).toEqual([
     [{ lat: 38.1, lng: 29.1 }],
     [{ lat: 38.2, lng: 29.2 }],
@@ -78,26 +78,26 @@ test('a movable pin follows a tap and a drag', async () => {
 });
 
 test('a map that never loads fails once', async () => {
-  await show();
-  await wait(60_000);
+  await renderMap();
+  await advanceTimers(60_000);
 
   expect(onFail).toHaveBeenCalledTimes(1);
 });
 
 test('a token that cannot be set fails with no map mounted', async () => {
   setAccessToken.mockRejectedValueOnce(new Error('native'));
-  await show();
-  await wait(60_000);
+  await renderMap();
+  await advanceTimers(60_000);
 
-  expect(map()).toBeNull();
+  expect(queryMap()).toBeNull();
   expect(onFail).toHaveBeenCalledTimes(1);
 });
 
 test('a missing tile does not fail a map that loads', async () => {
-  await show();
-  fireEvent(map(), 'mapLoadingError');
-  fireEvent(map(), 'didFinishLoadingMap');
-  await wait(60_000);
+  await renderMap();
+  fireEvent(queryMap(), 'mapLoadingError');
+  fireEvent(queryMap(), 'didFinishLoadingMap');
+  await advanceTimers(60_000);
 
   expect(onFail).not.toHaveBeenCalled();
 });

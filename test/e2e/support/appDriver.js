@@ -38,8 +38,8 @@ export async function startAppDriver(page, server) {
     async open({ link = '', as, ...controls } = {}) {
       await page.clock.install({ time: server.clock.now() });
       await page.addInitScript(
-        ([centre, rows]) => {
-          window.areaCenter = centre;
+        ([center, rows]) => {
+          window.areaCenter = center;
           if (localStorage.length === 0) {
             Object.entries(rows).forEach(([key, value]) =>
               localStorage.setItem(key, JSON.stringify(value)),

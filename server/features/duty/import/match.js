@@ -1,4 +1,4 @@
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { isFullName } from './names.js';
 
 const MAX_MATCH_DISTANCE_M = 2000;
@@ -9,7 +9,7 @@ const MAX_CANDIDATES = 6;
 const MAX_DISTANT_CANDIDATES = 2;
 
 const getDistance = (pharmacy, point) =>
-  point ? distanceBetween(pharmacy, point) : null;
+  point ? getDistanceMetres(pharmacy, point) : null;
 
 const sortByDistance = (pharmacies, point) =>
   pharmacies

@@ -1,4 +1,4 @@
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { FileError } from '../../../platform/files/FileError.js';
 import {
   checkRowCount,
@@ -36,7 +36,7 @@ const interpolateCourse = points =>
     const from = points[index - 1] ?? to;
     const steps = Math.min(
       MAX_STEPS,
-      Math.ceil(distanceBetween(from, to) / STEP_M) || 1,
+      Math.ceil(getDistanceMetres(from, to) / STEP_M) || 1,
     );
     const interpolateAxis = (axis, step) =>
       to[axis] + ((from[axis] - to[axis]) * step) / steps;

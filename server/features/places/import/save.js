@@ -1,4 +1,4 @@
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { foldText } from '@civar/domain/text';
 import { writeInBatches } from '../../../platform/bulk.js';
 import { acquireAdvisoryLock } from '../../../platform/locks.js';
@@ -32,7 +32,7 @@ export function removeDuplicates(places, existing) {
     const isDuplicate = NEIGHBOUR_OFFSETS.some(offset =>
       placesByCell
         .get(getCellKey(name, place, offset))
-        ?.some(other => distanceBetween(place, other) <= SAME_PLACE_M),
+        ?.some(other => getDistanceMetres(place, other) <= SAME_PLACE_M),
     );
     if (!isDuplicate) {
       indexPlace(place);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { distanceBetween, formatDistance } from '@civar/domain/distance';
+import { getDistanceMetres, formatDistance } from '@civar/domain/distance';
 import Card from '../../../components/Card';
 import ThemedText from '../../../components/ThemedText';
 import FieldComparison from '../kit/comparison/FieldComparison';
@@ -16,7 +16,7 @@ export default function EditComparison({ edit }) {
   const describePinMove = () =>
     t('approvals.moved', {
       distance: formatDistance(
-        distanceBetween(edit.previous, edit.changes),
+        getDistanceMetres(edit.previous, edit.changes),
         i18n.language,
       ),
     });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { distanceBetween, formatDistance } from '@civar/domain/distance';
+import { getDistanceMetres, formatDistance } from '@civar/domain/distance';
 import { useArea } from '../../../hooks/useArea';
 
 /**
@@ -12,7 +12,7 @@ export function useLocationHint() {
   return place =>
     place.address ||
     place.landmark ||
-    t('place.fromCentre', {
-      distance: formatDistance(distanceBetween(center, place), i18n.language),
+    t('place.fromCenter', {
+      distance: formatDistance(getDistanceMetres(center, place), i18n.language),
     });
 }

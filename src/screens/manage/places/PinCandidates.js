@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import { joinWithDot } from '@civar/domain/format/text';
 import RadioGroup from '../../../components/form/RadioGroup';
 import RadioOption from '../../../components/form/RadioOption';
@@ -22,7 +22,7 @@ export default function PinCandidates({ candidates, pin, onSelect }) {
           }
           hint={joinWithDot(candidate.locality, getLocationHint(candidate))}
           selected={
-            Boolean(pin) && distanceBetween(pin, candidate) < SAME_PIN_M
+            Boolean(pin) && getDistanceMetres(pin, candidate) < SAME_PIN_M
           }
           onPress={() => onSelect(candidate)}
         />

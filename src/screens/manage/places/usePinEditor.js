@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { distanceBetween } from '@civar/domain/distance';
+import { getDistanceMetres } from '@civar/domain/distance';
 import {
   parseCoordinatePair,
   typedPinSchema,
@@ -87,7 +87,8 @@ export function usePinEditor(form) {
     }
   }
 
-  const isFar = pin && distanceBetween(center, pin) > MAX_PLAUSIBLE_DISTANCE_M;
+  const isFar =
+    pin && getDistanceMetres(center, pin) > MAX_PLAUSIBLE_DISTANCE_M;
   return {
     pin,
     status: isFar ? 'far' : status,

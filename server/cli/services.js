@@ -23,7 +23,7 @@ function readAdminSettings() {
  * Returns a command's action. `run` receives `{db, clock, settings, area}` for a
  * migrated database, followed by the command's arguments and options.
  */
-export const withServices =
+export const runWithServices =
   run =>
   async (...input) => {
     const settings = readAdminSettings();
