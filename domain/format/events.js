@@ -24,10 +24,18 @@ export const describeEventTimes = (event, t, dates) =>
       })
     : formatEventTimes(event, dates);
 
+/** Includes both years unless both days are in the current year. */
+function formatDayRange(event, dates) {
+  const days = [dates.getDay(event.starts_at), dates.getDay(event.ends_at)];
+  const isCurrentYear = days.every(day => dates.isCurrentYear(day));
+  const pattern = isCurrentYear ? 'short' : 'shortWithYear';
+  return days.map(day => dates.formatDay(day, pattern)).join(' – ');
+}
+
 /** Returns the start day in `pattern`, or '16 Oct – 18 Oct' if multi-day. */
 export const formatEventDays = (event, dates, pattern) =>
   isMultiDayEvent(event)
-    ? `${formatDate(event.starts_at, dates, 'short')} – ${formatDate(event.ends_at, dates, 'short')}`
+    ? formatDayRange(event, dates)
     : formatDate(event.starts_at, dates, pattern);
 
 /** Returns 'Fri 16 Oct · 20:30', or only the days if multi-day. */
