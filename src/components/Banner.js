@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { getFillColor } from '../styles/colors';
 import { RADIUS } from '../styles/metrics';
 import { createThemedStyles, useTheme } from '../styles/theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import ThemedText from './ThemedText';
+
+const MESSAGE_WIDTH = 170;
 
 /** An inline message. The optional `action` is `{label, onPress}`. */
 export default function Banner({
@@ -17,6 +19,7 @@ export default function Banner({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       aria-live="polite"
@@ -26,7 +29,7 @@ export default function Banner({
         style,
       ]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon} size={24} color={tone} />
         <View style={styles.text}>
           <ThemedText variant="label">{title}</ThemedText>
@@ -65,7 +68,7 @@ const useStyles = createThemedStyles(colors =>
     // On narrow screens the action wraps below the message at full width.
     message: {
       flexGrow: 100,
-      flexBasis: 170,
+      flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 12,

@@ -31,7 +31,7 @@ export default function ListRow({
           {title}
         </ThemedText>
         {Boolean(hint) && (
-          <ThemedText variant="meta" color="muted" lines={2}>
+          <ThemedText variant="meta" color="muted" lines={3}>
             {hint}
           </ThemedText>
         )}

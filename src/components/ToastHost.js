@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { RADIUS, TAB_BAR_HEIGHT } from '../styles/metrics';
+import { RADIUS } from '../styles/metrics';
 import { useReducedMotion } from '../styles/motion';
 import { useTheme } from '../styles/theme';
 import { dismissToast, showCurrentToast } from '../utils/toast';
@@ -12,6 +12,8 @@ import Touchable from './Touchable';
 import ThemedText from './ThemedText';
 
 const ICONS = { ok: 'check-circle-outline', bad: 'alert-circle-outline' };
+// Clears the tab bar, a screen's footer and a sheet's last button.
+const BOTTOM_OFFSET = 86;
 
 function ToastMessage({ tone, title, hint }) {
   const { t } = useTranslation();
@@ -58,7 +60,7 @@ export default function ToastHost() {
       type="message"
       config={config}
       topOffset={top + 8}
-      bottomOffset={bottom + TAB_BAR_HEIGHT + 12}
+      bottomOffset={bottom + BOTTOM_OFFSET}
       animationConfig={{ type: 'timing', duration }}
     />
   );

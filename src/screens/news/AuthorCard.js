@@ -21,7 +21,12 @@ function ArticleTile({ article }) {
       style={styles.tile}
     >
       <ArticleCover article={article} size="small" style={styles.cover} />
-      <ThemedText variant="badge" color={status.titleColor} lines={3}>
+      <ThemedText
+        variant="badge"
+        color={status.titleColor}
+        lines={3}
+        maxFontSizeMultiplier={1.15}
+      >
         {article.title}
       </ThemedText>
     </Touchable>

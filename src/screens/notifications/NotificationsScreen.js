@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   useMarkAllNotificationsReadMutation,
   useNotificationsInfiniteQuery,
 } from '../../api/notifications';
+import IconButton from '../../components/IconButton';
 import PaginatedList from '../../components/layout/PaginatedList';
 import Screen from '../../components/layout/Screen';
 import MemberGate from '../../components/MemberGate';
@@ -14,17 +15,23 @@ import HistoryItem from './HistoryItem';
 import PermissionBanner from '../../components/notifications/PermissionBanner';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 
-function MarkAllReadLink() {
+const MIN_WIDTH_FOR_LABEL = 320;
+
+function MarkAllReadButton() {
   const { t } = useTranslation();
   const [markAllRead, { isLoading }] = useMarkAllNotificationsReadMutation();
   const unreadCount = useUnreadCount();
-  return (
-    <TextLink
-      label={t('notifications.markAllRead')}
-      disabled={unreadCount === 0 || isLoading}
-      onPress={() => markAllRead()}
-      style={styles.markAllRead}
-    />
+  const { width, fontScale } = useWindowDimensions();
+  const showsLabel = width / fontScale >= MIN_WIDTH_FOR_LABEL;
+  const buttonProps = {
+    label: t('notifications.markAllRead'),
+    disabled: unreadCount === 0 || isLoading,
+    onPress: () => markAllRead(),
+  };
+  return showsLabel ? (
+    <TextLink {...buttonProps} />
+  ) : (
+    <IconButton icon="check-all" {...buttonProps} />
   );
 }
 
@@ -52,7 +59,7 @@ export default function NotificationsScreen({ navigation }) {
   return (
     <Screen
       title={t('notifications.title')}
-      trailing={profile && <MarkAllReadLink />}
+      trailing={profile && <MarkAllReadButton />}
     >
       <MemberGate
         title={t('notifications.signedOut')}
@@ -66,5 +73,4 @@ export default function NotificationsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   banner: { marginBottom: 16 },
-  markAllRead: { maxWidth: 140 },
 });

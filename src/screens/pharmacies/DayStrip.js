@@ -109,7 +109,7 @@ const useStyles = createThemedStyles(colors =>
       alignItems: 'center',
       justifyContent: 'center',
       minHeight: 60,
-      paddingHorizontal: 3,
+      paddingHorizontal: 5,
       borderRadius: RADIUS.control,
       backgroundColor: colors.sunken,
     },

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 8 },
   tile: {
     flex: 1,
-    paddingLeft: 12,
+    paddingLeft: 10,
     paddingRight: 4,
     paddingVertical: 7,
     borderRadius: RADIUS.control,
